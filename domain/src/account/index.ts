@@ -1,0 +1,3 @@
+export * from './credentials.ts';
+export * from './identityProviders.ts';
+export * from './session.ts';

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { stoneIdSchema } from '../catalog/catalogStone.ts';
+
+export const MAX_ITEM_PHOTOS = 10;
+export const MAX_CUSTOM_NAME_LENGTH = 120;
+export const MAX_FOUND_PLACE_LENGTH = 200;
+export const MAX_GIFT_FROM_LENGTH = 120;
+export const MAX_NOTES_LENGTH = 2000;
+export const MAX_COST = 999_999_999;
+
+function createTextSchema(label: string, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .max(maxLength, `Keep ${label} to ${maxLength.toLocaleString('en-US')} characters or fewer.`)
+    .refine((text) => !text.includes('\0'), `Retype ${label}: the text has a character that can't be saved.`);
+}
+
+/** The fields that the user types or picks in the editor. */
+export const collectionItemFieldsSchema = z.object({
+  stoneId: stoneIdSchema.nullable(),
+  customName: createTextSchema('the name', MAX_CUSTOM_NAME_LENGTH),
+  foundPlace: createTextSchema('the place', MAX_FOUND_PLACE_LENGTH),
+  /** A calendar date without a time zone, as `YYYY-MM-DD`. */
+  foundDate: z.iso.date('Choose a valid date.').nullable(),
+  cost: z
+    .number('Enter the cost as a number.')
+    .min(0, "The cost can't be negative.")
+    .max(MAX_COST, 'Enter a cost below one billion.')
+    .nullable(),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code, such as USD.'),
+  giftFrom: createTextSchema("the giver's name", MAX_GIFT_FROM_LENGTH),
+  notes: createTextSchema('the notes', MAX_NOTES_LENGTH),
+});
+export type CollectionItemFields = z.infer<typeof collectionItemFieldsSchema>;
+
+/** The request and the response of `PUT /collection/:id`. The server empties the fields of a tombstone. */
+export const collectionItemPayloadSchema = collectionItemFieldsSchema.extend({
+  id: z.uuid().toLowerCase(),
+  photoKeys: z
+    .array(z.string().regex(/^[\w-]{1,64}$/))
+    .max(MAX_ITEM_PHOTOS, `Keep it to ${MAX_ITEM_PHOTOS} photos or fewer.`),
+  sourceScanId: z.uuid().toLowerCase().nullable(),
+  updatedAt: z.iso.datetime({ offset: true }),
+  deleted: z.boolean(),
+});
+export type CollectionItemPayload = z.infer<typeof collectionItemPayloadSchema>;
+
+export const SYNC_STATES = ['synced', 'pending', 'error'] as const;
+export type SyncState = (typeof SYNC_STATES)[number];
+
+export interface CollectionItem extends CollectionItemPayload {
+  userId: string;
+  syncState: SyncState;
+}

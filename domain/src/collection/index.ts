@@ -1,0 +1,2 @@
+export * from './collectionItem.ts';
+export * from './sync.ts';

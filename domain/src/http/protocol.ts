@@ -1,0 +1,19 @@
+/** A UUID. Every endpoint except health, catalog and auth requires it. */
+export const INSTALLATION_ID_HEADER = 'X-Installation-Id';
+/** The scan's UUID. `POST /scan` replays the stored result of a repeated key. */
+export const IDEMPOTENCY_KEY_HEADER = 'Idempotency-Key';
+
+/** The multipart field names of `POST /scan` and `POST /media`. */
+export const SCAN_PHOTOS_FIELD = 'photos';
+export const MEDIA_PHOTO_FIELD = 'photo';
+
+/** Photos are compressed to this size and quality before upload. */
+export const PHOTO_LONG_EDGE_PIXELS = 1600;
+export const PHOTO_JPEG_QUALITY_PERCENT = 80;
+
+/** The server refuses an uploaded photo past either limit. */
+export const MAX_PHOTO_BYTES = 8 * 1024 * 1024;
+export const MAX_PHOTO_PIXELS = 25_000_000;
+
+/** The app's request timeout. The server's deadline for a scan is shorter. */
+export const REQUEST_TIMEOUT_MS = 30_000;
