@@ -4,3 +4,4 @@ export * from './http/index.ts';
 export * from './account/index.ts';
 export * from './collection/index.ts';
 export * from './entitlement/index.ts';
+export * from './ranking/index.ts';

@@ -1,0 +1,8 @@
+export * from './certainty.ts';
+export { encodeDescriptor } from './descriptor.ts';
+export * from './manualTraits.ts';
+export { matchStones, type StoneMatches, TRAIT_WEIGHTS } from './matchStones.ts';
+export * from './questions.ts';
+export * from './rankCandidates.ts';
+export { createRankingIndex, type RankingIndex } from './rankingIndex.ts';
+export * from './selectNextQuestion.ts';
