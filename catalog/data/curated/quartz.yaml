@@ -1,0 +1,947 @@
+- name: Quartz
+  stoneType: mineral
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [igneous, hydrothermal, metamorphic, sedimentary]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [white, colorless, gray]
+  luster: [vitreous]
+  habit: [prismatic, massive, granular, pyramidal]
+  textures: [crystalline]
+  transparency: [translucent, transparent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 5
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Silicon and oxygen, the two most plentiful elements in Earth's crust, join to make quartz. It is the glassy gray grain in granite and the white vein in a cliff, and it outlasts its neighbors so well that most sand is made of it. A sliver of it keeps time in a quartz watch.
+  recognitionTips:
+    - Look for a glassy stone that breaks in curved chips, or for six-sided crystals with pointed ends.
+    - It scratches glass easily, and a steel nail cannot scratch it.
+  localities: ["Mount Ida, Arkansas, USA", "Minas Gerais, Brazil", Swiss Alps, Madagascar]
+  lookalikes:
+    calcite: Try a steel nail. It slides over quartz but easily scratches calcite.
+    feldspar: Turn a broken piece in the light. Feldspar flashes from flat cleavage steps; quartz shows only curved, uneven surfaces.
+    topaz: Check the fine lines on the side faces. They run across a quartz crystal and lengthwise on topaz.
+  traditions:
+    properties: Believed to hold and magnify whatever intention its owner gives it.
+    symbolism: Clarity and endurance
+    chakra: Crown
+    folklore: The builders of Newgrange in Ireland brought heaps of white quartz to their tomb more than 5,000 years ago.
+
+- name: Clear quartz
+  aliases: [Rock crystal, Crystal quartz]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, igneous]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [colorless, white]
+  luster: [vitreous]
+  habit: [prismatic, pyramidal]
+  textures: [crystalline]
+  transparency: [transparent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 5
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: When quartz grows slowly in an open crack, with nothing to tint it, the result is as clear as water. Crystals often start cloudy at the base and clear toward the tip. However lopsided they look, neighboring side faces always meet at 120 degrees.
+  recognitionTips:
+    - Look for a see-through, six-sided column with a pointed tip and fine lines across its sides.
+    - Wispy veils inside are natural. Perfectly round bubbles suggest glass.
+  localities: ["Mount Ida, Arkansas, USA", "Corinto, Minas Gerais, Brazil", "Uri, Switzerland"]
+  lookalikes:
+    selenite: A fingernail scratches selenite and leaves no mark on clear quartz.
+    iceland-spar: Lay it on print. Iceland spar plainly doubles the letters; clear quartz shows one set.
+    danburite: Look at the tip. Clear quartz comes to a point, while danburite ends in a chisel edge.
+  traditions:
+    properties: Enthusiasts treat it as an all-purpose stone that focuses thought and amplifies other crystals.
+    symbolism: Purity and clear sight
+    chakra: Crown
+    folklore: Greek and Roman writers took it for ice frozen too hard to melt. Their word for ice, krystallos, gave us "crystal."
+
+- name: Milky quartz
+  aliases: [Snow quartz, White quartz, Bull quartz, Vein quartz]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, igneous, metamorphic]
+  mohs: [7, 7]
+  density: [2.6, 2.65]
+  streak: White
+  streakColors: [white]
+  colors: [white]
+  luster: [vitreous, greasy]
+  habit: [massive, prismatic]
+  textures: [smooth, crystalline]
+  transparency: [translucent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 5
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: That hard white pebble from the creek is very likely milky quartz. Countless microscopic pockets of water and gas, trapped as it grew, scatter the light. Prospectors follow its veins because a few of them carry gold.
+  recognitionTips:
+    - Look for a solid white stone with a slightly greasy shine, no separate grains, and often rusty cracks.
+    - Thin edges glow against a flashlight, and a corner scratches glass.
+  localities: ["Mother Lode, California, USA", "Ouray, Colorado, USA", "Bendigo, Australia"]
+  lookalikes:
+    quartzite: Under a lens, quartzite shows fused, sugary sand grains; milky quartz is one continuous glassy mass.
+    marble: A steel nail scratches marble and skids over milky quartz.
+  traditions:
+    properties: Thought of as a gentler clear quartz that invites quiet reflection.
+    symbolism: Innocence and stillness
+    chakra: Crown
+    folklore: White quartz pebbles were laid on graves in Ireland, Scotland and the Isle of Man from prehistory into Christian times.
+
+- name: Amethyst
+  aliases: [Purple quartz]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, igneous]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [purple]
+  luster: [vitreous]
+  habit: [pyramidal, prismatic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 5
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: A trace of iron, altered by natural radiation, turns quartz purple. Most amethyst in shops lined gas cavities in the basalt of Brazil and Uruguay, where some geodes stand taller than a person. Long exposure to sunlight can fade it.
+  recognitionTips:
+    - Look for crowded six-sided purple points, darkest at the tips and paling to white below.
+    - The color lies in uneven zones, and the stone scratches glass.
+  localities: ["Artigas, Uruguay", "Rio Grande do Sul, Brazil", "Thunder Bay, Ontario, Canada", "Veracruz, Mexico", "Kariba, Zambia"]
+  lookalikes:
+    fluorite: A steel nail scratches purple fluorite but not amethyst. Fluorite also forms cubes instead of points.
+    iolite: Rotate it against the light. Iolite shifts from violet-blue to straw or gray; amethyst stays purple.
+  traditions:
+    properties: Widely kept as a stone of calm, intuition and self-control.
+    symbolism: Sobriety and a clear head
+    chakra: Third eye and Crown
+    folklore: Its name is Greek for "not drunk," from an ancient belief about wine that Pliny the Elder was already scoffing at. Bishops later wore it in their rings.
+
+- name: Chevron amethyst
+  aliases: [Banded amethyst, Dream amethyst, Dogtooth amethyst]
+  stoneType: variety
+  parentId: amethyst
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [purple, white]
+  luster: [vitreous]
+  habit: [massive, prismatic]
+  textures: [banded, crystalline]
+  transparency: [translucent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Purple and white quartz took turns growing over the same crystal tips until the vein was full. A slice through those buried points shows a stack of zigzags, each one the outline of the crystals at an earlier age.
+  recognitionTips:
+    - Look for sharp, V-shaped white bands running through purple.
+    - The bands are coarse and glassy, without the fine waxy lines of agate.
+  localities: [Zambia, Brazil, Morocco, Namibia]
+  lookalikes:
+    blue-john: A steel nail scratches Blue John, a fluorite, and leaves chevron amethyst unmarked.
+    charoite: Tilt it. Charoite shimmers with swirling fibers; chevron amethyst has glassy, angular bands.
+  traditions:
+    properties: Said to unite the calm of amethyst with the focus of white quartz, and favored for meditation.
+    symbolism: Looking inward
+    chakra: Third eye
+    folklore: Its lore is modern. The name comes from the V-shaped stripe of coats of arms and uniforms.
+
+- name: Ametrine
+  aliases: [Bolivianite, Trystine]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [purple, yellow, orange]
+  luster: [vitreous]
+  habit: [prismatic, massive]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: One crystal holds both amethyst and citrine, because iron entered its different growth sectors in different forms. Nearly all natural ametrine comes from a single mine in eastern Bolivia. Lab-grown material is common and can take a gem lab to detect.
+  recognitionTips:
+    - Hold it over white paper and look for purple and golden zones meeting along a straight boundary.
+    - Neon colors, or blue and green zones, point to a synthetic stone or glass.
+  localities: ["Anahí mine, Santa Cruz, Bolivia", "Yuruty mine, Santa Cruz, Bolivia"]
+  lookalikes:
+    fluorite: Purple and yellow fluorite is scratched by a steel nail; ametrine is not.
+    amethyst: Use a lens. Any yellow in amethyst is rust on cracks or surfaces; in ametrine it fills clear crystal.
+  traditions:
+    properties: Believed to balance a quiet mind with the drive to act.
+    symbolism: The union of opposites
+    chakra: Solar plexus and Crown
+    folklore: A tale told in the gem trade says a conquistador received the mine as a dowry on marrying an Ayoreo princess named Anahí.
+
+- name: Citrine
+  aliases: [Yellow quartz, Madeira citrine]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, igneous]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [yellow, orange, brown]
+  luster: [vitreous]
+  habit: [pyramidal, prismatic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Naturally yellow quartz is scarce and usually pale, like white wine with a hint of smoke. Most citrine on sale is amethyst that has been heated until it turns golden or orange. Both are real quartz, and they wear equally well.
+  recognitionTips:
+    - Look for glassy yellow to amber quartz, in six-sided points or curved broken pieces.
+    - Burnt-orange tips on a chalk-white base are the mark of heated amethyst.
+  localities: ["Minas Gerais, Brazil", Zambia, Madagascar, "Ural Mountains, Russia"]
+  lookalikes:
+    imperial-topaz: Weigh pieces of equal size. Imperial topaz is a third heavier than citrine.
+    orange-calcite: A steel nail scratches orange calcite easily and cannot mark citrine.
+    amber: Pick it up. Amber feels warm and light as plastic; citrine is cool and over twice as heavy.
+  traditions:
+    properties: Associated with optimism, confidence and success in business.
+    symbolism: Sunshine and plenty
+    chakra: Solar plexus
+    folklore: It is nicknamed the merchant's stone, from the modern custom of keeping a piece in the cash drawer.
+
+- name: Smoky quartz
+  aliases: [Smokey quartz, Cairngorm, Morion]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [igneous, hydrothermal]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [brown, gray, black]
+  luster: [vitreous]
+  habit: [prismatic, massive]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Faint radiation from the surrounding granite, working on traces of aluminum over millions of years, darkens quartz to the color of tea or coffee. The crystal itself is not radioactive. Ink-black clusters with white bases have usually been irradiated artificially.
+  recognitionTips:
+    - Shine a light through it. Even a nearly black, six-sided crystal glows brown at the edges.
+    - In the field it often sits with blocky feldspar in pockets in granite.
+  localities: ["Cairngorms, Scotland", "Pikes Peak, Colorado, USA", "Uri, Switzerland", "Minas Gerais, Brazil"]
+  lookalikes:
+    schorl: Look at the side faces. Schorl is grooved lengthwise; smoky quartz has fine crosswise lines.
+    obsidian: Try a quartz point. It scratches obsidian, a softer glass, but barely marks smoky quartz.
+  traditions:
+    properties: Carried as a grounding stone that is said to soak up gloom.
+    symbolism: Steadiness and letting go
+    chakra: Root
+    folklore: Under the name cairngorm, it is set in the plaid brooches and dirk handles of Scottish Highland dress.
+
+- name: Rose quartz
+  aliases: [Star rose quartz]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [igneous, hydrothermal]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [pink]
+  luster: [vitreous, greasy]
+  habit: [massive]
+  textures: [smooth, crystalline]
+  transparency: [translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 5
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: The cloudy pink comes from mineral fibers, related to dumortierite, that are far thinner than a hair. Rose quartz fills the cores of pegmatites in solid masses without crystal faces, so the points sold in shops are cut. Some polished spheres show a six-rayed star.
+  recognitionTips:
+    - Look for a hazy, evenly pink, glassy chunk crossed by pale internal cracks.
+    - Hot pink gathered in the cracks means the stone has been dyed.
+  localities: ["Minas Gerais, Brazil", Madagascar, "Black Hills, South Dakota, USA", Namibia]
+  lookalikes:
+    mangano-calcite: A steel nail scratches mangano calcite and skids over rose quartz.
+    pink-opal: Hold it to a flashlight. Rose quartz glows deep inside; pink opal blocks nearly all the light.
+    morganite: Examine a rough piece. Morganite forms clear, flat-ended hexagonal crystals; rose quartz is a misty lump.
+  traditions:
+    properties: The best-known love stone, believed to encourage tenderness toward others and oneself.
+    symbolism: Love and compassion
+    chakra: Heart
+    folklore: Modern crystal books link it to Aphrodite and Adonis, though the ancient versions of that myth speak of flowers, not quartz.
+
+- name: Prasiolite
+  aliases: [Green amethyst, Vermarine]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [green]
+  luster: [vitreous]
+  habit: [pyramidal, prismatic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Amethyst from a few deposits turns leek green instead of yellow when heated, and certain other quartz goes green under irradiation. Almost every prasiolite on the market was colored one of these ways. Natural examples are rare.
+  recognitionTips:
+    - Look for clear quartz in a pale, even mint or sage green.
+    - A strong emerald color suggests glass, dye or synthetic quartz.
+  localities: ["Montezuma, Minas Gerais, Brazil", "Lower Silesia, Poland", "Thunder Bay, Ontario, Canada"]
+  lookalikes:
+    fluorite: Green fluorite yields to a steel nail; prasiolite does not.
+    peridot: Look through it with a lens. Peridot strongly doubles its back edges; prasiolite barely does.
+  traditions:
+    properties: Said to bring feelings and ideals into agreement.
+    symbolism: Renewal
+    chakra: Heart
+    folklore: Its lore is modern, since it reached jewelers only in the 1950s. The name is Greek for "leek stone."
+
+- name: Lemon quartz
+  aliases: [Ouro verde quartz, Oro verde quartz, Green gold quartz]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, igneous]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [yellow, green]
+  luster: [vitreous]
+  habit: [prismatic, massive]
+  textures: [crystalline]
+  transparency: [transparent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Jewelers use this name for quartz of a sharp, slightly greenish yellow. The crystal is natural, but the color is nearly always produced by irradiating and then gently heating pale quartz.
+  recognitionTips:
+    - Look for a very clear stone in a cool yellow with no hint of orange.
+    - It is usually met as large, flawless faceted gems or beads.
+  localities: ["Minas Gerais, Brazil", "Bahia, Brazil"]
+  lookalikes:
+    citrine: Compare them on white paper in daylight. Lemon quartz leans green; citrine leans orange or brown.
+    heliodor: On rough, a quartz point fails to scratch heliodor, whose faces are lined lengthwise; lemon quartz is lined crosswise.
+  traditions:
+    properties: Sellers and enthusiasts credit it with cheerfulness and concentration.
+    symbolism: A fresh outlook
+    chakra: Solar plexus
+    folklore: A product of modern gem treatment, it borrows its meanings from citrine.
+
+- name: Beer quartz
+  aliases: [Whisky quartz, Cognac quartz]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, igneous]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [yellow, brown, orange]
+  luster: [vitreous]
+  habit: [prismatic, massive]
+  textures: [crystalline]
+  transparency: [transparent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Halfway between citrine and smoky quartz lies a golden brown that gem dealers name after drinks. Beer quartz is a trade name rather than a natural variety, and its color usually comes from irradiation and heat.
+  recognitionTips:
+    - Look for a clear, evenly colored gem the shade of amber ale.
+    - Despite the name, it should hold no round bubbles. Those indicate glass.
+  localities: ["Minas Gerais, Brazil", "Bahia, Brazil"]
+  lookalikes:
+    smoky-quartz: View both over white paper. Smoky quartz is gray-brown; beer quartz is distinctly golden.
+    amber: Amber floats in very salty water, while beer quartz sinks at once.
+
+- name: Rutilated quartz
+  aliases: [Rutile quartz, Venus hair stone, Angel hair quartz]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, metamorphic]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [colorless, gold, brown, yellow]
+  luster: [vitreous]
+  habit: [prismatic, acicular, massive]
+  textures: [crystalline, fibrous]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Needles of rutile, a titanium oxide, grew across an open cavity, and quartz then sealed them in. They can be as fine as blond hair or as thick as straw. In prized Brazilian pieces they spread from a plate of hematite in a six-rayed star.
+  recognitionTips:
+    - Look inside clear or smoky quartz for straight golden or coppery needles.
+    - The needles flash like metal wire as you turn the stone.
+  localities: ["Novo Horizonte, Bahia, Brazil", Madagascar, "Graubünden, Switzerland"]
+  lookalikes:
+    tourmalinated-quartz: Shine a light on the needles. They gleam gold or red in rutilated quartz and stay black in tourmalinated quartz.
+    hematoid-quartz: Use a lens. Hematoid quartz holds rusty clouds and flakes; rutilated quartz holds separate shiny hairs.
+  traditions:
+    properties: Believed to spark ideas and strengthen resolve.
+    symbolism: Captured sunlight
+    chakra: Solar plexus and Crown
+    folklore: Earlier collectors called the needles Venus's hair or flèches d'amour, "arrows of love."
+
+- name: Tourmalinated quartz
+  aliases: [Tourmalated quartz, Tourmaline quartz, Black rutilated quartz]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [igneous, hydrothermal]
+  mohs: [7, 7]
+  density: [2.65, 2.75]
+  streak: White
+  streakColors: [white]
+  colors: [white, colorless, black, gray]
+  luster: [vitreous]
+  habit: [massive, prismatic, acicular]
+  textures: [crystalline, mottled]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Black rods of schorl run through clear or milky quartz like spilled pencil leads. The tourmaline crystallized first and the quartz filled in around it. Much of what is sold as black rutilated quartz is really this stone.
+  recognitionTips:
+    - Look for straight black needles crossing at random inside pale, glassy quartz.
+    - Where a thick rod meets the surface, its end is a rounded triangle.
+  localities: ["Minas Gerais, Brazil", Madagascar, "Gilgit-Baltistan, Pakistan"]
+  lookalikes:
+    rutilated-quartz: Under a bright light, rutilated quartz has metallic gold or copper hairs; tourmalinated quartz has plain black rods.
+    dendritic-agate: Follow the dark marks. They branch like ferns in dendritic agate and run straight in tourmalinated quartz.
+  traditions:
+    properties: Said to pair the protection credited to black tourmaline with the clarity of quartz.
+    symbolism: Light and dark in balance
+    chakra: Root and Crown
+    folklore: Its meanings come from crystal books of the late 20th century.
+
+- name: Herkimer diamond
+  aliases: [Herkimer quartz, Little Falls diamond]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [sedimentary]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [colorless]
+  luster: [vitreous]
+  habit: [prismatic, pyramidal]
+  textures: [crystalline]
+  transparency: [transparent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: These are quartz, not diamond, but they come out of the ground looking already cut. They grew almost unattached in cavities in New York dolostone that is some 500 million years old, so both ends formed points. Several mines let visitors dig their own.
+  recognitionTips:
+    - Look for a short, brilliantly clear crystal with a six-sided point at each end.
+    - Black specks of ancient hydrocarbon are often trapped inside.
+  localities: ["Middleville, New York, USA", "Little Falls, New York, USA", "Fonda, New York, USA"]
+  lookalikes:
+    diamond: Count the faces at a tip. A Herkimer diamond has up to six above a six-sided waist; a diamond octahedron has four.
+    clear-quartz: Check both ends. Most clear quartz has one broken base; a Herkimer diamond is stubby and pointed twice.
+  traditions:
+    properties: Enthusiasts connect it with vivid dreams and with bonds between people who are far apart.
+    symbolism: Attunement
+    chakra: Third eye and Crown
+    folklore: It is named for Herkimer County, where the crystals have been collected since at least the late 1700s.
+
+- name: Spirit quartz
+  aliases: [Cactus quartz, Cactus amethyst]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [purple, white, yellow]
+  luster: [vitreous]
+  habit: [prismatic, encrusting, pyramidal]
+  textures: [crystalline]
+  transparency: [translucent, transparent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: A second generation of tiny crystals coats the sides of a larger one, leaving only its tip smooth. Most pieces are lilac amethyst, and some are stained yellow by iron oxide. The classic material comes from one small district northeast of Pretoria.
+  recognitionTips:
+    - Look for one clean point rising from a sleeve of hundreds of sparkling little ones.
+    - A rainbow metallic finish is an artificial coating.
+  localities: ["Boekenhouthoek, Mpumalanga, South Africa", "Mkobola district, Mpumalanga, South Africa"]
+  lookalikes:
+    amethyst: Feel the sides of a point. Ordinary amethyst is smooth; spirit quartz is prickly with small crystals.
+    aura-quartz: Tilt it. Aura quartz has an oil-slick film on every face; untreated spirit quartz has a plain glassy sparkle.
+  traditions:
+    properties: Its many points on one body make it a token of harmony in families and groups.
+    symbolism: Community
+    chakra: Crown
+    folklore: It reached the market around 2001, so all of its lore is recent.
+
+- name: Strawberry quartz
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, metamorphic]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [pink, red]
+  luster: [vitreous]
+  habit: [massive, prismatic]
+  textures: [mottled, crystalline]
+  transparency: [translucent, transparent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Tiny red flakes and threads of iron oxide, mostly hematite, speckle this quartz like seeds. True crystals are scarce, and most tumbled pieces are a pink, glittery quartz rock akin to aventurine. "Cherry quartz," often sold under the same name, is glass.
+  recognitionTips:
+    - Look closely for separate red specks that glint within pinkish quartz.
+    - Syrupy red swirls and round bubbles give away the glass imitation.
+  localities: ["Shymkent area, Kazakhstan", "Chihuahua, Mexico", Tanzania]
+  lookalikes:
+    rose-quartz: With a lens, strawberry quartz shows distinct red flecks; rose quartz is an even pink haze.
+    sunstone: A quartz point scratches sunstone, a feldspar, but barely marks strawberry quartz.
+  traditions:
+    properties: Thought to foster gratitude and pleasure in small things.
+    symbolism: Affection and joy
+    chakra: Heart
+    folklore: Both the name and its meanings belong to the modern crystal trade.
+
+- name: Hematoid quartz
+  aliases: [Ferruginous quartz, Fire quartz, Golden healer quartz, Tangerine quartz]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, sedimentary]
+  mohs: [7, 7]
+  density: [2.65, 2.7]
+  streak: White
+  streakColors: [white]
+  colors: [red, orange, yellow, brown, colorless]
+  luster: [vitreous]
+  habit: [massive, prismatic]
+  textures: [mottled, crystalline]
+  transparency: [translucent, transparent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Rust is the artist here. Hematite caught inside the quartz or along healed cracks paints it red, while goethite adds yellow. Shops give each shade its own name, including fire quartz and tangerine quartz.
+  recognitionTips:
+    - Look for rusty red or golden clouds and films with clear quartz between them.
+    - The color follows cracks and growth layers instead of tinting the whole stone.
+  localities: [Madagascar, "Minas Gerais, Brazil", "Orange River, Namibia", "Tinejdad, Morocco"]
+  lookalikes:
+    citrine: Use a lens. The color of hematoid quartz sits in films and specks; in citrine the clear crystal itself is yellow.
+    carnelian: Backlight it. Carnelian has a smooth, waxy glow; hematoid quartz shows glassy windows and dark patches.
+  traditions:
+    properties: Believed to steady scattered thoughts by joining hematite's grounding to quartz's clarity.
+    symbolism: Focused energy
+    chakra: Root and Sacral
+    folklore: Small red quartz crystals from Spain are known as jacintos de Compostela, after the pilgrimage city.
+
+- name: Aventurine
+  aliases: [Aventurine quartz, Adventurine]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [metamorphic]
+  mohs: [6.5, 7]
+  density: [2.64, 2.69]
+  streak: White
+  streakColors: [white]
+  colors: [green, orange, brown, blue, yellow]
+  luster: [vitreous]
+  habit: [massive, granular]
+  textures: [fine-grained, smooth]
+  transparency: [translucent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Flat flakes scattered through a mass of quartz grains act as tiny mirrors, giving a glitter called aventurescence. Chromium mica makes the familiar green kind, and hematite or goethite makes red and brown. Strictly speaking, most of it is a quartzite.
+  recognitionTips:
+    - Turn it under one bright light and watch for pinpoint sparkles below the surface.
+    - A chipped edge looks sugary and scratches glass.
+  localities: ["Karnataka, India", "Bahia, Brazil", "Ural Mountains, Russia"]
+  lookalikes:
+    goldstone: Use a lens. Goldstone is glass packed evenly with bright copper spangles; aventurine has fainter, irregular flakes.
+    jade: Tilt it in sunlight. Aventurine twinkles with mica flakes; jade has a smooth, oily glow.
+  traditions:
+    properties: Regarded as a stone of luck and of willingness to take a chance.
+    symbolism: Opportunity
+    chakra: Heart
+    folklore: The stone is named after its imitation, a Venetian glitter glass said to have been discovered a ventura, "by chance."
+
+- name: Green aventurine
+  aliases: [Indian jade]
+  stoneType: variety
+  parentId: aventurine
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [metamorphic]
+  mohs: [6.5, 7]
+  density: [2.64, 2.69]
+  streak: White
+  streakColors: [white]
+  colors: [green]
+  luster: [vitreous]
+  habit: [massive, granular]
+  textures: [fine-grained, smooth]
+  transparency: [translucent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: The quartz in this stone is colorless. All the green comes from flakes of fuchsite, a chromium-bearing mica, lying between the grains. India supplies most of it for beads and carvings, sometimes under the misleading name Indian jade.
+  recognitionTips:
+    - Look for a cloudy green stone with tiny silvery-green glints.
+    - Against a flashlight, darker green flecks float in a paler ground.
+  localities: ["Karnataka, India", "Tamil Nadu, India", "Bahia, Brazil"]
+  lookalikes:
+    nephrite: Under a lens, green aventurine is grainy with shiny flakes; nephrite is felted and has no glitter.
+    amazonite: Tilt it. Amazonite flashes in broad sheets and has white streaks; green aventurine sparkles in dots.
+    fuchsite: A steel nail flakes fuchsite apart but cannot scratch green aventurine.
+  traditions:
+    properties: A favorite pocket charm, said to attract money and good fortune.
+    symbolism: Luck and growth
+    chakra: Heart
+    folklore: Modern crystal lore calls it the gambler's stone.
+
+- name: Yellow aventurine
+  aliases: [Golden aventurine]
+  stoneType: variety
+  parentId: aventurine
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [metamorphic]
+  mohs: [6.5, 7]
+  density: [2.64, 2.69]
+  streak: White
+  streakColors: [white]
+  colors: [yellow, tan, orange]
+  luster: [vitreous]
+  habit: [massive, granular]
+  textures: [fine-grained, smooth]
+  transparency: [translucent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Iron oxides stain this fine-grained quartz rock the color of butter or honey, and a little mica lends a faint shimmer. The name is used loosely. Many beads are plain yellow quartzite with no sparkle, and some are dyed.
+  recognitionTips:
+    - Look for a soft, cloudy yellow with a sugary grain and an occasional glint.
+    - Color that collects in cracks or drill holes is dye.
+  localities: [India, Brazil]
+  lookalikes:
+    orange-calcite: A steel nail scratches orange calcite and leaves yellow aventurine unmarked.
+    yellow-jasper: Hold an edge to a flashlight. Yellow aventurine glows; yellow jasper stays dark.
+  traditions:
+    properties: Said to help the hesitant make up their minds.
+    symbolism: Quiet confidence
+    chakra: Solar plexus
+    folklore: Its meanings are modern and follow the custom of matching yellow stones to willpower.
+
+- name: Tiger's eye
+  aliases: [Tiger eye, Tigereye, Red tiger's eye, Bull's eye]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [metamorphic, sedimentary]
+  mohs: [6.5, 7]
+  density: [2.64, 2.71]
+  streak: White to yellowish brown
+  streakColors: [white, yellow, brown]
+  colors: [brown, yellow, red]
+  luster: [silky]
+  habit: [fibrous, massive]
+  textures: [banded, fibrous]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Parallel fibers of crocidolite, locked in quartz and weathered to golden iron oxide, reflect a ribbon of light that slides as the stone moves. It forms thin seams in ancient ironstone. Red pieces have usually been heated, and bright green or pink ones are dyed.
+  recognitionTips:
+    - Rock it under a light. The silky gold and brown stripes trade places.
+    - Rough pieces show straight fibers running across a seam between dark crusts.
+  localities: ["Griquatown, Northern Cape, South Africa", "Prieska, Northern Cape, South Africa", "Pilbara, Western Australia"]
+  lookalikes:
+    tiger-iron: Look between the golden seams. Tiger iron has metallic gray and red layers; tiger's eye is silky throughout.
+    cats-eye: Use a penlight. Cat's eye is translucent with one thin, sharp line; tiger's eye is opaque with broad bands.
+    bronzite: Tilt it. Bronzite glints in separate patches; tiger's eye shines in continuous moving stripes.
+  traditions:
+    properties: Worn for courage and as a charm against ill will.
+    symbolism: Watchfulness and nerve
+    chakra: Solar plexus
+    folklore: It was a costly rarity in Europe until large South African finds in the late 1800s sent the price tumbling.
+
+- name: Hawk's eye
+  aliases: [Falcon's eye, Blue tiger's eye]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [metamorphic, sedimentary]
+  mohs: [6.5, 7]
+  density: [2.64, 2.71]
+  streak: White to bluish gray
+  streakColors: [white, gray, blue]
+  colors: [blue, gray, black]
+  luster: [silky]
+  habit: [fibrous, massive]
+  textures: [banded, fibrous]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Think of it as tiger's eye that has not rusted. The crocidolite fibers sealed in the quartz keep their original slate blue, often with streaks of gold where weathering began. Crocidolite is a form of asbestos, so polished pieces are fine to handle but should not be sawed or ground at home.
+  recognitionTips:
+    - Look for a dark blue-gray stone with a silky band of light that moves when tilted.
+    - Natural color is stormy and subdued. Electric blue is dye.
+  localities: ["Prieska, Northern Cape, South Africa", "Griquatown, Northern Cape, South Africa"]
+  lookalikes:
+    pietersite: Follow the fibers. They run straight in hawk's eye and swirl in broken patches in pietersite.
+    labradorite: Tilt it. Labradorite lights up in flat sheets of color; hawk's eye shows a narrow, silky stripe.
+  traditions:
+    properties: Believed to help a person see a problem from above.
+    symbolism: Far sight
+    chakra: Third eye
+    folklore: Its lore is modern, drawing on the old custom of wearing eye-like stones against the evil eye.
+
+- name: Pietersite
+  aliases: [Tempest stone]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [metamorphic, sedimentary]
+  mohs: [6.5, 7]
+  density: [2.6, 2.75]
+  streak: White to brownish gray
+  streakColors: [white, gray, brown]
+  colors: [blue, brown, yellow, red]
+  luster: [silky]
+  habit: [massive, fibrous]
+  textures: [mottled, fibrous, fragmental]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Bundles of blue and golden fibers point every which way in a cement of silica, so a polished piece looks like a storm sky. The fibers are crocidolite and its rusted remains, as in tiger's eye. They are sealed in, but the stone should not be sawed or ground at home.
+  recognitionTips:
+    - Look for swirling silky patches of blue, gold and red that light up one at a time.
+    - No band runs straight across the whole stone.
+  localities: ["Outjo, Namibia", "Xichuan, Henan, China"]
+  lookalikes:
+    tigers-eye: Tilt it. Tiger's eye shines in parallel stripes; pietersite flickers in jumbled patches.
+    hawks-eye: Under a lamp, hawk's eye shows one straight band of sheen; pietersite shows many curled ones.
+  traditions:
+    properties: Said to lend composure in times of upheaval.
+    symbolism: The calm within the storm
+    chakra: Third eye and Solar plexus
+    folklore: It is named for Sid Pieters, the mineral dealer who brought it to notice in Namibia in 1962.
+
+- name: Phantom quartz
+  aliases: [Ghost quartz, Phantom crystal]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal]
+  mohs: [7, 7]
+  density: [2.65, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [colorless, green, white, red, gray]
+  luster: [vitreous]
+  habit: [prismatic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: The crystal paused, a dusting of green chlorite, red hematite or white clay settled on its tip, and then growth resumed. The old tip remains visible inside like a ghost. Some crystals record several pauses, one above another.
+  recognitionTips:
+    - Look through the side for a faint pointed outline that echoes the crystal's own tip.
+    - The inner shape has flat faces parallel to the natural outer ones.
+  localities: ["Minas Gerais, Brazil", Madagascar, "Ouachita Mountains, Arkansas, USA"]
+  lookalikes:
+    clear-quartz: Turn it against the light. Clear quartz has only irregular veils; phantom quartz holds a geometric inner point.
+    moss-agate: Look at the green. It forms flat-sided peaks in glassy phantom quartz and tangled threads in waxy moss agate.
+  traditions:
+    properties: Taken as a reminder that setbacks become part of how a person grows.
+    symbolism: Stages of a life
+    chakra: Crown
+    folklore: Crystal writers of the late 20th century read its inner outlines as memories of past lives.
