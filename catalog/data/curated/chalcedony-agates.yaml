@@ -1,0 +1,831 @@
+- name: Chalcedony
+  aliases: [Calcedony]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, sedimentary, igneous]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [white, gray, blue, tan, pink]
+  luster: [waxy, vitreous]
+  habit: [botryoidal, massive, nodular, encrusting]
+  textures: [smooth]
+  transparency: [translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Quartz fibers too fine to see, woven together with a related mineral called moganite, make this tough, waxy stone. It is deposited by silica-rich water in cracks and gas cavities. Agate, carnelian, onyx and chrysoprase are all chalcedony with a particular color or pattern.
+  recognitionTips:
+    - Look for a hard stone that glows like candle wax when lit from behind.
+    - Natural surfaces are often bubbly, and broken ones are smooth and curved.
+  localities: ["Rio Grande do Sul, Brazil", "Maharashtra, India", "Arizona, USA", "Eskişehir, Turkey"]
+  lookalikes:
+    opal: A quartz point scratches opal easily and barely marks chalcedony.
+    chert: Hold it to a flashlight. Chalcedony glows well inside; chert passes light only at the thinnest edges.
+    smithsonite: A steel nail scratches smithsonite, which is also much heavier, and slides off chalcedony.
+  traditions:
+    properties: Associated with goodwill and an even temper.
+    symbolism: Kindness
+    chakra: Throat
+    folklore: Minoan, Persian and Roman engravers cut seals from it. The name is traditionally traced to Chalcedon, a port on the Bosporus.
+
+- name: Blue chalcedony
+  aliases: [Mohave blue agate]
+  stoneType: variety
+  parentId: chalcedony
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, sedimentary, igneous]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [blue, gray, purple]
+  luster: [waxy, vitreous]
+  habit: [massive, botryoidal, nodular]
+  textures: [smooth]
+  transparency: [translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: There is no blue pigment in this stone. Its ultrafine structure scatters blue light toward the eye, much as air does to color the sky. Natural pieces are a misty gray-blue or lavender, while bright aqua ones are nearly always dyed.
+  recognitionTips:
+    - Look for an even, misty blue with a waxy glow and little or no banding.
+    - Light shining through it turns warm yellow or pinkish.
+  localities: ["Eskişehir, Turkey", Namibia, "Ngabu, Malawi", "Mojave Desert, California, USA"]
+  lookalikes:
+    blue-lace-agate: Look for stripes. Blue lace agate has frilly white bands; blue chalcedony is nearly uniform.
+    angelite: A steel nail scratches angelite and leaves blue chalcedony untouched.
+  traditions:
+    properties: Called the speaker's stone and believed to encourage well-chosen words.
+    symbolism: Calm speech
+    chakra: Throat
+    folklore: Babylonian and Persian seal cutters favored it some 2,500 years ago.
+
+- name: Carnelian
+  aliases: [Cornelian, Sard, Carnelian agate]
+  stoneType: variety
+  parentId: chalcedony
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, sedimentary, igneous]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [orange, red, brown]
+  luster: [waxy, vitreous]
+  habit: [massive, nodular]
+  textures: [smooth]
+  transparency: [translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Finely spread iron oxide gives this chalcedony the glow of an ember, from pale orange to the deep brown-red called sard. Heating strengthens the color, a trick that bead makers in India have used for over 4,000 years. Much shop carnelian is heated or dyed agate.
+  recognitionTips:
+    - Hold it to the light and look for a warm, cloudy orange-red glow.
+    - Rough pebbles have a waxy, pitted skin and scratch glass.
+  localities: ["Ratanpur, Gujarat, India", "Rio Grande do Sul, Brazil", Madagascar, Botswana]
+  lookalikes:
+    red-jasper: A flashlight shines through carnelian but not through red jasper.
+    orange-calcite: A steel nail scratches orange calcite and cannot mark carnelian.
+    amber: In very salty water, amber floats and carnelian sinks.
+  traditions:
+    properties: Believed to stir boldness, creativity and drive.
+    symbolism: Vitality and courage
+    chakra: Sacral
+    folklore: Egyptians placed carnelian amulets with their dead, and Romans liked it for signet rings because sealing wax did not stick to it.
+
+- name: Chrysoprase
+  aliases: [Australian jade, Chrysophrase]
+  stoneType: variety
+  parentId: chalcedony
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [sedimentary, hydrothermal]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [green]
+  luster: [waxy, vitreous]
+  habit: [massive, nodular]
+  textures: [smooth]
+  transparency: [translucent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Nickel gives chrysoprase its apple green and makes it one of the most valued chalcedonies. It fills veins where nickel-bearing serpentinite has weathered deeply. Prolonged sun or heat can pale the color.
+  recognitionTips:
+    - Look for a smooth, glowing apple or mint green, often edged with a rusty brown crust.
+    - It shows no glitter or fibers, even under a lens.
+  localities: ["Marlborough, Queensland, Australia", "Szklary, Poland", "Haneti, Tanzania", "Goiás, Brazil"]
+  lookalikes:
+    jadeite: Compare equal pieces. Jadeite is a quarter heavier and breaks grainy; chrysoprase breaks in smooth curves.
+    variscite: A steel nail scratches variscite but not chrysoprase.
+    green-onyx: Compare in daylight. Dyed green onyx is a uniform deep bluish green; chrysoprase is a cloudier apple green.
+  traditions:
+    properties: Linked with hope, forgiveness and new friendships.
+    symbolism: Springtime and gladness
+    chakra: Heart
+    folklore: Frederick the Great of Prussia loved Silesian chrysoprase and had jeweled snuffboxes made from it.
+
+- name: Bloodstone
+  aliases: [Heliotrope, Blood jasper]
+  stoneType: variety
+  parentId: chalcedony
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, sedimentary, igneous]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [green, red]
+  luster: [waxy, vitreous]
+  habit: [massive, nodular]
+  textures: [mottled, smooth]
+  transparency: [opaque, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Drops of red iron oxide spatter a dark green chalcedony that is colored by tiny grains of green silicate minerals. Yellow and white patches are common too. Most of it weathers out of the basalt of western India.
+  recognitionTips:
+    - Look for bright red spots or streaks on deep forest green.
+    - It takes a smooth, waxy polish and resists a steel nail.
+  localities: ["Kathiawar Peninsula, Gujarat, India", "Isle of Rum, Scotland", Madagascar, Western Australia]
+  lookalikes:
+    dragon-blood-jasper: Compare the green. Bloodstone is dark and waxy; dragon blood jasper is a lighter, grainy pistachio.
+    ruby-in-zoisite: Under UV light the red in ruby in zoisite glows, while the red in bloodstone stays dark.
+  traditions:
+    properties: Regarded as a stone of bravery and perseverance.
+    symbolism: Sacrifice and courage
+    chakra: Root and Heart
+    folklore: Christian legend says the spots are blood that fell at the Crucifixion, and Renaissance carvers worked them into scenes of martyrdom.
+
+- name: Onyx
+  aliases: [Banded onyx]
+  stoneType: variety
+  parentId: chalcedony
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, sedimentary, igneous]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [black, white, gray, brown]
+  luster: [waxy, vitreous]
+  habit: [massive, nodular]
+  textures: [banded, smooth]
+  transparency: [opaque, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: To a gemologist, onyx is chalcedony in flat, parallel layers, classically black and white. Carvers cut through one layer to leave a pale figure on a dark ground. The honey or green "onyx" of bookends and chess sets is a different, much softer stone, banded calcite.
+  recognitionTips:
+    - Look for straight, sharply divided dark and white bands in a hard, waxy stone.
+    - True onyx scratches glass and does not react to vinegar.
+  localities: ["Rio Grande do Sul, Brazil", "Artigas, Uruguay", "Gujarat, India"]
+  lookalikes:
+    banded-calcite: A steel nail scratches banded calcite easily and cannot mark onyx.
+    agate: Follow the bands. They lie flat in onyx and curve around a center in agate.
+  traditions:
+    properties: Thought to support discipline and staying power.
+    symbolism: Self-mastery
+    chakra: Root
+    folklore: The name is Greek for fingernail. Medieval books of stones warned that it brought quarrels and bad dreams.
+
+- name: Black onyx
+  aliases: [Black chalcedony, Black agate]
+  stoneType: variety
+  parentId: onyx
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, sedimentary, igneous]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [black]
+  luster: [vitreous, waxy]
+  habit: [massive]
+  textures: [smooth]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Solid black chalcedony is scarce in nature, so almost all black onyx starts out gray. It is dyed, traditionally by soaking it in sugar and turning the sugar to carbon inside its pores. The color is permanent.
+  recognitionTips:
+    - Look for a perfectly even black stone with a high polish that feels cold in the hand.
+    - A strong light may reveal faint bands or a brownish gray edge.
+  localities: ["Rio Grande do Sul, Brazil", "Artigas, Uruguay", India]
+  lookalikes:
+    obsidian: Inspect a chip. Obsidian is as shiny as broken glass; black onyx breaks with a dull, waxy surface.
+    jet: Heft it. Jet feels warm and half as heavy; black onyx is cold and stony.
+  traditions:
+    properties: Worn as a shield against negativity and a support in grief.
+    symbolism: Resolve and remembrance
+    chakra: Root
+    folklore: Victorians wore it in mourning jewelry, and Art Deco designers set it against diamonds.
+
+- name: Red onyx
+  aliases: [Red agate]
+  stoneType: variety
+  parentId: onyx
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, sedimentary, igneous]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [red, orange, brown]
+  luster: [waxy, vitreous]
+  habit: [massive]
+  textures: [smooth, banded]
+  transparency: [translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Bead and gem sellers give this name to chalcedony of a deep, even red. It is usually gray agate that has been soaked in an iron solution and heated, so its pigment is the same iron oxide that colors natural carnelian.
+  recognitionTips:
+    - Look for a uniform cherry or brownish red that glows when backlit.
+    - A whole strand of beads in exactly one shade is a sign of treatment.
+  localities: ["Rio Grande do Sul, Brazil", "Gujarat, India"]
+  lookalikes:
+    carnelian: Backlight both. Natural carnelian is cloudy, uneven and more orange; red onyx is a uniform deep red.
+    red-jasper: A flashlight passes through red onyx and is blocked by red jasper.
+  traditions:
+    properties: Credited by enthusiasts with determination and steady effort.
+    symbolism: Persistence
+    chakra: Root
+    folklore: Its lore is modern. The staining method was perfected by the agate cutters of Idar-Oberstein, Germany, in the 1800s.
+
+- name: Green onyx
+  aliases: [Green agate]
+  stoneType: variety
+  parentId: onyx
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, sedimentary, igneous]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [green]
+  luster: [waxy, vitreous]
+  habit: [massive]
+  textures: [smooth]
+  transparency: [translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: In jewelry, green onyx is chalcedony dyed a rich green, usually with chromium salts. Decorators use the same name for a pale green banded calcite from Pakistan, which is far softer.
+  recognitionTips:
+    - Look for a very even, jellylike emerald green with no flecks or sparkle.
+    - If it has brown and cream bands and a nail scratches it, it is the calcite kind.
+  localities: ["Rio Grande do Sul, Brazil", "Gujarat, India"]
+  lookalikes:
+    chrysoprase: Compare in daylight. Chrysoprase is a cloudy apple green; green onyx is darker, bluer and uniform.
+    banded-calcite: A steel nail scratches green banded calcite but not green onyx.
+    emerald: Use a lens. Emerald is clear between its flaws; green onyx is evenly hazy.
+  traditions:
+    properties: Said to quiet worry and encourage patience.
+    symbolism: Composure
+    chakra: Heart
+    folklore: Indian astrologers today offer it as an affordable stand-in for emerald, the gem of the planet Mercury.
+
+- name: Sardonyx
+  stoneType: variety
+  parentId: onyx
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, sedimentary, igneous]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [brown, red, white, orange, black]
+  luster: [waxy, vitreous]
+  habit: [massive, nodular]
+  textures: [banded, smooth]
+  transparency: [translucent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Layers of reddish brown sard alternate with white chalcedony in this classic cameo stone. It is one of the August birthstones. Many modern pieces are stained to sharpen the contrast.
+  recognitionTips:
+    - Look for straight white stripes across rust red or chestnut brown.
+    - The dark layers glow against a light while the white ones stay dense.
+  localities: ["Gujarat, India", "Rio Grande do Sul, Brazil", Uruguay]
+  lookalikes:
+    carnelian: Check the side of the stone. Sardonyx has bold white layers; carnelian is nearly one color.
+    banded-calcite: Vinegar fizzes on a scratched spot of banded calcite and does nothing on sardonyx.
+  traditions:
+    properties: Associated with integrity, eloquence and a happy marriage.
+    symbolism: Honor
+    chakra: Root and Sacral
+    folklore: Pliny records that the general Scipio Africanus was the first Roman to wear it, setting a lasting fashion.
+
+- name: Agate
+  aliases: [Banded agate, Fortification agate]
+  stoneType: variety
+  parentId: chalcedony
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [igneous, hydrothermal, sedimentary]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [gray, brown, white, red, orange, blue]
+  luster: [waxy, vitreous]
+  habit: [nodular, massive, botryoidal]
+  textures: [banded, smooth]
+  transparency: [translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 5
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Band by band, chalcedony filled a gas bubble in old lava, each layer tracing the shape of the wall. The hard nodules survive long after the rock has crumbled, and turn up in river gravel and on beaches. Slices in vivid blue, pink or purple are dyed.
+  recognitionTips:
+    - Wet it and hold it to the light to see fine, curving bands in a translucent stone.
+    - Unbroken nodules have a dull, pitted rind, with a waxy shine where chipped.
+  localities: ["Rio Grande do Sul, Brazil", "Chihuahua, Mexico", "Idar-Oberstein, Germany", Botswana, "Oregon, USA"]
+  lookalikes:
+    jasper: Hold an edge to a flashlight. Agate glows, and jasper stays dark.
+    banded-calcite: A steel nail scratches banded calcite and only leaves a metal smear on agate.
+    dyed-agate: Look into the cracks. Dyed agate has vivid color pooled there; natural agate has muted color that follows its bands.
+  traditions:
+    properties: Thought to be a slow, steadying stone that brings balance.
+    symbolism: Stability and protection
+    chakra: Root
+    folklore: Theophrastus wrote around 300 BC that it came from the Achates River in Sicily, which gave it its name.
+
+- name: Blue lace agate
+  stoneType: variety
+  parentId: agate
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [blue, white, gray]
+  luster: [waxy, vitreous]
+  habit: [massive, botryoidal]
+  textures: [banded, smooth]
+  transparency: [translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Ruffled ribbons of powder blue and white make this agate easy to love and easy to name. It grew in veins instead of round nodules, often leaving a seam of tiny crystals down the middle. The classic material came from one farm in southern Namibia.
+  recognitionTips:
+    - Look for fine, wavy white bands on pale sky blue or lavender.
+    - Natural pieces are always pastel.
+  localities: ["Ysterputs farm, Namibia", "Ngabu, Malawi"]
+  lookalikes:
+    dyed-agate: Compare the blue. Dyed agate is inky, with color pooled in cracks; blue lace agate is soft and pale.
+    blue-calcite: A steel nail scratches blue calcite but not blue lace agate.
+  traditions:
+    properties: Believed to soften speech and ease hard conversations.
+    symbolism: Gentleness
+    chakra: Throat
+    folklore: George Swanson, who mined it from the 1960s, promoted it as a gem of ecology because it recalled Earth's clouds seen from space.
+
+- name: Crazy lace agate
+  aliases: [Mexican lace agate, Laughter stone]
+  stoneType: variety
+  parentId: agate
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, sedimentary]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [white, tan, red, yellow, gray]
+  luster: [waxy, vitreous]
+  habit: [massive]
+  textures: [banded, mottled]
+  transparency: [opaque, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Loops, eyes and zigzags crowd together in this vein agate from the limestone of northern Mexico. Some of its jagged bands trace crystals of other minerals that the silica coated and replaced. Iron oxides supply the reds and yellows, and blue or purple pieces are dyed.
+  recognitionTips:
+    - Look for tight, frilly bands that change direction every fraction of an inch.
+    - It is more opaque than most agates and may have small crystal-lined pits.
+  localities: ["Sierra Santa Lucía, Chihuahua, Mexico", "Ejido Benito Juárez, Chihuahua, Mexico"]
+  lookalikes:
+    ocean-jasper: Trace the pattern. Ocean jasper is made of separate round orbs; crazy lace agate has continuous twisting bands.
+    banded-calcite: A steel nail digs into banded calcite and skids over crazy lace agate.
+  traditions:
+    properties: Said to lift the mood and invite playfulness.
+    symbolism: Laughter
+    chakra: Sacral
+    folklore: Its nickname, the laughter stone, comes from the modern crystal trade.
+
+- name: Moss agate
+  aliases: [Green moss agate]
+  stoneType: variety
+  parentId: agate
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [igneous, hydrothermal, sedimentary]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [green, white, colorless, gray]
+  luster: [waxy, vitreous]
+  habit: [massive, nodular, dendritic]
+  textures: [mottled, smooth]
+  transparency: [translucent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: No plant was ever inside it. The "moss" is a tangle of green minerals such as celadonite and chlorite, suspended in clear or milky chalcedony and sometimes rusted to red. It is called an agate by custom, though it has no bands.
+  recognitionTips:
+    - Backlight it and look for green threads floating at different depths, like pondweed.
+    - Clear or milky windows separate the green tufts.
+  localities: ["Maharashtra, India", "Gujarat, India", "Oregon, USA", "Java, Indonesia"]
+  lookalikes:
+    dendritic-agate: Use a lens. Dendritic agate has flat black ferns; moss agate has green tangles in three dimensions.
+    bloodstone: A flashlight shows clear windows in moss agate, while bloodstone stays solid dark green.
+  traditions:
+    properties: Connected with new beginnings and closeness to nature.
+    symbolism: Growth and abundance
+    chakra: Heart
+    folklore: It is called the gardener's stone, echoing an ancient Greek poem that promised good harvests to a plowman who carried tree-patterned agate.
+
+- name: Dendritic agate
+  aliases: [Mocha stone, Tree agate, Dendrite agate]
+  stoneType: variety
+  parentId: agate
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [igneous, hydrothermal, sedimentary]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [white, gray, black, brown]
+  luster: [waxy, vitreous]
+  habit: [dendritic, massive, nodular]
+  textures: [mottled, smooth]
+  transparency: [translucent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Manganese and iron oxides crept between layers of pale chalcedony and branched like frost on a window. The little trees look like fossils but are entirely mineral. Cutters grind down to just above them to frame a miniature landscape.
+  recognitionTips:
+    - Look for crisp black or brown ferns inside a milky, translucent stone.
+    - Each fern lies in a thin plane under the surface and does not rub off.
+  localities: ["Ken River, Banda, India", "Yellowstone River, Montana, USA", Kazakhstan, Madagascar]
+  lookalikes:
+    moss-agate: Under a lens, moss agate holds tangled green threads; dendritic agate holds flat, dark branches.
+    opal: A quartz point easily scratches dendritic opal and barely marks dendritic agate.
+  traditions:
+    properties: Believed to reward patience with a full life.
+    symbolism: Plenty and deep roots
+    chakra: Heart
+    folklore: Georgian jewelers called it Mocha stone, after the Yemeni port. In India it is shajar, from the Arabic for "tree."
+
+- name: Fire agate
+  stoneType: variety
+  parentId: agate
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [brown, orange, red, green]
+  luster: [waxy, vitreous]
+  habit: [botryoidal, encrusting]
+  textures: [smooth, mottled]
+  transparency: [translucent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Films of iron oxide, thin enough to split light into colors, lie buried in bubbly brown chalcedony. A carver must follow each bubble by hand to expose the fire, and a moment's extra grinding destroys it. It comes from the volcanic deserts of Mexico and the American Southwest.
+  recognitionTips:
+    - Wet it in sunlight and look for rounded bubbles of orange, green and gold under a brown surface.
+    - Rough pieces often wear a cap of white chalcedony.
+  localities: ["Calvillo, Aguascalientes, Mexico", "Deer Creek, Arizona, USA", "Slaughter Mountain, Arizona, USA"]
+  lookalikes:
+    boulder-opal: Tilt it. Boulder opal flashes in veins and patches; fire agate glows over rounded domes.
+    ammolite: With a lens, ammolite is a flat, cracked mosaic; fire agate has depth and a bubbly form.
+  traditions:
+    properties: Said to kindle passion and turn ill will back on its sender.
+    symbolism: The inner flame
+    chakra: Root and Sacral
+    folklore: It became known to cutters only in the mid-20th century, so its lore is modern.
+
+- name: Grape agate
+  aliases: [Grape chalcedony, Botryoidal amethyst, Manakarra grape agate]
+  stoneType: variety
+  parentId: quartz
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, igneous]
+  mohs: [6.5, 7]
+  density: [2.58, 2.65]
+  streak: White
+  streakColors: [white]
+  colors: [purple, green, gray, white]
+  luster: [vitreous, dull]
+  habit: [botryoidal]
+  textures: [fine-grained, crystalline]
+  transparency: [translucent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Bunches of little purple balls grew in clay-filled gaps between pillows of undersea lava on Sulawesi. Despite the trade name it is not an agate. Each ball is a spray of tiny amethyst crystals radiating from a center.
+  recognitionTips:
+    - Look for a cluster of purple spheres, each about the size of a peppercorn.
+    - The spheres have a sugary sparkle, and some are gray-green.
+  localities: ["Mamuju area, West Sulawesi, Indonesia"]
+  lookalikes:
+    fluorite: A steel nail scratches rounded purple fluorite but not grape agate.
+    smithsonite: Heft it. Smithsonite is heavy, with merged pearly mounds; grape agate is lighter, with separate frosted balls.
+  traditions:
+    properties: Enthusiasts keep it for meditation and dream recall.
+    symbolism: Togetherness
+    chakra: Third eye and Crown
+    folklore: It appeared at mineral shows around 2016, and its lore is just as new.
+
+- name: Botswana agate
+  stoneType: variety
+  parentId: agate
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [igneous, hydrothermal]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [gray, pink, white, brown, purple]
+  luster: [waxy, vitreous]
+  habit: [nodular]
+  textures: [banded, smooth]
+  transparency: [translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Few agates have finer lines than these small nodules, which weather out of basalt about 180 million years old. Smoky gray, mauve and dusty pink alternate with crisp white. Apricot-colored pieces have often been heated.
+  recognitionTips:
+    - Look for many hair-thin white bands in soft gray, brown or pink.
+    - In good pieces a shadow seems to move between the bands as you tilt the stone.
+  localities: ["Bobonong, Botswana", "Tuli Block, Botswana"]
+  lookalikes:
+    lake-superior-agate: Compare them wet. Lake Superior agate is rust red and orange; Botswana agate is gray and mauve.
+    sardonyx: Follow the bands. Sardonyx has a few thick, flat ones; Botswana agate has many fine, curved ones.
+  traditions:
+    properties: Thought to bring comfort during change or loneliness.
+    symbolism: Consolation
+    chakra: Root
+    folklore: Modern sellers call it the sunset stone and say that it keeps a little daylight through the night.
+
+- name: Lake Superior agate
+  aliases: [Laker]
+  stoneType: variety
+  parentId: agate
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [igneous, hydrothermal]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [red, orange, white, brown, gray]
+  luster: [waxy, vitreous]
+  habit: [nodular]
+  textures: [banded, smooth]
+  transparency: [translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: These iron-red agates formed in lava that poured out 1.1 billion years ago, when North America nearly split apart. Ice Age glaciers plucked them loose and spread them across the upper Midwest, so gravel pits can be better hunting than the lakeshore.
+  recognitionTips:
+    - Look for a waxy red-brown pebble with tight red and white bands showing at a worn edge.
+    - Walk toward a low sun and watch for a glow among the gravel. The husk is often pitted.
+  localities: ["Moose Lake, Minnesota, USA", "Keweenaw Peninsula, Michigan, USA", "Northern Wisconsin, USA", "Michipicoten Island, Ontario, Canada"]
+  lookalikes:
+    red-jasper: A flashlight makes Lake Superior agate glow, while red jasper stays opaque.
+    chert: Check a chipped edge. Banded chert is dull with blurry stripes; Lake Superior agate is waxy with sharp lines.
+  traditions:
+    properties: Carried as a token of resilience and of attachment to home.
+    symbolism: Endurance
+    chakra: Root
+    folklore: Minnesota made it the state gemstone in 1969.
+
+- name: Flower agate
+  aliases: [Cherry blossom agate, Sakura agate]
+  stoneType: variety
+  parentId: agate
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [igneous, hydrothermal]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [pink, tan, white, gray]
+  luster: [waxy, vitreous]
+  habit: [massive, nodular]
+  textures: [mottled, smooth]
+  transparency: [translucent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Opaque cream and peach plumes billow through clearer chalcedony, and where the saw cuts across them they open like blossoms. It comes from Madagascar and is mostly sold as palm stones and towers. Bright green or blue pieces may be dyed.
+  recognitionTips:
+    - Look for puffy, petal-like clusters floating in a pale pink, translucent base.
+    - Small pockets of sparkling quartz are common.
+  localities: [Madagascar]
+  lookalikes:
+    plume-agate: Use a lens. Plume agate has long feathers, often dark or red; flower agate has short, rounded cream puffs.
+    ocean-jasper: Look at the spots. Ocean jasper has neat concentric circles; flower agate has ragged petals.
+  traditions:
+    properties: Said to encourage people to nurture their plans from seed to bloom.
+    symbolism: Blossoming
+    chakra: Heart and Root
+    folklore: It entered the crystal trade in the late 2010s, and its meanings date from then.
+
+- name: Turritella agate
+  aliases: [Elimia agate]
+  stoneType: variety
+  parentId: agate
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [sedimentary]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [brown, black, tan, white]
+  luster: [waxy, vitreous]
+  habit: [massive]
+  textures: [fragmental, mottled]
+  transparency: [opaque, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Snail shells piled up in a Wyoming lake about 50 million years ago and were turned to chalcedony. The name is a mistake that stuck. Turritella lives in the sea, and these are the freshwater snail Elimia tenera.
+  recognitionTips:
+    - Look for pale, pointed spiral shells packed in dark brown stone.
+    - Shells cut crosswise appear as rings, often filled with translucent agate.
+  localities: ["Wamsutter, Wyoming, USA", "Green River Basin, Wyoming, USA"]
+  lookalikes:
+    fossiliferous-limestone: A steel nail scratches fossiliferous limestone but not turritella agate.
+    coquina: Rub it. Coquina is porous and sheds shell bits; turritella agate is solid and flinty.
+  traditions:
+    properties: Believed to connect its keeper with ancestors and homeland.
+    symbolism: Memory of the past
+    chakra: Root
+    folklore: Rockhounds named it in the 20th century, and its lore is more recent still.
+
+- name: Plume agate
+  aliases: [Feather agate]
+  stoneType: variety
+  parentId: agate
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [igneous, hydrothermal]
+  mohs: [6.5, 7]
+  density: [2.58, 2.64]
+  streak: White
+  streakColors: [white]
+  colors: [white, red, yellow, black, brown]
+  luster: [waxy, vitreous]
+  habit: [massive, nodular, dendritic]
+  textures: [mottled, smooth]
+  transparency: [translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Feathery growths of iron or manganese minerals rose from the wall of a cavity and were preserved in clear chalcedony. The rough often looks drab, and the plumes appear only when it is sliced thin.
+  recognitionTips:
+    - Backlight it and look for soft, full shapes like ostrich feathers or puffs of smoke.
+    - The plumes usually grow inward from one edge.
+  localities: ["Graveyard Point, Oregon, USA", "Woodward Ranch, Texas, USA", "Priday beds, Oregon, USA", "Del Norte, Colorado, USA"]
+  lookalikes:
+    moss-agate: Under a lens, moss agate is a tangle of threads; plume agate has separate feathers rooted at an edge.
+    dendritic-agate: View it from the side. The ferns of dendritic agate are paper flat; those of plume agate have thickness.
