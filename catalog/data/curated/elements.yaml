@@ -1,0 +1,391 @@
+- name: Gold
+  aliases: [Native gold, Gold nugget]
+  stoneType: mineral
+  family: Native elements
+  chemicalClass: native-element
+  formula: Au
+  formation: [hydrothermal, sedimentary]
+  mohs: [2.5, 3]
+  density: [15.6, 19.3]
+  streak: Shining golden yellow
+  streakColors: [yellow]
+  colors: [gold]
+  luster: [metallic]
+  habit: [massive, dendritic, granular, octahedral]
+  textures: [smooth, crystalline]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: cubic
+  rarity: rare
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Gold grows as threads and leaves in quartz veins, then weathers out and settles in stream gravel. It never tarnishes, so a nugget shines as brightly in the creek as in a display case. Nearly all natural gold holds some silver.
+  recognitionTips:
+    - Look for a buttery yellow that stays bright in the shade and from every angle.
+    - A pin dents or bends a flake instead of shattering it.
+    - It is the last thing left in the bottom of a pan.
+  localities: ['Mother Lode, California, USA', 'Victoria, Australia', 'Witwatersrand, South Africa', 'Klondike, Yukon, Canada']
+  lookalikes:
+    pyrite: Rub it on unglazed tile. Gold leaves a shining yellow line, pyrite a greenish black one.
+    chalcopyrite: Under a pin, gold dents while chalcopyrite crumbles to dark powder.
+    biotite: Swirl the flakes in water. Weathered biotite drifts about, but gold drops at once.
+  traditions:
+    properties: Enthusiasts link gold with confidence, generosity and success.
+    symbolism: The sun, wealth and things that last
+    chakra: Solar plexus
+    folklore: Ancient Egyptians described the flesh of their gods as gold and covered royal mummies with it.
+
+- name: Silver
+  aliases: [Native silver, Wire silver]
+  stoneType: mineral
+  family: Native elements
+  chemicalClass: native-element
+  formula: Ag
+  formation: [hydrothermal]
+  mohs: [2.5, 3]
+  density: [10.1, 11.1]
+  streak: Shining silver white
+  streakColors: [white, gray]
+  colors: [silver, gray, black]
+  luster: [metallic]
+  habit: [dendritic, massive]
+  textures: [smooth, crystalline]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: cubic
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Native silver curls out of ore veins as wires, sheets and fernlike branches. Sulfur in the air darkens it quickly, so a real find is more often black than bright.
+  recognitionTips:
+    - Look for twisted wires or branches, tarnished gray to black and bright white where worn.
+    - Thin pieces bend without snapping and feel heavy for their size.
+  localities: ['Kongsberg, Norway', 'Freiberg, Germany', 'Cobalt, Ontario, Canada', 'Batopilas, Mexico']
+  lookalikes:
+    galena: Check a broken edge. Silver is torn and jagged, while galena steps down in little cubes.
+    platinum: Old silver wears a dark tarnish; platinum stays bright and is much denser.
+    acanthite: A scratch on silver is bright white, but acanthite is dark gray right through.
+  traditions:
+    properties: Often worn in the belief that it sharpens intuition and invites reflection.
+    symbolism: The moon and purity
+    chakra: Third eye
+    folklore: Alchemists called silver Luna and wrote it with the sign of the crescent moon.
+
+- name: Copper
+  aliases: [Native copper, Float copper]
+  stoneType: mineral
+  family: Native elements
+  chemicalClass: native-element
+  formula: Cu
+  formation: [hydrothermal, sedimentary]
+  mohs: [2.5, 3]
+  density: [8.9, 8.95]
+  streak: Shining copper red
+  streakColors: [red, red-brown]
+  colors: [orange, brown, red, green]
+  luster: [metallic]
+  habit: [dendritic, massive]
+  textures: [smooth, crystalline]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: cubic
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: One of the few metals found ready to use, native copper fills cracks and gas holes in old lava flows. Glaciers dragged lumps of it from Lake Superior across the Midwest, where they still turn up under a green crust.
+  recognitionTips:
+    - Look for heavy, ragged metal the color of a penny, often patched with green or brown.
+    - Edges bend rather than break, and a magnet ignores it.
+  localities: ['Keweenaw Peninsula, Michigan, USA', 'Ray, Arizona, USA', 'Corocoro, Bolivia', 'Dzhezkazgan, Kazakhstan']
+  lookalikes:
+    gold: A fresh scratch is salmon pink on copper and yellow on gold, which never turns green.
+    nickeline: Look at the edges. Copper is bent and ragged; nickeline is paler and chipped like stone.
+    bornite: Copper leaves a shining red streak, bornite a grayish black one.
+  traditions:
+    properties: Crystal workers regard it as a conductor of intention and often wrap other stones in it.
+    symbolism: Love and connection
+    chakra: Sacral
+    folklore: Alchemists assigned copper to Venus, whose island of Cyprus also gave the metal its name.
+
+- name: Platinum
+  aliases: [Native platinum]
+  stoneType: mineral
+  family: Native elements
+  chemicalClass: native-element
+  formula: Pt
+  formation: [igneous, sedimentary]
+  mohs: [4, 4.5]
+  density: [14, 21.5]
+  streak: Shining steel gray
+  streakColors: [gray, white]
+  colors: [silver, gray]
+  luster: [metallic]
+  habit: [granular, massive, cubic]
+  textures: [smooth]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: cubic
+  rarity: very-rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: null
+  uvFluorescent: false
+  summary: Platinum crystallizes in dark, magnesium-rich igneous rocks and collects in rivers as small, very heavy grains. Natural pieces are alloyed with iron, sometimes enough to answer a magnet. Spaniards in Colombia named it platina, little silver.
+  recognitionTips:
+    - Look for untarnished steel-gray grains that stay in the pan with gold.
+    - A grain flattens under pressure instead of crumbling.
+  localities: ['Ural Mountains, Russia', 'Chocó, Colombia', 'Bushveld Complex, South Africa', 'Goodnews Bay, Alaska, USA']
+  lookalikes:
+    silver: Silver tarnishes black and a copper coin marks it; platinum does neither.
+    galena: Through a lens, platinum grains are rounded and dented, while galena shows square cleavage steps.
+
+- name: Electrum
+  aliases: [Argentian gold]
+  stoneType: variety
+  parentId: gold
+  family: Native elements
+  chemicalClass: native-element
+  formula: (Au,Ag)
+  formation: [hydrothermal, sedimentary]
+  mohs: [2.5, 3]
+  density: [12.5, 15.6]
+  streak: Shining pale yellow
+  streakColors: [yellow]
+  colors: [gold, silver]
+  luster: [metallic]
+  habit: [dendritic, massive, granular]
+  textures: [smooth, crystalline]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: cubic
+  rarity: rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: When natural gold holds more than about a fifth silver, it turns pale and is called electrum. It is typical of shallow veins in volcanic country, where it forms delicate leaves and wires.
+  recognitionTips:
+    - Look for soft metal leaves of a pale, slightly greenish yellow in quartz.
+    - It bends like gold but may show a faint tarnish.
+  localities: ['Round Mountain, Nevada, USA', 'Comstock Lode, Nevada, USA', 'Roșia Montană, Romania']
+  lookalikes:
+    gold: Side by side, gold is a rich yellow and electrum is a whitish one.
+    pyrite: Electrum dents under a pin; pyrite resists it and scratches glass.
+  traditions:
+    properties: Some treat it as a union of the qualities credited to gold and silver.
+    symbolism: Sun and moon together
+    chakra: null
+    folklore: Some of the first coins were struck from electrum in Lydia, in today's Turkey, around 600 BC.
+
+- name: Bismuth
+  aliases: [Native bismuth]
+  stoneType: mineral
+  family: Native elements
+  chemicalClass: native-element
+  formula: Bi
+  formation: [hydrothermal, igneous]
+  mohs: [2, 2.5]
+  density: [9.7, 9.83]
+  streak: Silver white
+  streakColors: [white, gray]
+  colors: [silver, pink, gray]
+  luster: [metallic]
+  habit: [massive, granular, dendritic]
+  textures: [crystalline]
+  transparency: [opaque]
+  cleavage: perfect
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Natural bismuth is a soft, heavy metal with a faint blush of pink, found in veins with cobalt, silver and tin ores. The rainbow staircases in shops are the same element, but they are grown from molten metal.
+  recognitionTips:
+    - Look for pinkish silver cleavage faces with a yellowish or iridescent tarnish.
+    - It comes as irregular masses in rock and almost never as distinct crystals.
+  localities: ['Schneeberg, Germany', 'Cobalt, Ontario, Canada', 'Tasna, Bolivia', 'Wolfram Camp, Queensland, Australia']
+  lookalikes:
+    lab-grown-bismuth: Square, hollow steps mean lab-grown bismuth; natural bismuth is a lump or vein in rock.
+    antimony: In daylight, bismuth has a pink cast and antimony is a cold tin white.
+
+- name: Arsenic
+  aliases: [Native arsenic]
+  stoneType: mineral
+  family: Native elements
+  chemicalClass: native-element
+  formula: As
+  formation: [hydrothermal]
+  mohs: [3.5, 3.5]
+  density: [5.63, 5.78]
+  streak: Gray
+  streakColors: [gray, black]
+  colors: [gray, black, silver]
+  luster: [metallic, dull]
+  habit: [botryoidal, massive, granular]
+  textures: [fine-grained, layered]
+  transparency: [opaque]
+  cleavage: perfect
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  hazards: [arsenic]
+  summary: Native arsenic builds rounded crusts in silver and cobalt veins, layered like an onion. It is tin white when fresh but soon dulls to near black. Both the element and its white coating are poisonous, so keep it boxed.
+  recognitionTips:
+    - Look for heavy, dark gray mounds made of thin curved shells.
+    - A white powdery bloom is arsenic oxide. Do not touch it.
+  localities: ['St. Andreasberg, Germany', 'Jáchymov, Czechia', 'Akatani, Japan']
+  lookalikes:
+    antimony: Old surfaces of arsenic are nearly black, while antimony stays pale and bright.
+    goethite: On an existing break, arsenic shows gray shells and goethite shows brown radiating fibers.
+
+- name: Antimony
+  aliases: [Native antimony]
+  stoneType: mineral
+  family: Native elements
+  chemicalClass: native-element
+  formula: Sb
+  formation: [hydrothermal]
+  mohs: [3, 3.5]
+  density: [6.61, 6.71]
+  streak: Gray
+  streakColors: [gray]
+  colors: [silver, gray]
+  luster: [metallic]
+  habit: [massive, granular, botryoidal]
+  textures: [crystalline]
+  transparency: [opaque]
+  cleavage: perfect
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  hazards: [antimony]
+  summary: Most antimony is locked up in stibnite, but in veins short of sulfur it appears on its own. It looks like a bright metal and yet is too brittle to bend.
+  recognitionTips:
+    - Look for tin-white masses that flash with many small, flat cleavage faces.
+    - A chalky white or yellow crust often covers weathered parts.
+  localities: ['Lake George, New Brunswick, Canada', 'Kern County, California, USA', 'Allemont, France', 'Seinäjoki, Finland']
+  lookalikes:
+    stibnite: Stibnite grows in long gray blades; antimony forms whiter, blocky grains.
+    bismuth: 'Compare the tint in daylight: antimony is tin white, bismuth pinkish.'
+
+- name: Sulfur
+  aliases: [Sulphur, Native sulfur, Brimstone]
+  stoneType: mineral
+  family: Native elements
+  chemicalClass: native-element
+  formula: S₈
+  formation: [sedimentary, igneous, hydrothermal]
+  mohs: [1.5, 2.5]
+  density: [2.05, 2.09]
+  streak: White to pale yellow
+  streakColors: [white, yellow]
+  colors: [yellow]
+  luster: [resinous, greasy]
+  habit: [pyramidal, encrusting, massive, tabular]
+  textures: [crystalline, earthy]
+  transparency: [translucent, transparent]
+  cleavage: poor
+  crystalSystem: orthorhombic
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Few minerals are as easy to spot as lemon-yellow sulfur. It crusts volcanic vents and grows in large crystals where bacteria have broken down buried gypsum. The warmth of a hand can be enough to crack a good crystal.
+  recognitionTips:
+    - Look for a bright lemon-yellow stone that feels very light and shines like resin.
+    - Many pieces carry a faint smell of matches.
+  localities: ['Agrigento, Sicily, Italy', 'El Desierto, Bolivia', 'Kawah Ijen, Indonesia', 'Machów, Poland']
+  lookalikes:
+    orpiment: Orpiment shows pearly golden sheets, while sulfur is lighter and breaks in curves.
+    calcite: Yellow calcite fizzes in vinegar and has flat cleavages; sulfur has neither trait.
+  traditions:
+    properties: In folk magic it is believed to drive off ill will.
+    symbolism: Fire and transformation
+    chakra: Solar plexus
+    folklore: In the Odyssey, Odysseus calls for sulfur to purify his hall after defeating the suitors.
+
+- name: Graphite
+  aliases: [Plumbago, Black lead]
+  stoneType: mineral
+  family: Native elements
+  chemicalClass: native-element
+  formula: C
+  formation: [metamorphic, igneous]
+  mohs: [1, 2]
+  density: [2.09, 2.23]
+  streak: Black to steel gray
+  streakColors: [black, gray]
+  colors: [gray, black, silver]
+  luster: [metallic, dull]
+  habit: [massive, micaceous, tabular]
+  textures: [layered, earthy]
+  transparency: [opaque]
+  cleavage: perfect
+  crystalSystem: hexagonal
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: The lead in a pencil is graphite, pure carbon stacked in sheets that slide apart at a touch. Most forms when organic matter in sediment is cooked during metamorphism. Diamond is the same element, packed differently.
+  recognitionTips:
+    - It feels slippery, smudges your fingers and writes on paper.
+    - For something so metallic looking, it is surprisingly light.
+  localities: ['Borrowdale, England', 'Bogala, Sri Lanka', 'Ticonderoga, New York, USA']
+  lookalikes:
+    molybdenite: Molybdenite is bluer and twice as dense; graphite is light and marks paper plain black.
+    shungite: A fingernail digs into graphite but slides over shungite.
+    specularite: The streak of graphite is black, that of specularite red-brown.
+
+- name: Diamond
+  aliases: [Rough diamond, Bort]
+  stoneType: mineral
+  family: Native elements
+  chemicalClass: native-element
+  formula: C
+  formation: [igneous, metamorphic]
+  mohs: [10, 10]
+  density: [3.5, 3.53]
+  streak: Too hard to leave a streak
+  streakColors: [white]
+  colors: [colorless, yellow, brown, gray, black]
+  luster: [adamantine, greasy]
+  habit: [octahedral, dodecahedral, cubic]
+  textures: [crystalline, smooth]
+  transparency: [transparent, translucent]
+  cleavage: perfect
+  crystalSystem: cubic
+  rarity: very-rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: 'The hardest mineral is carbon that crystallized about 100 miles down and rode to the surface in kimberlite eruptions. Most diamonds are more than a billion years old. Hard does not mean unbreakable: a sharp blow can split one.'
+  recognitionTips:
+    - Rough stones are small, rounded octahedrons with an oily, almost metallic shine.
+    - A lens often shows tiny triangular pits on the faces.
+    - Scratching glass proves little, since quartz does that too.
+  localities: ['Kimberley, South Africa', 'Jwaneng, Botswana', 'Mirny, Russia', 'Murfreesboro, Arkansas, USA']
+  lookalikes:
+    herkimer-diamond: 'Count the faces meeting at a tip: four on a diamond octahedron, six on a Herkimer diamond, which is quartz.'
+    cubic-zirconia: On a scale, cubic zirconia weighs about 1.7 times as much as a diamond of the same size.
+    zircon: Through a lens, the back facets of zircon look doubled and those of diamond single.
+  traditions:
+    properties: Believed to bring clarity and to strengthen resolve.
+    symbolism: Constancy and invincibility
+    chakra: Crown
+    folklore: The name comes from the Greek adamas, unconquerable. Pliny wrongly claimed that a diamond would shatter the anvil before it broke.
