@@ -1,0 +1,44 @@
+import { catalogStoneSchema, stoneIdSchema } from '@lapidex/domain';
+import { z } from 'zod';
+import { rangeSchema } from '../range.ts';
+
+const { shape } = catalogStoneSchema;
+/** Null means that the result is not documented or differs between specimens. */
+const homeTestResultSchema = z.boolean().nullable();
+
+/** One entry of a file in `data/curated/`. Its id is the slug of `name`. */
+export const curatedStoneSchema = z.strictObject({
+  name: shape.name,
+  aliases: shape.aliases.default([]),
+  stoneType: shape.stoneType,
+  parentId: shape.parentId.default(null),
+  family: shape.family,
+  chemicalClass: shape.chemicalClass,
+  formula: shape.formula.default(null),
+  formation: shape.formation,
+  mohs: rangeSchema,
+  density: rangeSchema,
+  streak: shape.streak,
+  streakColors: shape.streakColors,
+  colors: shape.colors,
+  luster: shape.luster,
+  habit: shape.habit.min(1),
+  textures: shape.textures.min(1),
+  transparency: shape.transparency.min(1),
+  cleavage: shape.cleavage,
+  crystalSystem: shape.crystalSystem,
+  rarity: shape.rarity,
+  /** How often people find or buy it: 5 is quartz or granite, 1 is a specialist's stone. */
+  prevalence: z.int().min(1).max(5),
+  fizzesVinegar: homeTestResultSchema,
+  magnetic: homeTestResultSchema,
+  uvFluorescent: homeTestResultSchema,
+  hazards: shape.hazards.default([]),
+  summary: z.string().min(60).max(420),
+  recognitionTips: z.array(z.string().min(15).max(170)).min(2).max(3),
+  localities: shape.localities,
+  /** Maps the id of each look-alike to the tip that distinguishes it from this stone. */
+  lookalikes: z.record(stoneIdSchema, z.string().min(20).max(220)),
+  traditions: shape.traditions.default(null),
+});
+export type CuratedStone = z.infer<typeof curatedStoneSchema>;

@@ -1,0 +1,3 @@
+export * from './catalogStone.ts';
+export * from './slug.ts';
+export * from './vocabulary.ts';
