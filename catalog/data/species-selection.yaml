@@ -1,0 +1,2 @@
+includedIds: []
+excludedIds: []

@@ -1,0 +1,28 @@
+import { HAZARDS, type CatalogStone, type ChemicalClass, type Hazard } from '@lapidex/domain';
+import { intersection } from 'es-toolkit';
+import { listElements } from './elements.ts';
+
+type HazardInput = Pick<CatalogStone, 'formula' | 'chemicalClass' | 'family' | 'habit' | 'hazards'>;
+
+const SALT_CLASSES: ChemicalClass[] = ['carbonate', 'sulfate', 'halide', 'phosphate', 'borate'];
+const ASBESTOS_FAMILIES = ['Amphibole family', 'Serpentine family'];
+/** These phosphates hold little copper, and do not release it. */
+const LOW_COPPER_FAMILY = 'Turquoise family';
+
+/** Returns the documented `stone.hazards` together with those that follow from the formula and the habit. */
+export function deriveHazards({ formula, chemicalClass, family, habit, hazards }: HazardInput): Hazard[] {
+  const elements = listElements(formula ?? '');
+  const isDerived: Partial<Record<Hazard, boolean>> = {
+    lead: elements.includes('Pb'),
+    mercury: elements.includes('Hg'),
+    arsenic: elements.includes('As'),
+    thallium: elements.includes('Tl'),
+    antimony: elements.includes('Sb'),
+    cadmium: elements.includes('Cd'),
+    chromate: /CrO₄|Cr₂O₇|Cr⁶⁺/.test(formula ?? ''),
+    copper: elements.includes('Cu') && SALT_CLASSES.includes(chemicalClass) && family !== LOW_COPPER_FAMILY,
+    radioactive: elements.includes('U') || elements.includes('Th'),
+    asbestos: ASBESTOS_FAMILIES.includes(family) && intersection(habit, ['fibrous', 'acicular']).length > 0,
+  };
+  return HAZARDS.filter((hazard) => hazards.includes(hazard) || isDerived[hazard]);
+}

@@ -1,0 +1,18 @@
+import { isSameDensity, isSameHardness } from '../facts/agreement.ts';
+import { VOTED_PROPERTIES, type MineralFacts } from '../facts/mineralFacts.ts';
+import type { CuratedStone } from './curatedStone.ts';
+
+/** Describes each value of `stone` that differs from the one that the sources selected. */
+export function listCuratedDisagreements(stone: CuratedStone, facts: MineralFacts): string[] {
+  const isConsistent = {
+    mohs: !facts.mohs || isSameHardness(stone.mohs, facts.mohs),
+    density: !facts.density || isSameDensity(stone.density, facts.density),
+    crystalSystem:
+      !facts.crystalSystem || ['not-applicable', facts.crystalSystem].includes(stone.crystalSystem),
+  };
+  return VOTED_PROPERTIES.filter(
+    (property) => !isConsistent[property] && !facts.disputedProperties.includes(property),
+  ).map(
+    (property) => `${stone.name}: ${property} is ${stone[property]}, the sources give ${facts[property]}`,
+  );
+}

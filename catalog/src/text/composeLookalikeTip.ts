@@ -1,0 +1,99 @@
+import type { HomeTest, StreakColor } from '@lapidex/domain';
+import { compact, intersection, lowerFirst, round } from 'es-toolkit';
+import { formatHardness, HABIT_NOUNS, isSafeToTest, type StoneFacts } from './wording.ts';
+
+/** Returns a sentence on how `lookalike` differs from `stone`, or undefined when the test does not separate them. */
+type Comparison = (stone: StoneFacts, lookalike: StoneFacts) => string | undefined;
+
+const MAXIMUM_SENTENCE_COUNT = 2;
+const MINIMUM_HARDNESS_GAP = 1;
+const MINIMUM_DENSITY_RATIO = 1.25;
+const STREAK_PLATE_HARDNESS = 7;
+/** Streaks within one of these sets are too alike to tell apart. */
+const SIMILAR_STREAKS: StreakColor[][] = [
+  ['white', 'gray'],
+  ['gray', 'black'],
+  ['brown', 'red-brown', 'red'],
+  ['brown', 'orange', 'yellow'],
+];
+
+function hasOverlap<Value>(first: Value[], second: Value[]): boolean {
+  return intersection(first, second).length > 0;
+}
+
+function compareHardness(stone: StoneFacts, lookalike: StoneFacts): string | undefined {
+  const isHarder = lookalike.mohsMin - stone.mohsMax >= MINIMUM_HARDNESS_GAP;
+  const isSofter = stone.mohsMin - lookalike.mohsMax >= MINIMUM_HARDNESS_GAP;
+  const values = `${formatHardness(lookalike)} against ${formatHardness(stone)}`;
+  if (isHarder) return `${lookalike.name} is harder, ${values}, so it scratches ${lowerFirst(stone.name)}.`;
+  return isSofter
+    ? `${lookalike.name} is softer, ${values}, so ${lowerFirst(stone.name)} scratches it.`
+    : undefined;
+}
+
+function compareStreak(stone: StoneFacts, lookalike: StoneFacts): string | undefined {
+  const leavesStreak = [stone, lookalike].every(
+    ({ mohsMax, streakColors }) => mohsMax < STREAK_PLATE_HARDNESS && streakColors.length > 0,
+  );
+  const isSimilar = [stone.streakColors, ...SIMILAR_STREAKS].some(
+    (colors) => hasOverlap(colors, stone.streakColors) && hasOverlap(colors, lookalike.streakColors),
+  );
+  if (!leavesStreak || isSimilar) return undefined;
+  return `On unglazed tile, ${lowerFirst(lookalike.name)} streaks ${lookalike.streakColors[0]} and ${lowerFirst(stone.name)} streaks ${lowerFirst(stone.streak)}.`;
+}
+
+function compareDensity(stone: StoneFacts, lookalike: StoneFacts): string | undefined {
+  const ratio = lookalike.densityGcc / stone.densityGcc;
+  if (Math.max(ratio, 1 / ratio) < MINIMUM_DENSITY_RATIO) return undefined;
+  const values = `${round(lookalike.densityGcc, 1)} against ${round(stone.densityGcc, 1)} g/cm³`;
+  return `For its size, ${lowerFirst(lookalike.name)} is ${ratio > 1 ? 'heavier' : 'lighter'} than ${lowerFirst(stone.name)}: ${values}.`;
+}
+
+/** `predicate` completes "Calcite ..." for the stone whose result is positive. */
+function createHomeTestComparison(homeTest: HomeTest, predicate: string): Comparison {
+  return (stone, lookalike) => {
+    const isRecorded = [stone, lookalike].every(
+      ({ unrecordedTraits }) => !unrecordedTraits.includes(homeTest),
+    );
+    if (!isRecorded || stone[homeTest] === lookalike[homeTest]) return undefined;
+    const [positive, negative] = stone[homeTest] ? [stone, lookalike] : [lookalike, stone];
+    return `${positive.name} ${predicate}, while ${lowerFirst(negative.name)} does not.`;
+  };
+}
+
+function compareCleavage(stone: StoneFacts, lookalike: StoneFacts): string | undefined {
+  const cleaving = [stone, lookalike].find(({ cleavage }) => cleavage === 'perfect');
+  const fracturing = [stone, lookalike].find(({ cleavage }) => cleavage === 'none' || cleavage === 'poor');
+  if (!cleaving || !fracturing) return undefined;
+  return `Look at an already broken edge: ${lowerFirst(cleaving.name)} shows smooth, flat faces and ${lowerFirst(fracturing.name)} does not.`;
+}
+
+function compareHabit(stone: StoneFacts, lookalike: StoneFacts): string | undefined {
+  const [habit] = stone.habit;
+  const [lookalikeHabit] = lookalike.habit;
+  if (!habit || !lookalikeHabit) return undefined;
+  if (lookalike.habit.includes(habit) || stone.habit.includes(lookalikeHabit)) return undefined;
+  return `Compare the shapes: ${lowerFirst(lookalike.name)} usually forms ${HABIT_NOUNS[lookalikeHabit]}, while ${lowerFirst(stone.name)} forms ${HABIT_NOUNS[habit]}.`;
+}
+
+/** These scratch, powder or wet the stones. */
+const DESTRUCTIVE_COMPARISONS = [
+  compareHardness,
+  createHomeTestComparison('fizzesVinegar', 'fizzes in vinegar'),
+  compareStreak,
+];
+const NONDESTRUCTIVE_COMPARISONS = [
+  createHomeTestComparison('magnetic', 'pulls on a magnet'),
+  compareDensity,
+  compareCleavage,
+  createHomeTestComparison('uvFluorescent', 'often glows under an ultraviolet lamp'),
+  compareHabit,
+];
+
+/** Names the best tests that tell `lookalike` from `stone`. Returns undefined when no safe test does. */
+export function composeLookalikeTip(stone: StoneFacts, lookalike: StoneFacts): string | undefined {
+  const isSafe = isSafeToTest(stone) && isSafeToTest(lookalike);
+  const comparisons = [...(isSafe ? DESTRUCTIVE_COMPARISONS : []), ...NONDESTRUCTIVE_COMPARISONS];
+  const sentences = compact(comparisons.map((comparison) => comparison(stone, lookalike)));
+  return sentences.slice(0, MAXIMUM_SENTENCE_COUNT).join(' ') || undefined;
+}

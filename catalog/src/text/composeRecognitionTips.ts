@@ -1,0 +1,98 @@
+import type { Cleavage, Transparency } from '@lapidex/domain';
+import { compact, lowerFirst, round, without } from 'es-toolkit';
+import {
+  COLOR_ADJECTIVES,
+  formatHardness,
+  HABIT_NOUNS,
+  isSafeToTest,
+  joinWithAnd,
+  joinWithOr,
+  LUSTER_ADJECTIVES,
+  type StoneFacts,
+} from './wording.ts';
+
+const MAXIMUM_TIP_COUNT = 3;
+const MAXIMUM_LISTED_COUNTS = { colors: 3, habit: 2, luster: 2 };
+const MOHS_OF_TOOL = { fingernail: 2.5, coin: 3.5, glass: 5.5, quartz: 7 };
+const DENSITY_THRESHOLDS = { light: 2.1, heavy: 3.5, veryHeavy: 6 };
+const QUARTZ_DENSITY = 2.65;
+
+const TRANSPARENCY_PHRASES: Record<Transparency, string> = {
+  transparent: 'can be clear enough to see through',
+  translucent: 'can let some light through',
+  opaque: 'lets no light through',
+};
+const CLEAVAGE_PHRASES: Partial<Record<Cleavage, string>> = {
+  perfect: 'shows smooth, flat faces where it has broken (perfect cleavage)',
+  good: 'shows fairly flat faces where it has broken (good cleavage)',
+  none: 'shows no flat faces where it has broken (no cleavage)',
+};
+
+function describeAppearance(stone: StoneFacts): string {
+  const colors = stone.colors
+    .slice(0, MAXIMUM_LISTED_COUNTS.colors)
+    .map((color) => COLOR_ADJECTIVES[color] ?? color);
+  const shapes = stone.habit.slice(0, MAXIMUM_LISTED_COUNTS.habit).map((habit) => HABIT_NOUNS[habit]);
+  const lusters = without(stone.luster, 'dull')
+    .slice(0, MAXIMUM_LISTED_COUNTS.luster)
+    .map((luster) => LUSTER_ADJECTIVES[luster]);
+  const surface = stone.luster[0] === 'dull' ? 'a dull surface' : `a ${joinWithOr(lusters)} shine`;
+  const article = stone.colors[0] === 'orange' ? 'an' : 'a';
+  const growth = shapes.length > 0 ? `, forming ${joinWithOr(shapes)}` : '';
+  return `Look for ${article} ${joinWithOr(colors)} mineral with ${surface}${growth}.`;
+}
+
+function describeScratchTest({ mohsMin, mohsMax }: StoneFacts): string {
+  if (mohsMax < MOHS_OF_TOOL.fingernail) return 'A fingernail scratches it';
+  if (mohsMax < MOHS_OF_TOOL.coin) return 'A copper coin scratches it';
+  if (mohsMax < MOHS_OF_TOOL.glass) return 'A steel nail scratches it';
+  if (mohsMin > MOHS_OF_TOOL.quartz) return 'It scratches glass and even quartz';
+  if (mohsMin > MOHS_OF_TOOL.glass) return 'It scratches glass';
+  return mohsMax > MOHS_OF_TOOL.glass ? 'Harder pieces scratch glass' : 'It is no harder than glass';
+}
+
+function describeHardnessAndStreak(stone: StoneFacts): string {
+  const hardness = `${describeScratchTest(stone)} (hardness ${formatHardness(stone)})`;
+  // A stone as hard as quartz scratches the tile and leaves no powder.
+  if (stone.mohsMax >= MOHS_OF_TOOL.quartz) return `${hardness}.`;
+  return `${hardness}, and its streak on unglazed tile is ${lowerFirst(stone.streak)}.`;
+}
+
+function describeHomeTests(stone: StoneFacts): string | undefined {
+  const results = compact([
+    stone.magnetic && 'is attracted to a magnet',
+    stone.fizzesVinegar && isSafeToTest(stone) && 'fizzes in vinegar',
+    stone.uvFluorescent && 'can glow under an ultraviolet lamp',
+  ]);
+  return results.length > 0 ? `It ${joinWithAnd(results)}.` : undefined;
+}
+
+function describeWeight({ densityGcc }: StoneFacts): string | undefined {
+  if (densityGcc < DENSITY_THRESHOLDS.light)
+    return 'It is light for its size, noticeably lighter than quartz.';
+  if (densityGcc < DENSITY_THRESHOLDS.heavy) return undefined;
+  const weight = densityGcc < DENSITY_THRESHOLDS.veryHeavy ? 'heavy' : 'very heavy';
+  return `A solid piece is ${weight}, about ${round(densityGcc / QUARTZ_DENSITY, 1)} times the weight of quartz of the same size.`;
+}
+
+function describeTransparencyAndCleavage({
+  transparency: [transparency],
+  cleavage,
+}: StoneFacts): string | undefined {
+  const phrases = compact([
+    transparency && TRANSPARENCY_PHRASES[transparency],
+    cleavage && CLEAVAGE_PHRASES[cleavage],
+  ]);
+  return phrases.length > 0 ? `It ${phrases.join(', and it ')}.` : undefined;
+}
+
+/** The tips for a hazardous stone need only eyes, a lamp or a magnet. */
+export function composeRecognitionTips(stone: StoneFacts): string[] {
+  return compact([
+    describeAppearance(stone),
+    isSafeToTest(stone) && describeHardnessAndStreak(stone),
+    describeHomeTests(stone),
+    describeWeight(stone),
+    describeTransparencyAndCleavage(stone),
+  ]).slice(0, MAXIMUM_TIP_COUNT);
+}
