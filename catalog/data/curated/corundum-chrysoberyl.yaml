@@ -1,0 +1,341 @@
+- name: Corundum
+  aliases: [Adamantine spar]
+  stoneType: mineral
+  family: Corundum family
+  chemicalClass: oxide
+  formula: Al₂O₃
+  formation: [metamorphic, igneous]
+  mohs: [9, 9]
+  density: [3.98, 4.1]
+  streak: White
+  streakColors: [white]
+  colors: [gray, brown, blue, red, pink, purple]
+  luster: [vitreous, adamantine]
+  habit: [prismatic, tabular, pyramidal, massive]
+  textures: [crystalline]
+  transparency: [opaque, translucent, transparent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: Corundum is crystallized aluminum oxide, second only to diamond on the Mohs scale. It grows in rocks rich in aluminum and poor in silica. Most is drab and fit only for grinding, but clear red is ruby and every other gem color is sapphire.
+  recognitionTips:
+    - Look for heavy, six-sided barrels with triangles or crossing lines on their flat ends.
+    - It scratches quartz and topaz with ease.
+  localities: ['Karnataka, India', 'Limpopo, South Africa', 'Macon County, North Carolina, USA', 'Bancroft, Ontario, Canada']
+  lookalikes:
+    quartz: Corundum scratches quartz and is half again as dense; quartz cannot scratch it back.
+    apatite: Both are six-sided, but a steel knife marks apatite and only leaves metal on corundum.
+    spinel: 'Look at the crystal: spinel is an octahedron, corundum a barrel or spindle.'
+  traditions:
+    properties: Enthusiasts associate it with integrity and staying power.
+    symbolism: Endurance
+    chakra: null
+    folklore: The name came to English from the Tamil kurundam. Indian gem cutters polished other stones with its powder long before Europe knew what it was.
+
+- name: Ruby
+  aliases: [Red corundum, Star ruby]
+  stoneType: variety
+  parentId: corundum
+  family: Corundum family
+  chemicalClass: oxide
+  formula: Al₂O₃
+  formation: [metamorphic, igneous]
+  mohs: [9, 9]
+  density: [3.97, 4.05]
+  streak: White
+  streakColors: [white]
+  colors: [red, pink, purple]
+  luster: [vitreous, adamantine]
+  habit: [tabular, prismatic, massive]
+  textures: [crystalline]
+  transparency: [translucent, transparent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: true
+  summary: A trace of chromium turns corundum red and also makes it fluoresce, so a fine ruby seems lit from within. The most famous come from marble in Myanmar. Most cut rubies are heated, and inexpensive ones are often glass-filled or synthetic.
+  recognitionTips:
+    - Look for flat, six-sided crystals of a purplish red, often marked with triangles.
+    - Most glow bright red under a longwave ultraviolet flashlight.
+  localities: ['Mogok, Myanmar', 'Montepuez, Mozambique', 'Jegdalek, Afghanistan', 'Mysore, India']
+  lookalikes:
+    garnet: Under ultraviolet light, ruby glows red and red garnet stays dark.
+    spinel: Spinel grows as octahedrons with one even hue; ruby is six-sided and changes hue as you turn it.
+    rubellite: Rubellite has long, grooved prisms, while ruby is stubby and scratches topaz.
+  traditions:
+    properties: Long believed to give courage and to guard its wearer.
+    symbolism: Passion and royalty
+    chakra: Root and Heart
+    folklore: In Sanskrit it is ratnaraj, king of gems. Burmese warriors are said to have believed that rubies made them invincible.
+
+- name: Sapphire
+  aliases: [Blue sapphire, Star sapphire]
+  stoneType: variety
+  parentId: corundum
+  family: Corundum family
+  chemicalClass: oxide
+  formula: Al₂O₃
+  formation: [metamorphic, igneous]
+  mohs: [9, 9]
+  density: [3.95, 4.03]
+  streak: White
+  streakColors: [white]
+  colors: [blue, green, gray, colorless]
+  luster: [vitreous, adamantine]
+  habit: [pyramidal, prismatic, tabular]
+  textures: [crystalline]
+  transparency: [transparent, translucent, opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Iron and titanium together give corundum the blue of sapphire. The crystals outlast the rocks they grew in and are usually washed from river gravel. Heating to improve the color is routine, and synthetics have been made for more than a century.
+  recognitionTips:
+    - Look for heavy, six-sided spindles with color in straight, angular bands.
+    - Only diamond and a few man-made abrasives can scratch it.
+  localities: ['Ratnapura, Sri Lanka', 'Padar, Kashmir', 'Ilakaka, Madagascar', 'Yogo Gulch, Montana, USA', 'Anakie, Queensland, Australia']
+  lookalikes:
+    kyanite: A steel knife scratches kyanite along its blade but cannot touch sapphire.
+    iolite: Turn the stone. Iolite fades to yellowish gray, while sapphire shifts only to greenish blue.
+    tanzanite: Under a warm lamp, tanzanite flashes violet and red; sapphire generally stays blue.
+  traditions:
+    properties: Regarded as a stone of wisdom and truthful speech.
+    symbolism: Heaven and faithfulness
+    chakra: Throat and Third eye
+    folklore: Medieval bishops wore sapphire rings as an emblem of heaven. Indian astrology gives the stone to Saturn.
+
+- name: Pink sapphire
+  aliases: [Pink corundum]
+  stoneType: variety
+  parentId: sapphire
+  family: Corundum family
+  chemicalClass: oxide
+  formula: Al₂O₃
+  formation: [metamorphic]
+  mohs: [9, 9]
+  density: [3.95, 4.03]
+  streak: White
+  streakColors: [white]
+  colors: [pink, purple]
+  luster: [vitreous]
+  habit: [pyramidal, prismatic, tabular]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: true
+  summary: With less chromium than ruby, corundum comes out pink. Nobody agrees on exactly where one ends and the other begins, though the price depends on it. Finds in Madagascar in the 1990s made the gem much easier to buy.
+  recognitionTips:
+    - Look for a bright, cool pink in a stone that stays sharp edged after years of wear.
+    - Longwave ultraviolet light usually brings out a strong orange-red glow.
+  localities: ['Ilakaka, Madagascar', 'Ratnapura, Sri Lanka', 'Mogok, Myanmar']
+  lookalikes:
+    morganite: Under ultraviolet light, pink sapphire glows red and the peachier morganite barely responds.
+    rose-quartz: Rose quartz is hazy and light; pink sapphire is clearer and half again as dense.
+    ruby: 'Judge the color in daylight: a full red is ruby, a lighter tint is pink sapphire.'
+  traditions:
+    properties: Said to encourage tenderness and resilience together.
+    symbolism: Lasting affection
+    chakra: Heart
+    folklore: Older lore counted pink stones as pale or female rubies. Their separate meaning is modern.
+
+- name: Purple sapphire
+  aliases: [Violet sapphire, Oriental amethyst]
+  stoneType: variety
+  parentId: sapphire
+  family: Corundum family
+  chemicalClass: oxide
+  formula: Al₂O₃
+  formation: [metamorphic]
+  mohs: [9, 9]
+  density: [3.95, 4.03]
+  streak: White
+  streakColors: [white]
+  colors: [purple, pink, blue]
+  luster: [vitreous]
+  habit: [pyramidal, prismatic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: Combine the chromium of ruby with the iron and titanium of blue sapphire and the result is purple. Some stones look bluish in daylight and reddish violet by lamplight.
+  recognitionTips:
+    - Look for a brilliant violet stone that changes between bluer and pinker as you turn it.
+    - A lens may show straight bands of pink and blue.
+  localities: ['Ratnapura, Sri Lanka', 'Ilakaka, Madagascar', 'Umba Valley, Tanzania']
+  lookalikes:
+    amethyst: 'Weigh stones of equal size: purple sapphire is about half again as heavy as amethyst.'
+    spinel: Turned in the light, purple spinel keeps one hue and purple sapphire shows two.
+  traditions:
+    properties: Modern enthusiasts connect it with meditation and insight.
+    symbolism: Dignity
+    chakra: Crown
+    folklore: Jewelers once called it oriental amethyst, using oriental to mark the harder, more valuable gem.
+
+- name: Yellow sapphire
+  aliases: [Pukhraj, Golden sapphire]
+  stoneType: variety
+  parentId: sapphire
+  family: Corundum family
+  chemicalClass: oxide
+  formula: Al₂O₃
+  formation: [metamorphic, igneous]
+  mohs: [9, 9]
+  density: [3.95, 4.03]
+  streak: White
+  streakColors: [white]
+  colors: [yellow, orange]
+  luster: [vitreous]
+  habit: [pyramidal, prismatic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: Yellow sapphire owes its color to iron or to tiny defects in the crystal. Sri Lankan stones tend to be pale and buttery, Thai and Australian ones deeper. Vivid golden gems have often been heated with beryllium.
+  recognitionTips:
+    - Look for a bright, heavy yellow stone with crisp, unworn edges.
+    - Sri Lankan stones often glow apricot under longwave ultraviolet light.
+  localities: ['Ratnapura, Sri Lanka', 'Chanthaburi, Thailand', 'Anakie, Queensland, Australia']
+  lookalikes:
+    citrine: 'Compare weights: citrine has a density of 2.65, yellow sapphire about 4.'
+    topaz: Rough topaz has a flat cleavage across its base; yellow sapphire tapers and can scratch it.
+  traditions:
+    properties: Indian astrology holds that it brings wisdom and prosperity.
+    symbolism: Learning and good fortune
+    chakra: Solar plexus
+    folklore: It stands for Jupiter in the navaratna, the traditional setting of nine planetary gems.
+
+- name: Chrysoberyl
+  stoneType: mineral
+  family: Chrysoberyl family
+  chemicalClass: oxide
+  formula: BeAl₂O₄
+  formation: [igneous, metamorphic]
+  mohs: [8.5, 8.5]
+  density: [3.7, 3.78]
+  streak: White
+  streakColors: [white]
+  colors: [yellow, green, brown]
+  luster: [vitreous]
+  habit: [tabular, prismatic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: good
+  crystalSystem: orthorhombic
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Despite the name, chrysoberyl is no kind of beryl. This very hard, yellow-green oxide of pegmatites and mica schists is best known for two varieties, alexandrite and cat's eye.
+  recognitionTips:
+    - Look for greenish yellow, grooved tablets twinned into hearts or six-pointed stars.
+    - It is hard enough to scratch topaz.
+  localities: ['Espírito Santo, Brazil', 'Ratnapura, Sri Lanka', 'Lake Alaotra, Madagascar', 'Haddam, Connecticut, USA']
+  lookalikes:
+    heliodor: Heliodor forms long six-sided columns; chrysoberyl forms flat twins and is much denser.
+    peridot: Through a lens, back facets look strongly doubled in peridot and barely so in chrysoberyl.
+  traditions:
+    properties: Believed to foster self-discipline and generosity.
+    symbolism: Steady excellence
+    chakra: Solar plexus
+    folklore: Under the name chrysolite, Brazilian stones were a favorite in Portuguese jewelry of the 1700s.
+
+- name: Alexandrite
+  stoneType: variety
+  parentId: chrysoberyl
+  family: Chrysoberyl family
+  chemicalClass: oxide
+  formula: BeAl₂O₄
+  formation: [metamorphic, igneous]
+  mohs: [8.5, 8.5]
+  density: [3.7, 3.78]
+  streak: White
+  streakColors: [white]
+  colors: [green, purple, red, blue]
+  luster: [vitreous]
+  habit: [tabular, prismatic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: good
+  crystalSystem: orthorhombic
+  rarity: very-rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: Chromium lets alexandrite pass both green and red light, so its color follows whichever the lamp supplies more of. It was discovered in the emerald mines of the Urals in the 1830s. Large, inexpensive examples are nearly always synthetic corundum.
+  recognitionTips:
+    - 'Compare it in two lights: bluish green by day, purplish red under an incandescent bulb.'
+    - Rough crystals are often six-sided twins in dark mica schist.
+  localities: ['Ural Mountains, Russia', 'Hematita, Minas Gerais, Brazil', 'Ratnapura, Sri Lanka', 'Masvingo, Zimbabwe']
+  lookalikes:
+    emerald: Under an incandescent bulb, emerald stays green and alexandrite turns reddish.
+    purple-sapphire: In daylight, color-change sapphire is gray-blue or violet, while alexandrite is green.
+  traditions:
+    properties: Said to bring luck and ease in times of change.
+    symbolism: Adaptability
+    chakra: Heart and Crown
+    folklore: It was named for the future Tsar Alexander II, and its red and green matched the military colors of imperial Russia.
+
+- name: Cat's eye
+  aliases: [Cymophane, Cat's eye chrysoberyl]
+  stoneType: variety
+  parentId: chrysoberyl
+  family: Chrysoberyl family
+  chemicalClass: oxide
+  formula: BeAl₂O₄
+  formation: [igneous, metamorphic]
+  mohs: [8.5, 8.5]
+  density: [3.7, 3.78]
+  streak: White
+  streakColors: [white]
+  colors: [yellow, green, brown, gray]
+  luster: [silky, vitreous]
+  habit: [massive, tabular]
+  textures: [smooth, fibrous]
+  transparency: [translucent]
+  cleavage: good
+  crystalSystem: orthorhombic
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Thousands of parallel needles inside this chrysoberyl gather light into one sharp line when it is cut as a dome. Other gems can show the effect, but only this one is called simply cat's eye. The brightly colored beads sold under the name are fiber-optic glass.
+  recognitionTips:
+    - Under a single light, a thin, silvery line glides across the dome.
+    - Lit from the side, one half looks like milk and the other like honey.
+  localities: ['Ratnapura, Sri Lanka', 'Minas Gerais, Brazil', 'Odisha, India']
+  lookalikes:
+    tigers-eye: Tiger's eye is opaque with broad, wavy bands; cat's eye is translucent with one crisp line.
+    moonstone: Under a flashlight, moonstone shows a soft, floating cloud and cat's eye a narrow ray.
+  traditions:
+    properties: Worn to ward off the evil eye and protect wealth.
+    symbolism: Watchfulness
+    chakra: Solar plexus
+    folklore: In Indian astrology it is the gem of Ketu, one of the two shadow planets blamed for eclipses.

@@ -1,0 +1,249 @@
+- name: Fluorite
+  aliases: [Fluorspar, Rainbow fluorite]
+  stoneType: mineral
+  family: Halides
+  chemicalClass: halide
+  formula: CaF₂
+  formation: [hydrothermal, sedimentary, igneous]
+  mohs: [4, 4]
+  density: [3.17, 3.2]
+  streak: White
+  streakColors: [white]
+  colors: [purple, green, blue, colorless, yellow, pink]
+  luster: [vitreous]
+  habit: [cubic, octahedral, massive]
+  textures: [crystalline, banded]
+  transparency: [transparent, translucent]
+  cleavage: perfect
+  crystalSystem: cubic
+  rarity: common
+  prevalence: 5
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: true
+  summary: Fluorite comes in almost every color, often several in one cube. It fills ore veins and is mined for steelmaking and fluorine chemicals. The word fluorescence was coined after it, although plenty of specimens do not glow.
+  recognitionTips:
+    - Look for glassy cubes or bands of purple and green, with corners that chip off in triangles.
+    - A steel nail scratches it, but a copper coin does not.
+    - Many pieces shine violet-blue under longwave ultraviolet light.
+  localities: ['Weardale, England', 'Cave-in-Rock, Illinois, USA', 'Berbes, Spain', 'Hunan, China', 'Okorusu, Namibia']
+  lookalikes:
+    amethyst: A steel nail scratches fluorite and slides off amethyst.
+    calcite: Calcite fizzes in vinegar and breaks into leaning blocks; fluorite stays quiet and breaks in triangles.
+    halite: Halite breaks into smaller cubes, while fluorite cleaves across the corners.
+  traditions:
+    properties: A popular desk stone, believed to aid concentration and order.
+    symbolism: Clarity and learning
+    chakra: Third eye
+    folklore: The murrhine cups for which wealthy Romans paid fortunes are widely thought to have been carved from fluorite.
+
+- name: Blue John
+  aliases: [Derbyshire spar]
+  stoneType: variety
+  parentId: fluorite
+  family: Halides
+  chemicalClass: halide
+  formula: CaF₂
+  formation: [hydrothermal]
+  mohs: [4, 4]
+  density: [3.17, 3.2]
+  streak: White
+  streakColors: [white]
+  colors: [purple, yellow, white, blue]
+  luster: [vitreous]
+  habit: [massive, nodular, cubic]
+  textures: [banded, crystalline]
+  transparency: [translucent]
+  cleavage: perfect
+  crystalSystem: cubic
+  rarity: rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: True Blue John comes from one hill at Castleton in England, where banded fluorite lines cavities in limestone. Only a little is mined each year, and it must be soaked in resin before it can be turned into bowls.
+  recognitionTips:
+    - Look for zigzag bands of deep purple-blue against cream or honey yellow.
+    - It glows when backlit and shows many fine internal cracks.
+  localities: ['Treak Cliff Cavern, Derbyshire, England', 'Blue John Cavern, Derbyshire, England']
+  lookalikes:
+    chevron-amethyst: Chevron amethyst scratches glass; Blue John is too soft and a nail marks it.
+    banded-calcite: Vinegar raises bubbles on banded calcite but not on Blue John.
+  traditions:
+    properties: Modern enthusiasts say it encourages curiosity and an open mind.
+    symbolism: Pride of place
+    chakra: Third eye
+    folklore: One story traces the name to the French bleu-jaune, blue-yellow. Its vases graced grand English houses from the 1760s on.
+
+- name: Halite
+  aliases: [Salt crystal, Sodium chloride]
+  stoneType: mineral
+  family: Halides
+  chemicalClass: halide
+  formula: NaCl
+  formation: [sedimentary]
+  mohs: [2, 2.5]
+  density: [2.16, 2.17]
+  streak: White
+  streakColors: [white]
+  colors: [colorless, white, pink, orange, blue]
+  luster: [vitreous]
+  habit: [cubic, massive, granular]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: perfect
+  crystalSystem: cubic
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  hazards: [soluble]
+  summary: Halite is table salt as nature makes it, left behind when seas and desert lakes dry up. Fast-growing cubes have hollow, stepped faces. Salt-loving microbes tint some pink, and natural radiation turns others an inky blue.
+  recognitionTips:
+    - Look for lightweight cubes that break into smaller cubes.
+    - Surfaces feel slick on a humid day, and edges round off over time.
+  localities: ['Searles Lake, California, USA', 'Wieliczka, Poland', 'Khewra, Pakistan', 'Stassfurt, Germany']
+  lookalikes:
+    calcite: 'Check the corners of a broken piece: square on halite, slanted on calcite.'
+    fluorite: Fluorite is heavier and resists a copper coin, which scratches halite.
+    sylvite: A steel point raises powder on halite but plows a smooth groove in sylvite.
+  traditions:
+    properties: Used in many cultures to purify a space and keep evil away.
+    symbolism: Hospitality and purity
+    chakra: Heart
+    folklore: Sumo wrestlers throw salt to purify the ring, and Slavic hosts welcome guests with bread and salt.
+
+- name: Sylvite
+  aliases: [Sylvine]
+  stoneType: mineral
+  family: Halides
+  chemicalClass: halide
+  formula: KCl
+  formation: [sedimentary]
+  mohs: [2, 2]
+  density: [1.98, 2]
+  streak: White
+  streakColors: [white]
+  colors: [white, colorless, red, orange]
+  luster: [vitreous]
+  habit: [massive, granular, cubic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: perfect
+  crystalSystem: cubic
+  rarity: uncommon
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  hazards: [soluble]
+  summary: Sylvite is the potassium counterpart of halite and one of the last salts to crystallize from a drying sea. Most potash fertilizer is made from it. Flecks of hematite often stain it red.
+  recognitionTips:
+    - Look for milky or brick-red grains mixed with clear salt.
+    - Crystals are cubes with clipped corners, and they grow damp in humid air.
+  localities: ['Saskatchewan, Canada', 'Carlsbad, New Mexico, USA', 'Stassfurt, Germany', 'Solikamsk, Russia']
+  lookalikes:
+    halite: Scratch both with a pin. Halite powders, while sylvite yields a waxy groove.
+    carnallite: Sylvite cleaves into cubes; carnallite breaks in curves.
+
+- name: Carnallite
+  stoneType: mineral
+  family: Halides
+  chemicalClass: halide
+  formula: KMgCl₃·6H₂O
+  formation: [sedimentary]
+  mohs: [2.5, 2.5]
+  density: [1.6, 1.6]
+  streak: White
+  streakColors: [white]
+  colors: [white, red, colorless, yellow]
+  luster: [greasy, vitreous]
+  habit: [massive, granular]
+  textures: [crystalline]
+  transparency: [translucent, transparent]
+  cleavage: none
+  crystalSystem: orthorhombic
+  rarity: uncommon
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  hazards: [soluble]
+  summary: Carnallite forms only when seawater has almost entirely evaporated, and it takes the water back at the first chance. Left out on a humid day, it turns into a puddle. It is mined for potassium and magnesium.
+  recognitionTips:
+    - Look for a very light, greasy-looking salt with a damp surface.
+    - It has no flat cleavage faces and must be kept in a sealed jar.
+  localities: ['Stassfurt, Germany', 'Solikamsk, Russia', 'Carlsbad, New Mexico, USA']
+  lookalikes:
+    halite: Broken halite shows square steps, but carnallite shows shell-like curves.
+    sylvite: In damp air, carnallite soon liquefies; sylvite keeps its cubic shape far longer.
+
+- name: Atacamite
+  stoneType: mineral
+  family: Halides
+  chemicalClass: halide
+  formula: Cu₂Cl(OH)₃
+  formation: [sedimentary, hydrothermal]
+  mohs: [3, 3.5]
+  density: [3.75, 3.78]
+  streak: Apple green
+  streakColors: [green]
+  colors: [green, black]
+  luster: [vitreous, adamantine]
+  habit: [prismatic, acicular, radiating, encrusting]
+  textures: [crystalline]
+  transparency: [translucent, transparent]
+  cleavage: perfect
+  crystalSystem: orthorhombic
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  hazards: [copper]
+  summary: Named for Chile's Atacama Desert, this deep green mineral forms where copper ore weathers in dry, salty ground. It also turns up in the patina of old bronzes and in the jaws of marine bloodworms.
+  recognitionTips:
+    - Look for sparkling, blackish green blades or sprays on desert copper ore.
+    - The slender crystals are grooved along their length and never banded.
+  localities: ['Copiapó, Chile', 'Chuquicamata, Chile', 'Moonta, South Australia', 'Burra, South Australia']
+  lookalikes:
+    malachite: Under a lens, malachite is silky or banded and atacamite is darker and glassy.
+    dioptase: Dioptase forms stubby, bluish green crystals; atacamite forms thin, bottle-green blades.
+  traditions:
+    properties: Modern crystal lore credits it with motivation and self-direction.
+    symbolism: Life in the desert
+    chakra: Heart
+    folklore: Before blotting paper, its green sand was shipped from South America to sprinkle on wet ink.
+
+- name: Cryolite
+  aliases: [Greenland spar]
+  stoneType: mineral
+  family: Halides
+  chemicalClass: halide
+  formula: Na₃AlF₆
+  formation: [igneous]
+  mohs: [2.5, 2.5]
+  density: [2.95, 3]
+  streak: White
+  streakColors: [white]
+  colors: [white, colorless, brown, gray]
+  luster: [vitreous, greasy]
+  habit: [massive, granular, cubic]
+  textures: [crystalline, smooth]
+  transparency: [translucent, transparent]
+  cleavage: none
+  crystalSystem: monoclinic
+  rarity: rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Cryolite, or ice stone, made cheap aluminum possible by serving as the bath in which its ore is dissolved. The only large deposit, in Greenland, was mined out by 1987, and smelters now use a synthetic version.
+  recognitionTips:
+    - Look for a white mass like wet snow or paraffin, studded with brown siderite.
+    - It bends light almost exactly as water does, which gives it a faint, watery shine.
+  localities: ['Ivittuut, Greenland', 'St. Peters Dome, Colorado, USA', 'Francon Quarry, Quebec, Canada']
+  lookalikes:
+    milky-quartz: A copper coin scratches cryolite; milky quartz scratches glass.
+    calcite: Calcite fizzes in vinegar and cleaves at a slant, while cryolite stays quiet and parts in near cubes.
