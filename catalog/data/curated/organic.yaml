@@ -1,0 +1,260 @@
+- name: Amber
+  aliases: [Succinite, Baltic amber, Fossil resin]
+  stoneType: rock
+  family: Organic gem
+  chemicalClass: organic
+  formation: [sedimentary]
+  mohs: [2, 2.5]
+  density: [1.05, 1.1]
+  streak: White
+  streakColors: [white]
+  colors: [orange, yellow, brown, red]
+  luster: [resinous]
+  habit: [nodular, massive]
+  textures: [smooth]
+  transparency: [transparent, translucent, opaque]
+  cleavage: none
+  crystalSystem: amorphous
+  rarity: uncommon
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: true
+  summary: Amber is tree resin that has hardened over millions of years, sometimes with insects, feathers or flowers sealed inside. Storms still wash it onto Baltic beaches. Plastic copies are common, especially those with a large, perfect bug.
+  recognitionTips:
+    - It feels warm and almost weightless, and floats in very salty water.
+    - Under an ultraviolet flashlight it glows milky blue or green.
+    - Rubbed on wool, it picks up scraps of paper.
+  localities: ['Kaliningrad, Russia', 'Gdańsk, Poland', Dominican Republic, 'Chiapas, Mexico', 'Hukawng Valley, Myanmar']
+  lookalikes:
+    copal: A drop of rubbing alcohol makes copal tacky and leaves amber smooth.
+    carnelian: Carnelian is cold and sinks in saturated salt water; amber is warm and floats.
+    citrine: Citrine scratches glass, while a copper coin scratches amber.
+  traditions:
+    properties: Worn since prehistory as a charm for luck and protection.
+    symbolism: Sunlight and memory
+    chakra: Solar plexus
+    folklore: In Greek myth, amber is the tears of Phaethon's sisters, who were turned into poplars as they mourned him.
+
+- name: Copal
+  aliases: [Young amber, Kauri gum]
+  stoneType: rock
+  family: Organic gem
+  chemicalClass: organic
+  formation: [sedimentary]
+  mohs: [1.5, 2]
+  density: [1.03, 1.08]
+  streak: White
+  streakColors: [white]
+  colors: [yellow, orange, colorless, brown]
+  luster: [resinous]
+  habit: [nodular, massive]
+  textures: [smooth]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: amorphous
+  rarity: common
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: Copal is resin on its way to becoming amber, usually hundreds or thousands of years old rather than millions. It often teems with insects and is frequently sold as the older gem.
+  recognitionTips:
+    - Look for a pale, lemon-colored, very light lump with a finely cracked surface.
+    - Brisk rubbing can release a piney scent.
+  localities: ['Santander, Colombia', Madagascar, 'Northland, New Zealand', Tanzania]
+  lookalikes:
+    amber: Dab a hidden spot with rubbing alcohol. Copal turns sticky, but amber does not.
+    citrine: Citrine is cold and heavy; copal is warm and floats in saturated salt water.
+  traditions:
+    properties: Believed in Mexico and Central America to purify a place and carry prayers.
+    symbolism: Offering
+    chakra: Crown
+    folklore: The name is from the Nahuatl copalli, incense. The resin still has a place on Day of the Dead altars.
+
+- name: Jet
+  aliases: [Whitby jet, Gagate, Azabache]
+  stoneType: rock
+  family: Organic gem
+  chemicalClass: organic
+  formation: [sedimentary]
+  mohs: [2.5, 4]
+  density: [1.3, 1.35]
+  streak: Dark brown
+  streakColors: [brown]
+  colors: [black]
+  luster: [waxy, resinous, dull]
+  habit: [massive]
+  textures: [smooth]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: amorphous
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Jet began as driftwood that sank into stagnant seabed mud and was pressed and steeped in oils for millions of years. Unlike ordinary coal, it is tough enough to carve and takes the deep polish behind the phrase jet black.
+  recognitionTips:
+    - It is pure black, warm to the touch and very light.
+    - On unglazed tile it leaves a chocolate-brown line.
+  localities: ['Whitby, England', 'Asturias, Spain', 'Oltu, Turkey', 'Wayne County, Utah, USA']
+  lookalikes:
+    obsidian: Obsidian is cold, glassy and nearly twice as dense; jet is warm and light.
+    anthracite: The streak of anthracite is black, that of jet brown.
+    black-onyx: A steel pin marks jet but not black onyx.
+  traditions:
+    properties: Long carried to turn away the evil eye.
+    symbolism: Mourning and remembrance
+    chakra: Root
+    folklore: Pilgrims to Santiago de Compostela bought jet amulets, and Queen Victoria made it the gem of mourning after Prince Albert died.
+
+- name: Pearl
+  aliases: [Cultured pearl, Freshwater pearl]
+  stoneType: rock
+  family: Organic gem
+  chemicalClass: carbonate
+  formula: CaCO₃
+  formation: []
+  mohs: [2.5, 4.5]
+  density: [2.6, 2.85]
+  streak: White
+  streakColors: [white]
+  colors: [white, tan, pink, gray, black]
+  luster: [pearly]
+  habit: [nodular]
+  textures: [smooth]
+  transparency: [opaque, translucent]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: uncommon
+  prevalence: 4
+  fizzesVinegar: true
+  magnetic: false
+  uvFluorescent: true
+  summary: A pearl is built inside a living mollusk from thousands of microscopic layers of aragonite and protein. Almost all sold today are cultured, started by a farmer with a bead or a scrap of tissue. Vinegar and perfume eat into the surface.
+  recognitionTips:
+    - 'Rub two gently together: real pearls feel faintly gritty, imitations slick.'
+    - Look for a deep glow with pink or green overtones, and no peeling at the drill hole.
+  localities: [Bahrain, 'Ago Bay, Japan', 'Tuamotu Islands, French Polynesia', 'Broome, Western Australia', 'Zhuji, China']
+  lookalikes:
+    mother-of-pearl: Roll the bead. A pearl glows evenly all around, while mother-of-pearl flashes on two sides and shows stripes.
+    moonstone: Against a lamp, moonstone is see-through with an inner sheen; pearl is nearly opaque with a surface glow.
+  traditions:
+    properties: Traditionally given to brides and thought to bring wisdom.
+    symbolism: Purity and the moon
+    chakra: Crown
+    folklore: Pliny tells that Cleopatra won a bet with Mark Antony over the costliest dinner by dissolving one of her pearls.
+
+- name: Coral
+  aliases: [Precious coral, Red coral]
+  stoneType: rock
+  family: Organic gem
+  chemicalClass: carbonate
+  formula: CaCO₃
+  formation: [sedimentary]
+  mohs: [3, 4]
+  density: [2.6, 2.7]
+  streak: White
+  streakColors: [white]
+  colors: [red, pink, orange, white]
+  luster: [waxy, dull, vitreous]
+  habit: [dendritic, massive]
+  textures: [smooth, porous]
+  transparency: [opaque, translucent]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: true
+  magnetic: false
+  uvFluorescent: null
+  summary: Gem coral is the branching skeleton of a colony of tiny sea animals that grow very slowly in dim water. Overharvesting has led to trade limits on many kinds. Most inexpensive red beads are bamboo coral that has been dyed.
+  recognitionTips:
+    - Look for fine parallel lines along the branch, like the grain of wood.
+    - White reef coral is pitted with little star-shaped cups.
+    - Color pooled in cracks is a sign of dye.
+  localities: ['Sardinia, Italy', 'Kōchi, Japan', Taiwan, 'Tabarka, Tunisia']
+  lookalikes:
+    red-jasper: Red jasper scratches glass; coral is scratched by a pin and shows a fine grain.
+    carnelian: Held to a lamp, carnelian glows and coral stays nearly opaque.
+    dyed-howlite: Under a lens, dyed howlite has a web of dark veins, coral straight growth lines.
+  traditions:
+    properties: Believed around the Mediterranean to protect children from the evil eye.
+    symbolism: Life and protection
+    chakra: Root
+    folklore: Ovid tells that coral was born when Perseus laid Medusa's head on seaweed and turned it to stone.
+
+- name: Ammolite
+  aliases: [Korite, Calcentine, Aapoak]
+  stoneType: rock
+  family: Organic gem
+  chemicalClass: carbonate
+  formula: CaCO₃
+  formation: [sedimentary]
+  mohs: [3.5, 4.5]
+  density: [2.6, 2.85]
+  streak: White
+  streakColors: [white]
+  colors: [green, red, orange, yellow, blue, brown]
+  luster: [vitreous, resinous, pearly]
+  habit: [massive]
+  textures: [mottled, layered]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: true
+  magnetic: false
+  uvFluorescent: null
+  summary: Ammolite is the shell of ammonites that swam over Alberta about 70 million years ago, with its layers of aragonite still intact. Those layers split light into intense colors. The film is so thin that it is usually sealed or capped for jewelry.
+  recognitionTips:
+    - Look for metallic red and green in a cracked pattern like stained glass.
+    - From the edge, the color is a paper-thin skin on brown or gray shale.
+  localities: ['St. Mary River, Alberta, Canada', 'Bearpaw Formation, Montana, USA']
+  lookalikes:
+    precious-opal: Tilt it. Color floats within precious opal but lies in a crackled surface layer on ammolite.
+    labradorite: Labradorite flashes mainly blue from solid gray stone; ammolite shows red and green on shale.
+  traditions:
+    properties: Promoted in modern feng shui as a bringer of prosperity.
+    symbolism: Abundance
+    chakra: Root
+    folklore: The Blackfoot honor pieces of ammonite fossil as iniskim, buffalo stones, which tradition says called the herds.
+
+- name: Mother-of-pearl
+  aliases: [Nacre, Abalone shell, Paua shell]
+  stoneType: rock
+  family: Organic gem
+  chemicalClass: carbonate
+  formula: CaCO₃
+  formation: []
+  mohs: [2.5, 4.5]
+  density: [2.65, 2.87]
+  streak: White
+  streakColors: [white]
+  colors: [white, tan, gray, green, blue, pink]
+  luster: [pearly]
+  habit: [massive]
+  textures: [smooth, layered]
+  transparency: [opaque, translucent]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: true
+  magnetic: false
+  uvFluorescent: null
+  summary: The shimmering lining of oyster, mussel and abalone shells is a microscopic brick wall of aragonite tablets mortared with protein. That structure produces the colors and makes the material far tougher than the mineral alone.
+  recognitionTips:
+    - Look for soft rainbow colors that ripple across a thin, often curved piece.
+    - A lens shows wavy growth lines, and the back may be rough shell.
+  localities: ['Broome, Western Australia', French Polynesia, New Zealand, 'Mississippi River, USA']
+  lookalikes:
+    precious-opal: Precious opal flashes in distinct patches from within; mother-of-pearl shimmers in waves at the surface.
+    pearl: 'Turn a bead: mother-of-pearl shows flat layers, while a pearl looks the same on every side.'
+  traditions:
+    properties: Thought to carry the calm of the sea and to attract prosperity.
+    symbolism: Shelter and motherhood
+    chakra: Throat
+    folklore: Māori carvers set pāua shell as the eyes of ancestor figures, where it is associated with the stars.
