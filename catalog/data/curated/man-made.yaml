@@ -60,7 +60,7 @@
   localities: []
   lookalikes:
     clear-quartz: A quartz pebble scratches a bottle and is irregular in shape; sea glass barely can and is evenly thick.
-    chalcedony: Wet it and hold it up. Sea glass turns clear, while chalcedony stays cloudy.
+    chalcedony: Wet it and hold it up. Sea glass turns much clearer, while chalcedony stays cloudy.
     fluorite: A nail easily scratches fluorite, which has flat cleavages that sea glass lacks.
   traditions:
     properties: Beachcombers keep it as a token of luck.
@@ -100,7 +100,7 @@
     sandstone: Under a lens, sandstone is all sand grains, while brick is a fine paste with scattered grit and holes.
 
 - name: Concrete
-  aliases: [Cement, Mortar]
+  aliases: [Cement]
   stoneType: man-made
   family: Man-made
   chemicalClass: mixture

@@ -754,7 +754,7 @@
     - Damp pieces smell like clay.
   localities: ['Richmond, Massachusetts, USA', 'Ouro Preto, Brazil', 'Yunnan, China']
   lookalikes:
-    hemimorphite: A copper coin marks gibbsite but not the harder, heavier hemimorphite.
+    hemimorphite: Hemimorphite is glassy with a density near 3.45; gibbsite is waxy and much lighter at 2.4.
     kaolinite: Kaolinite turns sticky when wet; gibbsite stays firm.
 
 - name: Brucite

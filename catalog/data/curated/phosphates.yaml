@@ -66,7 +66,7 @@
   localities: ['Nishapur, Iran', 'Sleeping Beauty Mine, Arizona, USA', 'Cerrillos, New Mexico, USA', 'Sinai, Egypt', 'Hubei, China']
   lookalikes:
     dyed-howlite: Check a chip or drill hole. Dyed howlite is usually white inside, turquoise blue throughout.
-    chrysocolla: A copper coin scratches most chrysocolla but not solid turquoise.
+    chrysocolla: Under a lens, chrysocolla shows glassy, crazed patches in several blues, while turquoise is evenly waxy.
     variscite: In daylight, variscite is a yellower mint green and turquoise leans blue.
   traditions:
     properties: Worn across many cultures for protection and good fortune.
