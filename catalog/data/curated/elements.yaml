@@ -121,7 +121,7 @@
   formula: Pt
   formation: [igneous, sedimentary]
   mohs: [4, 4.5]
-  density: [14, 21.5]
+  density: [14, 19]
   streak: Shining steel gray
   streakColors: [gray, white]
   colors: [silver, gray]

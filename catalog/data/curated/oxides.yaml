@@ -5,7 +5,7 @@
   chemicalClass: oxide
   formula: Fe₂O₃
   formation: [sedimentary, hydrothermal, metamorphic, igneous]
-  mohs: [5.5, 6.5]
+  mohs: [5, 6.5]
   density: [5, 5.3]
   streak: Reddish brown
   streakColors: [red-brown, red]
@@ -431,8 +431,8 @@
   chemicalClass: oxide
   formula: MnO₂
   formation: [sedimentary, hydrothermal]
-  mohs: [6, 6.5]
-  density: [4.4, 5.1]
+  mohs: [2, 6.5]
+  density: [4.7, 5.1]
   streak: Black to bluish black
   streakColors: [black]
   colors: [black, gray, silver]
