@@ -411,7 +411,7 @@
   localities: ["Minas Gerais, Brazil", "Bahia, Brazil"]
   lookalikes:
     citrine: Compare them on white paper in daylight. Lemon quartz leans green; citrine leans orange or brown.
-    heliodor: On rough, a quartz point fails to scratch heliodor, whose faces are lined lengthwise; lemon quartz is lined crosswise.
+    heliodor: Check a crystal's side faces. Heliodor is lined lengthwise and lemon quartz crosswise. Cut gems need a jeweler's refractometer.
   traditions:
     properties: Sellers and enthusiasts credit it with cheerfulness and concentration.
     symbolism: A fresh outlook
