@@ -1,0 +1,525 @@
+- name: Jasper
+  stoneType: variety
+  parentId: chalcedony
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [sedimentary, hydrothermal, metamorphic]
+  mohs: [6.5, 7]
+  density: [2.58, 2.91]
+  streak: White, sometimes tinted red or yellow
+  streakColors: [white, red-brown, yellow]
+  colors: [red, brown, yellow, green, tan]
+  luster: [waxy, dull]
+  habit: [massive, nodular]
+  textures: [smooth, mottled, banded]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 5
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Load fine-grained quartz with enough iron oxide and clay to block the light, and you have jasper. Much of it began as seafloor mud or volcanic ash that was soaked in silica. Shops stretch the name to cover almost any patterned rock that takes a polish.
+  recognitionTips:
+    - Look for a richly colored, smooth stone that lets no light through, even at the edges.
+    - It chips in shell-like curves and resists a steel nail.
+  localities: ["Oregon, USA", "Ural Mountains, Russia", "Pilbara, Western Australia", Madagascar, India]
+  lookalikes:
+    agate: Hold it against a flashlight. Agate lights up, and jasper does not.
+    rhyolite: Examine a broken face. Rhyolite is gritty with small crystals; jasper is smooth and waxy.
+    chert: Wet it. The two are close kin, but chert is gray, cream or tan, while jasper is strongly red, yellow or green.
+  traditions:
+    properties: Known among enthusiasts as a nurturing stone that gives steady support.
+    symbolism: Steadfastness
+    chakra: Root
+    folklore: The Book of Revelation builds the walls of the heavenly city from jasper, though the ancient word probably meant a translucent green stone.
+
+- name: Red jasper
+  stoneType: variety
+  parentId: jasper
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [sedimentary, hydrothermal, metamorphic]
+  mohs: [6.5, 7]
+  density: [2.58, 2.91]
+  streak: White to pale red
+  streakColors: [white, red-brown]
+  colors: [red, brown]
+  luster: [waxy, dull]
+  habit: [massive, nodular]
+  textures: [smooth, mottled]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Dust-fine hematite turns this jasper the color of brick. Some of it was laid down more than two billion years ago, as oxygen began to rust the iron dissolved in the oceans. It is tough enough to survive long journeys in rivers and glaciers.
+  recognitionTips:
+    - Look for a solid brick-red pebble that feels slick and brightens when wet.
+    - Thin white quartz veins or steel-gray seams often cross it.
+  localities: ["Northern Cape, South Africa", India, "Upper Peninsula, Michigan, USA", "Minas Gerais, Brazil"]
+  lookalikes:
+    carnelian: Carnelian glows against a flashlight; red jasper stays dark.
+    brick: Add a drop of water. Brick soaks it up, and red jasper does not.
+    hematite: Compare equal pieces. Hematite is nearly twice as heavy as red jasper.
+  traditions:
+    properties: Believed to build stamina and a sense of standing on firm ground.
+    symbolism: Strength
+    chakra: Root
+    folklore: The Egyptian Book of the Dead calls for a knot of Isis in red jasper to be placed at the mummy's neck.
+
+- name: Yellow jasper
+  aliases: [Golden jasper]
+  stoneType: variety
+  parentId: jasper
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [sedimentary, hydrothermal, metamorphic]
+  mohs: [6.5, 7]
+  density: [2.58, 2.91]
+  streak: White to pale yellow
+  streakColors: [white, yellow]
+  colors: [yellow, tan, brown]
+  luster: [waxy, dull]
+  habit: [massive, nodular]
+  textures: [smooth, mottled]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Goethite, the pigment in yellow ocher, gives this jasper its mustard color. Fire changes goethite to red hematite, which is why ancient stone tools made from it are sometimes partly red.
+  recognitionTips:
+    - Look for an opaque mustard or caramel stone, often with thin brown veins.
+    - Broken surfaces are smooth, with no visible grains.
+  localities: ["Vera Cruz, Pennsylvania, USA", India, Madagascar, South Africa]
+  lookalikes:
+    limonite: A steel nail digs yellow powder from limonite and slides over yellow jasper.
+    yellow-aventurine: Backlight an edge. Yellow aventurine glows and looks sugary; yellow jasper is opaque.
+  traditions:
+    properties: Carried for cheerfulness and as a charm for travelers.
+    symbolism: Steady optimism
+    chakra: Solar plexus
+    folklore: One of the most admired works of Egyptian art is a fragment of a queen's face, carved in yellow jasper over 3,300 years ago.
+
+- name: Picture jasper
+  aliases: [Landscape jasper, Scenic jasper, Biggs jasper, Owyhee jasper]
+  stoneType: variety
+  parentId: jasper
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [sedimentary, hydrothermal]
+  mohs: [6.5, 7]
+  density: [2.5, 2.7]
+  streak: White to pale brown
+  streakColors: [white, brown]
+  colors: [tan, brown, black, gray]
+  luster: [waxy, dull]
+  habit: [massive, nodular]
+  textures: [banded, smooth, mottled]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Iron-stained water seeped through mud and volcanic ash before silica hardened them, leaving lines that look like dunes and far-off hills. Manganese dendrites sometimes add the trees. Each deposit has a style that collectors know by sight.
+  recognitionTips:
+    - Look for flowing tan and brown bands that resemble a desert landscape.
+    - Fine dark lines often outline the "horizons."
+  localities: ["Biggs Junction, Oregon, USA", "Owyhee Mountains, Idaho and Oregon, USA", Namibia]
+  lookalikes:
+    sandstone: Rub an unpolished face. Picture sandstone is gritty and absorbs water; picture jasper is dense and smooth.
+    petrified-wood: Use a lens. Petrified wood shows rings or rows of cells; picture jasper has only smooth color bands.
+  traditions:
+    properties: Gazed at in meditation to encourage a feeling of kinship with the land.
+    symbolism: The Earth's own portrait
+    chakra: Root and Third eye
+    folklore: Stones with natural landscapes were prized in European cabinets of curiosities as art made by nature.
+
+- name: Brecciated jasper
+  aliases: [Breccia jasper]
+  stoneType: variety
+  parentId: jasper
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [hydrothermal, sedimentary]
+  mohs: [6.5, 7]
+  density: [2.58, 2.91]
+  streak: White to pale red
+  streakColors: [white, red-brown]
+  colors: [red, brown, white, gray, black]
+  luster: [waxy, dull]
+  habit: [massive]
+  textures: [fragmental, mottled]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Earth movements or shrinkage shattered a bed of jasper, and quartz and hematite glued the pieces back together. The mend is so complete that the stone polishes as one piece.
+  recognitionTips:
+    - Look for angular red fragments separated by white, gray or metallic seams.
+    - Neighboring pieces often fit together like a jigsaw puzzle.
+  localities: ["Northern Cape, South Africa", "Stone Canyon, California, USA", Western Australia]
+  lookalikes:
+    breccia: Try a steel nail on the cement. It often scratches ordinary breccia but skids over the quartz seams of brecciated jasper.
+    red-jasper: Wet it. Red jasper is one continuous color; brecciated jasper is a mosaic of sharp pieces.
+  traditions:
+    properties: Said to help people pull themselves together after a setback.
+    symbolism: Being made whole
+    chakra: Root
+    folklore: Its meanings are modern. Breccia is an Italian word for rubble.
+
+- name: Ocean jasper
+  aliases: [Sea jasper, Orbicular jasper]
+  stoneType: variety
+  parentId: jasper
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [igneous, hydrothermal]
+  mohs: [6.5, 7]
+  density: [2.55, 2.7]
+  streak: White
+  streakColors: [white]
+  colors: [green, white, pink, yellow, tan, red]
+  luster: [waxy, vitreous]
+  habit: [massive]
+  textures: [mottled, smooth]
+  transparency: [opaque, translucent]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Crowds of ringed orbs fill this silica-rich stone, usually described as a silicified rhyolite or tuff. Each orb grew outward from a point as a ball of fibers. The first mine lay on the shore in northwest Madagascar and could be worked only at low tide.
+  recognitionTips:
+    - Look for small bull's-eyes in green, white, pink or yellow.
+    - Translucent patches and tiny crystal pockets lie between the orbs.
+  localities: ["Marovato, Madagascar", "Kabamby, Madagascar"]
+  lookalikes:
+    kambaba-jasper: Compare the orbs. Kambaba jasper has only black swirls on green; ocean jasper has crisp rings in several colors.
+    leopard-skin-jasper: Backlight it. Ocean jasper usually has glowing areas; leopard skin jasper is wholly opaque.
+  traditions:
+    properties: Associated with joy and with accepting life's ups and downs.
+    symbolism: Ebb and flow
+    chakra: Heart and Solar plexus
+    folklore: Prospectors searched the coast by boat for its lost source, and it made its debut at the Tucson gem show in 2000.
+
+- name: Mookaite
+  aliases: [Mookaite jasper, Mookite, Mook jasper]
+  stoneType: variety
+  parentId: jasper
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [sedimentary]
+  mohs: [6, 7]
+  density: [2.55, 2.7]
+  streak: White
+  streakColors: [white]
+  colors: [yellow, red, purple, tan, pink]
+  luster: [waxy, dull]
+  habit: [massive]
+  textures: [smooth, mottled]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: The glassy skeletons of countless radiolarians, a kind of plankton, settled on a Cretaceous seabed to make this rock. Groundwater later hardened it with silica and stained it with iron. Geologists know the layer as the Windalia Radiolarite.
+  recognitionTips:
+    - Look for bold blocks of mustard, burgundy, mauve and cream in one stone.
+    - It breaks like porcelain, with smooth faces and keen edges.
+  localities: ["Mooka Creek, Western Australia", "Kennedy Range, Western Australia"]
+  lookalikes:
+    polychrome-jasper: Compare the colors wet. Mookaite pairs mustard with plum; polychrome jasper blends peach and tan with blue-gray.
+    yellow-jasper: Turn it over. Mookaite usually changes abruptly to cream or maroon; yellow jasper stays ocher and brown.
+  traditions:
+    properties: Believed to encourage adventure and trust in instinct.
+    symbolism: A young spirit
+    chakra: Root and Solar plexus
+    folklore: It takes its name from Mooka, the sheep station where it is dug. Its crystal meanings are modern.
+
+- name: Polychrome jasper
+  aliases: [Desert jasper]
+  stoneType: variety
+  parentId: jasper
+  family: Quartz family
+  chemicalClass: silicate
+  formula: SiO₂
+  formation: [sedimentary, hydrothermal]
+  mohs: [6.5, 7]
+  density: [2.55, 2.7]
+  streak: White
+  streakColors: [white]
+  colors: [tan, red, gray, pink, brown, blue]
+  luster: [waxy, dull]
+  habit: [nodular, massive]
+  textures: [smooth, banded, mottled]
+  transparency: [opaque]
+  cleavage: none
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Broad sweeps of terra-cotta, cream and blue-gray flow across this jasper like watercolor. It is dug as large nodules in Madagascar, big enough to be carved into flames and other freeform shapes.
+  recognitionTips:
+    - Look for large, softly curved fields of desert color, often with a gray-teal patch.
+    - The surface is very smooth, without orbs or visible grains.
+  localities: [Northwestern Madagascar]
+  lookalikes:
+    mookaite: Wet both. Mookaite shows strong mustard and plum; polychrome jasper has softer peach, tan and blue-gray.
+    picture-jasper: Look at the pattern. Picture jasper has thin brown layers; polychrome jasper has wide, many-colored curves.
+  traditions:
+    properties: Said to stir creativity and the energy to get started.
+    symbolism: Exuberance
+    chakra: Root and Sacral
+    folklore: It came to market in the 2000s, reportedly found by prospectors looking for more ocean jasper.
+
+- name: Rainforest jasper
+  aliases: [Rainforest rhyolite, Green rhyolite]
+  stoneType: variety
+  parentId: rhyolite
+  family: Volcanic rock
+  chemicalClass: mixture
+  formation: [igneous]
+  mohs: [6, 7]
+  density: [2.4, 2.65]
+  streak: White
+  streakColors: [white]
+  colors: [green, tan, brown, white, red]
+  luster: [waxy, dull]
+  habit: [massive]
+  textures: [mottled, fine-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: This "jasper" is really rhyolite, a silica-rich lava from Queensland. Round clusters of crystals grew as it cooled, the glass between them altered to mossy green, and agate filled the gaps.
+  recognitionTips:
+    - Look for olive green with cream and rusty blotches.
+    - Small star-shaped or ragged pockets hold translucent agate.
+  localities: ["Mount Hay, Queensland, Australia"]
+  lookalikes:
+    ocean-jasper: Study the spots. Ocean jasper has tidy concentric rings; rainforest jasper has ragged, agate-filled blobs.
+    unakite: Tilt it. Unakite has blocky pink feldspar grains that flash; rainforest jasper is fine-grained with rounded patches.
+  traditions:
+    properties: Thought to renew delight in the living world.
+    symbolism: Fresh growth
+    chakra: Heart
+    folklore: The name and its meanings were coined by the modern lapidary trade.
+
+- name: Bumblebee jasper
+  aliases: [Bumblebee stone, Bumble bee jasper, Eclipse stone]
+  stoneType: variety
+  parentId: calcite
+  family: Carbonates
+  chemicalClass: carbonate
+  formation: [hydrothermal]
+  mohs: [3, 4]
+  density: [2.4, 2.8]
+  streak: White to yellow or gray
+  streakColors: [white, yellow, gray]
+  colors: [yellow, orange, black, gray]
+  luster: [dull, resinous]
+  habit: [massive]
+  textures: [banded, fine-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: true
+  magnetic: false
+  uvFluorescent: null
+  hazards: [arsenic]
+  summary: There is no jasper in it. This is soft, banded calcite from a volcanic area of Java, colored yellow and orange by arsenic sulfides and black by fine pyrite. Keep it away from children's mouths, drinking water and grinding wheels, and wash your hands after holding it.
+  recognitionTips:
+    - Look for wavy stripes of egg-yolk yellow and orange against gray and black.
+    - Small pits follow the bands, often filled with resin. Identify it by eye alone.
+  localities: ["Mount Papandayan area, West Java, Indonesia"]
+  lookalikes:
+    yellow-jasper: Compare in daylight. Yellow jasper is a muted mustard; bumblebee jasper is vivid yellow with gray-black stripes.
+    orpiment: Tilt it under a lamp. Orpiment has pearly golden sheets; bumblebee jasper has matte, fine-grained bands.
+  traditions:
+    properties: Enthusiasts link it with daring and busy enthusiasm.
+    symbolism: Doing the improbable
+    chakra: Solar plexus and Sacral
+    folklore: It has been sold only since about the 1990s, and its lore comes from its beelike stripes.
+
+- name: Dragon blood jasper
+  aliases: [Dragon stone, Dragon's blood jasper, Dragon bloodstone]
+  stoneType: variety
+  parentId: jasper
+  family: Quartz family
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [6, 7]
+  density: [2.6, 3.1]
+  streak: White
+  streakColors: [white]
+  colors: [green, red]
+  luster: [waxy, dull]
+  habit: [massive]
+  textures: [mottled, fine-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: A trade name covers this green and red ornamental rock, which is not a jasper in the strict sense. Dealers usually describe it as quartz with green epidote and red piemontite, though accounts of its makeup differ.
+  recognitionTips:
+    - Look for blotches and veins of dark red in an opaque pistachio or grass green.
+    - Under a lens the green is finely speckled instead of waxy.
+  localities: [South Africa, Western Australia]
+  lookalikes:
+    bloodstone: Compare the green. Bloodstone is dark and waxy with small red dots; dragon blood jasper is lighter, with large red patches.
+    unakite: Look at the second color. Unakite has salmon-pink crystals; dragon blood jasper has deep red veins.
+  traditions:
+    properties: Said to lend courage and strength of will.
+    symbolism: A brave heart
+    chakra: Heart and Root
+    folklore: Sellers tell of the green being a dragon's hide and the red its blood, a story as modern as the name.
+
+- name: Dalmatian jasper
+  aliases: [Dalmatian stone, Dalmation jasper]
+  stoneType: variety
+  family: Plutonic rock
+  chemicalClass: mixture
+  formation: [igneous]
+  mohs: [6, 7]
+  density: [2.6, 2.75]
+  streak: White
+  streakColors: [white]
+  colors: [tan, black, white]
+  luster: [dull, vitreous]
+  habit: [massive, granular]
+  textures: [mottled, fine-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: The spotted coat belongs to a fine-grained igneous rock of feldspar and quartz, so "Dalmatian stone" is the better name. Its black spots are often advertised as tourmaline, but analysis shows they are the amphibole arfvedsonite.
+  recognitionTips:
+    - Look for peppercorn-size black spots scattered evenly over cream or beige.
+    - Some spots have rusty brown companions. Any bright background color is dye.
+  localities: ["Chihuahua, Mexico"]
+  lookalikes:
+    granite: Use a lens. Granite is coarse interlocking crystals throughout; Dalmatian jasper has a fine ground between its spots.
+    diorite: Compare the pale part. It is white, blocky crystals in diorite and a smooth beige in Dalmatian jasper.
+  traditions:
+    properties: Believed to bring out playfulness and loyalty.
+    symbolism: Faithful friendship
+    chakra: Root
+    folklore: Its modern meanings are borrowed from the dog it resembles.
+
+- name: Kambaba jasper
+  aliases: [Crocodile jasper, Kambaba stone, Kabamba jasper, Eldarite]
+  stoneType: variety
+  parentId: rhyolite
+  family: Volcanic rock
+  chemicalClass: mixture
+  formation: [igneous]
+  mohs: [6, 7]
+  density: [2.6, 2.8]
+  streak: White to greenish gray
+  streakColors: [white, gray]
+  colors: [green, black]
+  luster: [waxy, dull]
+  habit: [massive]
+  textures: [mottled, fine-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Though widely sold as fossil algae, this stone is volcanic. Thin sections show a rhyolite-like rock of quartz and feldspar, with green aegirine and dark whorls of tiny amphibole needles.
+  recognitionTips:
+    - Look for black, eyelike swirls on a dull green ground, like crocodiles in a swamp.
+    - The orbs have soft edges and often a green center.
+  localities: ["Bongolava region, Madagascar"]
+  lookalikes:
+    stromatolite: Use a lens. A stromatolite has fine stacked layers; kambaba jasper has rounded clots of dark needles.
+    ocean-jasper: Backlight it. Ocean jasper has translucent patches and pale rings; kambaba jasper is opaque green and black.
+  traditions:
+    properties: Kept as a calming stone that recalls deep forests and still water.
+    symbolism: Tranquility
+    chakra: Heart and Root
+    folklore: Its lore is modern, and much of it rests on the mistaken idea that the stone is a fossil.
+
+- name: Leopard skin jasper
+  aliases: [Leopardskin jasper, Leopard stone, Leopard skin rhyolite]
+  stoneType: variety
+  parentId: rhyolite
+  family: Volcanic rock
+  chemicalClass: mixture
+  formation: [igneous]
+  mohs: [6, 7]
+  density: [2.4, 2.65]
+  streak: White
+  streakColors: [white]
+  colors: [tan, pink, brown, gray, black]
+  luster: [waxy, dull]
+  habit: [massive]
+  textures: [mottled, fine-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: The spots are spherulites, little balls of quartz and feldspar that sprouted in sticky lava as it cooled. Iron later stained them in rings. That makes the stone a rhyolite, whatever the shop label says.
+  recognitionTips:
+    - Look for dark-rimmed spots on a tan, pink or gray ground.
+    - The spots vary in size and often line up along old flow bands.
+  localities: [Mexico, Peru]
+  lookalikes:
+    ocean-jasper: Hold it to a flashlight. Ocean jasper glows in places; leopard skin jasper stays opaque.
+    dalmatian-jasper: Look at one spot. It is solid black in Dalmatian jasper and ringed in leopard skin jasper.
+  traditions:
+    properties: Said to deepen a sense of kinship with animals.
+    symbolism: Wildness and agility
+    chakra: Root
+    folklore: New Age writers adopted it for its coat pattern, and it has no older lore.
