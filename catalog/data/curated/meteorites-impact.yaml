@@ -1,0 +1,291 @@
+- name: Iron meteorite
+  aliases: [Meteoric iron, Nickel-iron meteorite, Octahedrite]
+  stoneType: rock
+  family: Meteorite
+  chemicalClass: native-element
+  formation: []
+  mohs: [4, 5]
+  density: [7.3, 8]
+  streak: Metallic gray
+  streakColors: [gray]
+  colors: [brown, black, silver, gray]
+  luster: [metallic, dull]
+  habit: [massive, nodular]
+  textures: [smooth]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: very-rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: true
+  uvFluorescent: false
+  summary: An iron meteorite is usually a fragment of the core of a shattered asteroid, about 4.5 billion years old. It is solid iron-nickel metal that cooled a few degrees every million years, growing a crisscross pattern seen on etched slices. Keep it dry, because it rusts.
+  recognitionTips:
+    - It is three times as heavy as ordinary rock, and a magnet snaps onto it.
+    - Look for thumbprint-like hollows outside and bright, bubble-free metal inside.
+  localities: ['Campo del Cielo, Argentina', 'Sikhote-Alin, Russia', 'Canyon Diablo, Arizona, USA', 'Gibeon, Namibia', 'Muonionalusta, Sweden']
+  lookalikes:
+    magnetite: 'File a corner: an iron meteorite shows bright steel, while lighter magnetite gives black powder.'
+    hematite: Hematite streaks red-brown and barely attracts a magnet. An iron meteorite grips one firmly.
+    slag: Look for gas bubbles. Slag nearly always has them; an iron meteorite is solid.
+  traditions:
+    properties: Many cultures have believed iron from the sky to be a gift of the gods that lends power to its owner.
+    symbolism: A link between heaven and Earth
+    chakra: Root and Third eye
+    folklore: Tutankhamun was buried with a dagger of meteoritic iron, and Egyptians of his era called the metal iron from the sky.
+
+- name: Stony meteorite
+  aliases: [Chondrite, Meteorite, Stone meteorite, Aerolite]
+  stoneType: rock
+  family: Meteorite
+  chemicalClass: mixture
+  formation: []
+  mohs: [5, 6.5]
+  density: [3, 3.7]
+  streak: Gray, or brown when weathered
+  streakColors: [gray, brown, white]
+  colors: [brown, black, gray]
+  luster: [dull]
+  habit: [massive, nodular]
+  textures: [fine-grained, mottled, smooth]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: true
+  uvFluorescent: false
+  summary: More than nine in ten meteorites seen to fall are stony. Most are chondrites, packed with tiny beads that were molten droplets before the planets formed. Nearly every suspected find turns out to be slag or iron ore, so test before celebrating.
+  recognitionTips:
+    - Look for a heavy stone with a thin black or brown crust, rounded corners and no bubbles.
+    - Most attract a magnet, and a filed corner shows bright metal flecks and small round grains.
+  localities: ['Sahara, Northwest Africa', 'Chelyabinsk, Russia', 'Allende, Chihuahua, Mexico', 'Gold Basin, Arizona, USA', 'Allan Hills, Antarctica']
+  lookalikes:
+    slag: Slag is bubbly or glassy inside; a stony meteorite is solid beneath an eggshell-thin crust.
+    basalt: File a small window. Most stony meteorites show silver metal specks, and basalt has none.
+    magnetite: 'Rub it on unglazed tile: magnetite leaves a strong black streak, a stony meteorite only a faint gray or brown one.'
+  traditions:
+    properties: Stones seen to fall have widely been taken as omens or sacred gifts.
+    symbolism: A message from the sky
+    chakra: null
+    folklore: When one fell at Ensisheim in Alsace in 1492, King Maximilian took it as a sign of victory and had it kept in the parish church.
+
+- name: Pallasite
+  aliases: [Stony-iron meteorite]
+  stoneType: rock
+  family: Meteorite
+  chemicalClass: mixture
+  formation: []
+  mohs: [4, 7]
+  density: [4.3, 5.3]
+  streak: Gray from the metal, white from the olivine
+  streakColors: [gray, white]
+  colors: [silver, yellow, brown, green, orange]
+  luster: [metallic, vitreous]
+  habit: [massive, granular]
+  textures: [mottled, coarse-grained]
+  transparency: [opaque, translucent]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: very-rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: true
+  uvFluorescent: false
+  summary: 'Sliced thin, a pallasite looks like stained glass: golden olivine crystals set in a web of iron-nickel. It formed where metal and mantle rock mixed inside an asteroid. Fewer than one meteorite in a hundred is of this kind.'
+  recognitionTips:
+    - Look for glassy yellow, green or brown crystals enclosed in continuous bright metal.
+    - Uncut pieces are rusty, pitted, very heavy and strongly magnetic.
+  localities: ['Esquel, Argentina', 'Brenham, Kansas, USA', 'Imilac, Chile', 'Fukang, China', 'Sericho, Kenya']
+  lookalikes:
+    iron-meteorite: 'Backlight a slice: a pallasite has glowing olivine windows, while an iron meteorite is opaque throughout.'
+    slag: A lens shows round bubbles in the glass of slag, but only cracked, solid crystals in a pallasite.
+  traditions:
+    properties: Crystal enthusiasts believe it widens a person's sense of their place in the universe.
+    symbolism: Wonder
+    chakra: null
+    folklore: The naturalist Peter Pallas, who studied the Krasnoyarsk mass in 1772, reported that local people held it to be a holy thing fallen from the sky.
+
+- name: Tektite
+  aliases: [Indochinite, Australite, Philippinite]
+  stoneType: rock
+  family: Natural glass
+  chemicalClass: silicate
+  formation: []
+  mohs: [5.5, 6.5]
+  density: [2.3, 2.5]
+  streak: White
+  streakColors: [white]
+  colors: [black, brown]
+  luster: [vitreous, dull]
+  habit: [nodular, massive]
+  textures: [smooth, porous]
+  transparency: [opaque, translucent]
+  cleavage: none
+  crystalSystem: amorphous
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  hazards: [sharp]
+  summary: Tektites are not meteorites but splashes of Earth, melted by a giant impact and flung hundreds of miles. They froze in flight as balls, teardrops and dumbbells. Most on sale fell across Southeast Asia about 790,000 years ago.
+  recognitionTips:
+    - Look for a small piece of black glass with a drop or disk shape and a pitted, grooved skin.
+    - A thin edge glows olive brown against a flashlight, and a magnet ignores it.
+  localities: ['Khorat Plateau, Thailand', 'Guangdong, China', 'Luzon, Philippines', 'Nullarbor Plain, Australia', 'Texas, USA']
+  lookalikes:
+    obsidian: 'Study the surface: a tektite is pitted all over and has no crystals, while obsidian is smooth and may hold white specks.'
+    slag: Slag is frothy and shapeless, often with rust or metal. A tektite is clean glass with a streamlined form.
+    stony-meteorite: A magnet attracts most stony meteorites but not a tektite.
+  traditions:
+    properties: Thought by enthusiasts to open the mind to ideas from far beyond everyday life.
+    symbolism: The meeting of Earth and sky
+    chakra: Third eye
+    folklore: More than a thousand years ago, the Chinese writer Liu Xun described black stones found after storms as the ink of the thunder god.
+
+- name: Moldavite
+  aliases: [Vltavín, Bouteillenstein]
+  stoneType: variety
+  parentId: tektite
+  family: Natural glass
+  chemicalClass: silicate
+  formation: []
+  mohs: [5.5, 5.5]
+  density: [2.32, 2.38]
+  streak: White
+  streakColors: [white]
+  colors: [green, brown]
+  luster: [vitreous]
+  habit: [nodular, massive]
+  textures: [smooth, porous]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: amorphous
+  rarity: rare
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  hazards: [sharp]
+  summary: About 15 million years ago, the impact that dug Germany's Ries crater showered what is now Czechia with green glass. Groundwater has since etched the pieces into wrinkled sculptures. Molded bottle-glass fakes are very common.
+  recognitionTips:
+    - Look for mossy green glass with a sharply wrinkled, matte surface.
+    - A lens shows bubbles and wormlike threads inside. Mold seams or a wet-looking gloss suggest a fake.
+  localities: ['Besednice, South Bohemia, Czechia', 'Chlum, South Bohemia, Czechia', 'Třebíč, Moravia, Czechia']
+  lookalikes:
+    sea-glass: Sea glass is evenly frosted and of uniform thickness; moldavite is deeply grooved, with wavy threads inside.
+    tektite: 'Hold it to a window: moldavite glows green throughout, and an ordinary tektite stays nearly black.'
+    peridot: Through a lens, cut peridot shows doubled facet edges, while moldavite shows single edges and bubbles.
+  traditions:
+    properties: Famous among crystal enthusiasts, who believe it brings sudden and sweeping change.
+    symbolism: Transformation
+    chakra: Heart and Third eye
+    folklore: Stone Age people in Austria chipped it into tools. The story linking it with the Holy Grail is a modern one.
+
+- name: Libyan desert glass
+  aliases: [Libyan gold tektite, Great Sand Sea glass]
+  stoneType: rock
+  family: Natural glass
+  chemicalClass: silicate
+  formation: []
+  mohs: [6, 6.5]
+  density: [2.2, 2.22]
+  streak: White
+  streakColors: [white]
+  colors: [yellow, tan, green, white]
+  luster: [vitreous, waxy]
+  habit: [massive, nodular]
+  textures: [smooth]
+  transparency: [translucent, transparent]
+  cleavage: none
+  crystalSystem: amorphous
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  hazards: [sharp]
+  summary: Lumps of nearly pure silica glass lie between the dunes of western Egypt. They were melted about 29 million years ago, most likely by a meteorite impact, although no crater has been confirmed. Windblown sand gave them their satin finish.
+  recognitionTips:
+    - Look for pale straw-yellow glass with a smooth, dimpled, wind-polished surface.
+    - Inside are small bubbles, cloudy layers and sometimes white beads of cristobalite.
+  localities: ['Great Sand Sea, Egypt', 'North of Gilf Kebir, Egypt']
+  lookalikes:
+    citrine: A lens reveals round bubbles in Libyan desert glass, while heavier citrine has flat faces or wispy fractures.
+    sea-glass: Sea glass is frosted and keeps a bottle's even thickness. Libyan desert glass is satiny and irregularly scooped.
+  traditions:
+    properties: Modern crystal lore connects it with willpower and the sun.
+    symbolism: Sunlight and kingship
+    chakra: Solar plexus
+    folklore: The yellow scarab in one of Tutankhamun's pectorals, long taken for chalcedony, was identified as this glass in 1998.
+
+- name: Impactite
+  aliases: [Suevite, Impact breccia, Impact melt rock]
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [4, 6.5]
+  density: [2, 2.7]
+  streak: White to gray
+  streakColors: [white, gray]
+  colors: [gray, tan, black, brown, green]
+  luster: [dull, vitreous]
+  habit: [massive]
+  textures: [fragmental, mottled, porous]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Impactite is local bedrock that a meteorite strike shattered, shocked or melted in seconds. The best-known kind, suevite, mixes rock chips with blobs of glass. The church at Nördlingen in Germany is built of it and contains microscopic diamonds.
+  recognitionTips:
+    - Look for a chaotic mix of angular fragments and twisted, dark glass near a known crater.
+    - Proof takes a microscope, which shows sets of shock lines in the quartz grains.
+  localities: ['Nördlinger Ries, Germany', 'Sudbury, Ontario, Canada', 'Rochechouart, France', 'Popigai, Russia', 'Lappäjärvi, Finland']
+  lookalikes:
+    volcanic-breccia: 'Name the fragments: impactite holds shattered bedrock such as granite with glass, volcanic breccia mostly lava.'
+    concrete: Concrete has sorted gravel and round air holes, whereas impactite has fragments of every size and ragged glass.
+
+- name: Fulgurite
+  aliases: [Petrified lightning, Lightning glass]
+  stoneType: rock
+  family: Natural glass
+  chemicalClass: silicate
+  formation: []
+  mohs: [6, 7]
+  density: [2.1, 2.2]
+  streak: White
+  streakColors: [white]
+  colors: [tan, gray, white, brown]
+  luster: [dull, vitreous]
+  habit: [dendritic, massive]
+  textures: [porous, fragmental]
+  transparency: [opaque, translucent]
+  cleavage: none
+  crystalSystem: amorphous
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  hazards: [sharp]
+  summary: Lightning that strikes sand melts a branching tube of glass along its path in a fraction of a second. One dug up in Florida ran about 16 feet, but they are so fragile that most pieces are finger length.
+  recognitionTips:
+    - Look for a light, hollow, rootlike tube that is sandy outside and glassy inside.
+    - The walls are thin, bubbly and often pinched into ridges.
+  localities: ['Sahara, Morocco and Algeria', 'Florida, USA', 'Lake Michigan dunes, USA', 'Mount Thielsen, Oregon, USA']
+  lookalikes:
+    tufa: 'Peer into the tube and add vinegar: a fulgurite is glassy and does not react, while a tufa root cast is dull and fizzes.'
+    slag: Slag forms heavy, shapeless lumps; a fulgurite is a thin tube coated in sand grains.
+  traditions:
+    properties: Some enthusiasts whisper a wish through the tube, believing that it carries the words skyward.
+    symbolism: Sudden inspiration
+    chakra: Crown
+    folklore: The name comes from the Latin for lightning. Charles Darwin dug some from dunes in Uruguay during the voyage of the Beagle.
