@@ -1,0 +1,222 @@
+- name: Opal
+  aliases: [Common opal, Potch]
+  stoneType: mineral
+  family: Opal family
+  chemicalClass: silicate
+  formula: SiO₂·nH₂O
+  formation: [sedimentary, hydrothermal, igneous]
+  mohs: [5.5, 6.5]
+  density: [1.99, 2.25]
+  streak: White
+  streakColors: [white]
+  colors: [white, tan, yellow, blue, green, brown]
+  luster: [waxy, vitreous, resinous]
+  habit: [massive, nodular, botryoidal]
+  textures: [smooth]
+  transparency: [translucent, opaque, transparent]
+  cleavage: none
+  crystalSystem: amorphous
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: Opal is silica that set without forming true crystals, keeping several percent of water inside. Only a small share flashes with color. The rest, called common opal, comes in milky pastels and fills cracks in volcanic and sedimentary rocks worldwide.
+  recognitionTips:
+    - Look for a smooth, resinous stone like hard candy that feels light for its size.
+    - It chips in glossy curves, and dried-out pieces show a web of fine cracks.
+  localities: ["Coober Pedy, South Australia", "Wollo, Ethiopia", "Querétaro, Mexico", "Virgin Valley, Nevada, USA"]
+  lookalikes:
+    chalcedony: A quartz point scratches opal easily and barely marks the heavier chalcedony.
+    opalite: Use a lens. Opalite is flawless glass with an occasional round bubble; opal has uneven clouds and inclusions.
+  traditions:
+    properties: Believed to heighten emotion and imagination.
+    symbolism: Hope
+    chakra: Crown
+    folklore: An October birthstone, it owes its unlucky reputation largely to readers of Walter Scott's 1829 novel Anne of Geierstein.
+
+- name: Precious opal
+  aliases: [Noble opal, Black opal, White opal, Welo opal, Ethiopian opal]
+  stoneType: variety
+  parentId: opal
+  family: Opal family
+  chemicalClass: silicate
+  formula: SiO₂·nH₂O
+  formation: [sedimentary, igneous]
+  mohs: [5.5, 6.5]
+  density: [1.99, 2.25]
+  streak: White
+  streakColors: [white]
+  colors: [white, blue, green, black, orange]
+  luster: [vitreous, resinous]
+  habit: [massive, nodular]
+  textures: [smooth, mottled]
+  transparency: [translucent, opaque, transparent]
+  cleavage: none
+  crystalSystem: amorphous
+  rarity: rare
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: Silica spheres, all the same size and stacked like oranges, split white light into flashes of pure color. Small spheres give blue, and the scarcer large ones give red. Many Ethiopian stones are porous and turn clear for a while if they get wet.
+  recognitionTips:
+    - Turn it under a light. Patches of rainbow color switch on and off.
+    - Check the side for a straight glue line, the sign of a thin slice on a backing.
+  localities: ["Lightning Ridge, New South Wales, Australia", "Coober Pedy, South Australia", "Wollo, Ethiopia", "Dubník, Slovakia"]
+  lookalikes:
+    opalite: Tilt it. Opalite has one steady blue and orange haze; precious opal has separate flashes that change color.
+    rainbow-moonstone: Turn it slowly. Rainbow moonstone lights up in one sheet at one angle; precious opal flashes from many.
+    ammolite: With a lens, ammolite is a thin, cracked skin on rock; the color of precious opal has depth.
+  traditions:
+    properties: Treasured as a stone of inspiration and originality.
+    symbolism: Wonder and good fortune
+    chakra: Crown
+    folklore: Pliny tells of the senator Nonius, who fled into exile with his opal ring rather than give it up to Mark Antony.
+
+- name: Fire opal
+  aliases: [Mexican fire opal, Cherry opal]
+  stoneType: variety
+  parentId: opal
+  family: Opal family
+  chemicalClass: silicate
+  formula: SiO₂·nH₂O
+  formation: [igneous, hydrothermal]
+  mohs: [5.5, 6.5]
+  density: [1.97, 2.15]
+  streak: White
+  streakColors: [white]
+  colors: [orange, red, yellow]
+  luster: [vitreous, resinous]
+  habit: [nodular, massive]
+  textures: [smooth]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: amorphous
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: The fire in the name is its body color, an orange or red that comes from traces of iron. It needs no rainbow flashes to qualify, though some stones have them. Unlike most opal, it is often clear enough to facet.
+  recognitionTips:
+    - Look for a glowing orange, jellylike blob, often nested in pinkish rhyolite.
+    - A loose stone feels surprisingly light.
+  localities: ["Querétaro, Mexico", "Magdalena, Jalisco, Mexico", "Oregon, USA", "Piauí, Brazil"]
+  lookalikes:
+    carnelian: Inspect a chip. Fire opal breaks with a glassy shine; carnelian is waxy and about a quarter heavier.
+    amber: Heft equal pieces. Amber feels warm and weighs half as much as fire opal.
+  traditions:
+    properties: Associated with passion and spontaneity.
+    symbolism: Ardor
+    chakra: Sacral
+    folklore: The Aztecs are said to have called opal the hummingbird stone, and Mexico still regards it as a national gem.
+
+- name: Boulder opal
+  aliases: [Queensland opal, Yowah nut, Koroit opal]
+  stoneType: variety
+  parentId: opal
+  family: Opal family
+  chemicalClass: silicate
+  formula: SiO₂·nH₂O
+  formation: [sedimentary]
+  mohs: [5.5, 6.5]
+  density: [2.2, 3]
+  streak: White, with brown from the ironstone
+  streakColors: [white, brown]
+  colors: [brown, blue, green, purple]
+  luster: [vitreous, dull]
+  habit: [nodular, massive]
+  textures: [mottled, banded]
+  transparency: [opaque, translucent]
+  cleavage: none
+  crystalSystem: amorphous
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: In outback Queensland, precious opal seeped into the cracks of ironstone concretions. The seams are too thin to remove, so cutters leave the brown rock attached. Its dark backing makes the colors look brighter.
+  recognitionTips:
+    - Look for veins or pools of flashing blue and green in chocolate-brown rock.
+    - The boundary between opal and rock is wavy. A dead-flat one suggests a glued doublet.
+  localities: ["Quilpie, Queensland, Australia", "Winton, Queensland, Australia", "Yowah, Queensland, Australia", "Koroit, Queensland, Australia"]
+  lookalikes:
+    fire-agate: Tilt it. Fire agate glows over rounded bubbles; boulder opal flashes along veins.
+    ammolite: Use a lens. Ammolite is a flat mosaic of scales; boulder opal fills irregular cracks.
+  traditions:
+    properties: Said to keep big dreams tied to practical ground.
+    symbolism: Hidden beauty
+    chakra: Root
+    folklore: Aboriginal stories, as retold on the opal fields, say that the stones took their colors where a rainbow touched the earth.
+
+- name: Hyalite
+  aliases: [Hyalite opal, Muller's glass, Opal-AN]
+  stoneType: variety
+  parentId: opal
+  family: Opal family
+  chemicalClass: silicate
+  formula: SiO₂·nH₂O
+  formation: [igneous, hydrothermal]
+  mohs: [5.5, 6]
+  density: [2, 2.2]
+  streak: White
+  streakColors: [white]
+  colors: [colorless, white, yellow]
+  luster: [vitreous]
+  habit: [botryoidal, encrusting]
+  textures: [smooth]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: amorphous
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: true
+  summary: It looks like water that splashed on a rock and never dried. Hyalite is a clear opal deposited from hot vapor in volcanic rocks and pegmatites. Minute traces of uranium make many pieces glow brilliant green under ultraviolet light.
+  recognitionTips:
+    - Look for a crust of clear, glassy droplets with no crystal faces.
+    - Try a UV flashlight and watch for vivid green.
+  localities: ["Valeč, Czech Republic", "Zacatecas, Mexico", "Erongo Mountains, Namibia", "Spruce Pine, North Carolina, USA"]
+  lookalikes:
+    chalcedony: Look into a bubble. Hyalite is as clear as glass; chalcedony is cloudy and waxy.
+    hemimorphite: Under a lens, hemimorphite crusts are made of tiny blades; hyalite is perfectly smooth.
+
+- name: Pink opal
+  aliases: [Andean pink opal, Peruvian pink opal]
+  stoneType: variety
+  parentId: opal
+  family: Opal family
+  chemicalClass: silicate
+  formula: SiO₂·nH₂O
+  formation: [sedimentary, hydrothermal]
+  mohs: [5.5, 6]
+  density: [2.1, 2.3]
+  streak: White
+  streakColors: [white]
+  colors: [pink, white, tan]
+  luster: [waxy, dull]
+  habit: [massive, nodular]
+  textures: [smooth, mottled]
+  transparency: [opaque, translucent]
+  cleavage: none
+  crystalSystem: amorphous
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: This common opal formed in old lake beds among volcanoes, mixed with the fibrous clay palygorskite. Traces of organic compounds called quinones are thought to supply the pink. The Australian stone sold under this name is an opal-bearing radiolarite, akin to mookaite.
+  recognitionTips:
+    - Look for a creamy strawberry-milk pink with no flashes of color.
+    - It feels light, and may have white swirls or black specks.
+  localities: ["Acarí area, Peru", "Durango, Mexico"]
+  lookalikes:
+    rose-quartz: A flashlight shines deep into glassy rose quartz and barely enters pink opal.
+    mangano-calcite: A steel nail gouges mangano calcite and hardly marks pink opal.
+  traditions:
+    properties: Thought to soothe hurt feelings.
+    symbolism: Tenderness
+    chakra: Heart
+    folklore: Modern sellers present it as a gift of Pachamama, the Andean earth mother.
