@@ -1,0 +1,709 @@
+- name: Slate
+  aliases: [Roofing slate]
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [2.5, 4]
+  density: [2.7, 2.9]
+  streak: Pale gray
+  streakColors: [gray, white]
+  colors: [gray, black, green, purple, blue, red]
+  luster: [dull, silky]
+  habit: [massive]
+  textures: [layered, fine-grained, smooth]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 5
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Squeeze shale during mountain building and its clay regrows as microscopic mica, all facing the same way. The result splits into flat, waterproof sheets, often at an angle to the original beds. Roofs, blackboards and pool tables are made of it.
+  recognitionTips:
+    - Look for thin, flat, smooth plates that clink when tapped.
+    - A nail leaves a pale gray line, and no grains show even under a lens.
+  localities: ['Blaenau Ffestiniog, Wales', 'Slate Valley, Vermont and New York, USA', 'Valdeorras, Spain', 'Bangor, Pennsylvania, USA']
+  lookalikes:
+    shale: 'Tap it and dampen it: slate rings and stays firm, while shale thuds and smells of mud.'
+    phyllite: Tilted to the light, slate is flat and nearly matte; phyllite is wrinkled and satiny.
+
+- name: Phyllite
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [2.5, 4]
+  density: [2.7, 2.85]
+  streak: Pale gray
+  streakColors: [gray, white]
+  colors: [gray, silver, green, black]
+  luster: [silky, pearly]
+  habit: [massive]
+  textures: [layered, fine-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Phyllite is the stage between slate and schist. Its mica flakes have grown large enough to give a satin sheen, but not large enough to see one by one. The name comes from the Greek for leaf.
+  recognitionTips:
+    - Look for a silvery or greenish sheen on thin layers that are wavy or finely crinkled.
+    - The surface gleams as a whole instead of sparkling in separate points.
+  localities: ['Innsbruck, Austria', 'Green Mountains, Vermont, USA', 'Ardrishaig, Scotland', 'Ore Mountains, Germany']
+  lookalikes:
+    slate: Slate splits dead flat and looks dull, whereas phyllite is rippled and glossy.
+    mica-schist: 'Look for single flakes: you can pick them out in mica schist but not in phyllite.'
+
+- name: Schist
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [3, 6]
+  density: [2.65, 3]
+  streak: White to gray
+  streakColors: [white, gray]
+  colors: [gray, silver, brown, green, black]
+  luster: [pearly, vitreous]
+  habit: [massive, granular]
+  textures: [layered, crystalline, coarse-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Any metamorphic rock with visible flaky or needlelike minerals lined up so that it splits into slabs is a schist. Most began as mud, buried deep beneath rising mountains. Many of Manhattan's skyscrapers are anchored in it.
+  recognitionTips:
+    - Look for a glittering rock that splits along wavy, uneven layers.
+    - Knots of garnet, staurolite or kyanite often bulge from the surface.
+  localities: ['Manhattan, New York, USA', Scottish Highlands, 'Otago, New Zealand', 'Hohe Tauern, Austria']
+  lookalikes:
+    gneiss: Schist is flaky and splits easily. Gneiss has grainy light and dark bands and breaks into blocks.
+    phyllite: In sunlight schist sparkles with separate flakes, while phyllite has a smooth, satin gleam.
+
+- name: Mica schist
+  aliases: [Muscovite schist, Biotite schist]
+  stoneType: rock
+  parentId: schist
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [3, 6]
+  density: [2.7, 2.95]
+  streak: White to gray
+  streakColors: [white, gray]
+  colors: [silver, gray, brown, black]
+  luster: [pearly, vitreous]
+  habit: [massive, micaceous]
+  textures: [layered, crystalline]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: The most familiar schist is built from leaves of muscovite or biotite with thin lenses of quartz between them. It shines so brightly that it is often carried home as silver or gold ore.
+  recognitionTips:
+    - Look for surfaces covered in silvery or bronze flakes that a pin can lift.
+    - Seen from the edge it is much duller, with thin, wavy layers of quartz.
+  localities: ['Wissahickon Valley, Pennsylvania, USA', 'Mount Washington, New Hampshire, USA', 'Ticino, Switzerland', Scottish Highlands]
+  lookalikes:
+    phyllite: A pin lifts distinct flakes from mica schist but only dust from phyllite.
+    garnet-schist: 'Run a thumb over it: garnet schist has hard, red knobs, and plain mica schist has none.'
+    gneiss: Gneiss is mostly blocky feldspar and quartz in bands; mica schist is flaky enough to split.
+
+- name: Garnet schist
+  aliases: [Garnet mica schist]
+  stoneType: rock
+  parentId: schist
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [3, 7]
+  density: [2.8, 3.2]
+  streak: White to gray
+  streakColors: [white, gray]
+  colors: [silver, gray, red, brown, green]
+  luster: [pearly, vitreous]
+  habit: [massive, granular]
+  textures: [layered, mottled, crystalline]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: The garnets in this schist grew within solid rock over millions of years, pushing the mica aside. Each has chemical zones like tree rings, from which geologists read the heat and depth of its journey.
+  recognitionTips:
+    - Look for dark red, many-sided crystals studding a silvery, layered rock.
+    - The mica wraps around each garnet, and loose crystals collect in nearby streams.
+  localities: ['Wrangell, Alaska, USA', 'Ötztal, Austria', 'Roxbury, Connecticut, USA', 'Emerald Creek, Idaho, USA']
+  lookalikes:
+    eclogite: 'Check the matrix: soft and silvery in garnet schist, hard and green in heavier eclogite.'
+    mica-schist: Mica schist splits to fairly even surfaces, while garnet schist is lumpy with crystals that scratch glass.
+
+- name: Greenschist
+  aliases: [Chlorite schist, Prasinite]
+  stoneType: rock
+  parentId: schist
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [3, 6]
+  density: [2.8, 3.1]
+  streak: Pale green to gray
+  streakColors: [gray, green, white]
+  colors: [green, gray]
+  luster: [dull, silky, pearly]
+  habit: [massive]
+  textures: [layered, fine-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Moderate heat and pressure turn black basalt green by growing chlorite, actinolite and epidote in it. Belts of greenschist often mark old sea floor caught up in mountains. In Japan it is a prized garden stone.
+  recognitionTips:
+    - Look for a gray-green, finely layered rock with a soft sheen.
+    - Yellow-green streaks of epidote and small white spots of albite are common.
+  localities: ['Sanbagawa belt, Shikoku, Japan', 'Otago, New Zealand', 'Blue Ridge, Virginia, USA', 'Start Point, Devon, England']
+  lookalikes:
+    serpentinite: 'Feel and tilt it: greenschist is finely flaky and evenly layered, while serpentinite is waxy with curved, slick faces.'
+    amphibolite: Amphibolite is nearly black, with visible needles; greenschist is green and much finer.
+
+- name: Blueschist
+  aliases: [Glaucophane schist]
+  stoneType: rock
+  parentId: schist
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [5, 6.5]
+  density: [3, 3.25]
+  streak: Bluish gray
+  streakColors: [gray, blue, white]
+  colors: [blue, gray, green, purple]
+  luster: [silky, dull, vitreous]
+  habit: [massive]
+  textures: [layered, fine-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Blueschist is ocean-floor basalt that was dragged ten miles or more down a subduction zone and returned before it could get very hot. Glaucophane gives the color. Almost none is older than about 800 million years, a puzzle that geologists still argue over.
+  recognitionTips:
+    - Wet it and look for a denim or steel-blue color in a heavy, finely layered rock.
+    - Small red garnets, green streaks and silvery mica are often present.
+  localities: ['Jenner, California, USA', 'Syros, Greece', 'Groix, France', 'Anglesey, Wales']
+  lookalikes:
+    greenschist: 'Compare wet surfaces in daylight: blueschist is blue to lavender, and greenschist is plainly green.'
+    slate: Blue-gray slate splits flat and scratches easily. Blueschist is heavier, tougher and made of tiny needles.
+
+- name: Gneiss
+  aliases: [Augen gneiss, Banded gneiss, Orthogneiss, Paragneiss]
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [6, 7]
+  density: [2.6, 2.9]
+  streak: White
+  streakColors: [white, gray]
+  colors: [gray, white, black, pink]
+  luster: [vitreous, dull]
+  habit: [granular, massive]
+  textures: [banded, coarse-grained, layered]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 5
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Pronounced "nice," this striped rock forms deep in the roots of mountains, where heat and pressure draw minerals out into light and dark bands. Canada's Acasta Gneiss, about four billion years old, is among the oldest rocks known.
+  recognitionTips:
+    - Look for coarse, granite-like crystals arranged in light and dark stripes.
+    - The bands may be folded or wrap around eye-shaped feldspars, but the rock does not split easily.
+  localities: ['Outer Hebrides, Scotland', 'Acasta River, Northwest Territories, Canada', 'Morton, Minnesota, USA', 'Ticino, Switzerland']
+  lookalikes:
+    granite: 'View it from several sides: gneiss has aligned streaks, and granite looks the same in every direction.'
+    schist: Schist is rich in mica and flakes apart, while gneiss is rich in feldspar and stays solid.
+    migmatite: Gneiss has fairly regular bands; migmatite has swirling veins of granite that cut across them.
+
+- name: Migmatite
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic, igneous]
+  mohs: [6, 7]
+  density: [2.65, 2.85]
+  streak: White
+  streakColors: [white, gray]
+  colors: [gray, pink, black, white]
+  luster: [vitreous, dull]
+  habit: [granular, massive]
+  textures: [banded, coarse-grained, mottled]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Migmatite was caught in the act of melting. The pale veins were liquid granite and the dark parts stayed solid, so it is both igneous and metamorphic; the name means mixed rock. Many swirly countertops are cut from it.
+  recognitionTips:
+    - Look for pale, coarse veins that wriggle and pool through dark, banded rock.
+    - The veins often have thin black borders of biotite.
+  localities: ['Southern archipelago, Finland', 'Black Canyon of the Gunnison, Colorado, USA', 'Black Forest, Germany', 'Halland, Sweden']
+  lookalikes:
+    gneiss: 'Follow a pale layer: in gneiss it stays parallel to the rest, while in migmatite it swells, loops and cuts across.'
+    granite: Granite is evenly speckled, whereas migmatite keeps dark, layered streaks.
+
+- name: Granulite
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [6, 7]
+  density: [2.65, 3.1]
+  streak: White
+  streakColors: [white, gray]
+  colors: [gray, tan, white, brown, green, pink]
+  luster: [vitreous, greasy, dull]
+  habit: [granular, massive]
+  textures: [coarse-grained, mottled, fine-grained, banded]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: uncommon
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Granulite comes from the lower crust, where temperatures above about 1,400°F drive out water and destroy most mica. What is left is a tough mosaic of feldspar, quartz, pyroxene and garnet.
+  recognitionTips:
+    - Look for a hard, evenly grained rock sprinkled with small red garnets and almost no mica.
+    - The quartz may be drawn out into flat, gray or bluish ribbons.
+  localities: ['Granulitgebirge, Saxony, Germany', 'Lapland, Finland', 'Scourie, Scotland', 'Tamil Nadu, India']
+  lookalikes:
+    gneiss: 'Search for mica: gneiss has dark, flaky bands of it, and granulite has little or none.'
+    granite: Granite shows blobs of quartz with mica, while granulite tends to show flattened quartz with garnet.
+
+- name: Amphibolite
+  aliases: [Hornblende schist, Garnet amphibolite]
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [5, 6]
+  density: [2.9, 3.15]
+  streak: Gray to greenish gray
+  streakColors: [gray, white, green]
+  colors: [black, gray, green, white]
+  luster: [vitreous, dull]
+  habit: [granular, massive]
+  textures: [coarse-grained, layered, crystalline, mottled]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Strongly metamorphosed basalt becomes amphibolite, a dark, heavy rock of hornblende and plagioclase. It often forms black layers in gneiss. At Gore Mountain in New York it holds garnets bigger than grapefruit.
+  recognitionTips:
+    - Look for glittering black needles, mostly lying the same way, with white specks between them.
+    - The dark grains do not flake under a pin, and red garnets may be present.
+  localities: ['Gore Mountain, New York, USA', 'Ötztal, Austria', 'The Lizard, Cornwall, England']
+  lookalikes:
+    gabbro: 'Use a lens: amphibolite has aligned needles, while gabbro has blocky grains pointing every way.'
+    diorite: Diorite is paler and evenly speckled; amphibolite is darker and streaked in one direction.
+    mica-schist: A pin lifts flakes from dark mica schist but not from amphibolite.
+
+- name: Eclogite
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [6, 7]
+  density: [3.3, 3.6]
+  streak: White to pale green
+  streakColors: [white, gray]
+  colors: [green, red, brown]
+  luster: [vitreous]
+  habit: [granular, massive]
+  textures: [coarse-grained, mottled, crystalline]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Red garnet in green omphacite makes eclogite one of the handsomest rocks. It forms when basalt is carried some 30 miles down or more, and it is so dense that its weight helps to pull tectonic plates into the mantle. Some pieces contain diamonds.
+  recognitionTips:
+    - Look for round red garnets packed in a grass-green, grainy matrix.
+    - It feels unusually heavy and has no white feldspar.
+  localities: ['Nordfjord, Norway', 'Saualpe, Austria', 'Münchberg, Germany', 'Dabie Mountains, China']
+  lookalikes:
+    ruby-in-zoisite: Under UV the rubies in zoisite glow red, but eclogite's garnets stay dark.
+    garnet-schist: Garnet schist has a flaky, silvery matrix that a nail scrapes away; eclogite's is green and hard.
+    unakite: Unakite's patches are blocky, salmon feldspar, while much heavier eclogite has round, glassy red grains.
+
+- name: Marble
+  aliases: [Carrara marble, White marble]
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: carbonate
+  formation: [metamorphic]
+  mohs: [3, 4]
+  density: [2.65, 2.85]
+  streak: White
+  streakColors: [white]
+  colors: [white, gray, pink, tan, green, black]
+  luster: [vitreous, pearly, dull]
+  habit: [granular, massive]
+  textures: [crystalline, mottled, fine-grained, coarse-grained]
+  transparency: [opaque, translucent]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 5
+  fizzesVinegar: true
+  magnetic: false
+  uvFluorescent: null
+  summary: Heat and pressure recrystallize limestone into marble, erasing its fossils and smearing its impurities into veins. Light sinks a little way into the calcite, giving statues their lifelike glow. Marble made of dolomite looks the same but barely reacts with vinegar.
+  recognitionTips:
+    - Look for a sparkling, sugary stone, often with soft gray veins, that a steel nail scratches.
+    - Vinegar fizzes on a scratch and dulls a polish, so test a hidden spot.
+  localities: ['Carrara, Italy', 'Mount Pentelicus, Greece', 'Makrana, India', 'Danby, Vermont, USA', 'Marble, Colorado, USA']
+  lookalikes:
+    quartzite: 'Try it on glass: quartzite scratches it, and marble cannot.'
+    limestone: A fresh break glitters with crystals in marble but is dull, often with fossils, in limestone.
+    alabaster: Your fingernail scratches alabaster and leaves marble unmarked.
+  traditions:
+    properties: Associated by stone enthusiasts with self-control and a clear mind.
+    symbolism: Purity and lasting memory
+    chakra: Crown
+    folklore: The Greeks chose it for the Parthenon and the statues of their gods, and Shah Jahan clad the Taj Mahal in it in memory of his wife.
+
+- name: Quartzite
+  aliases: [Metaquartzite]
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: silicate
+  formation: [metamorphic]
+  mohs: [7, 7]
+  density: [2.6, 2.7]
+  streak: White
+  streakColors: [white]
+  colors: [white, gray, tan, pink, purple, red]
+  luster: [vitreous, dull]
+  habit: [granular, massive]
+  textures: [fine-grained, crystalline]
+  transparency: [opaque, translucent]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 5
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Quartzite is sandstone whose grains have been welded into solid quartz. Few rocks are more durable, so it caps ridges and survives as smooth cobbles in rivers and glacial gravel. Ghosts of the original layers and ripples sometimes remain.
+  recognitionTips:
+    - Look for a very hard, sugary rock that scratches glass and sheds no grains.
+    - Breaks cut through the grains, and cobbles often bear small crescent-shaped bruises.
+  localities: ['Baraboo, Wisconsin, USA', 'Sioux Falls, South Dakota, USA', 'Jura, Scotland', 'Espinhaço Range, Brazil']
+  lookalikes:
+    marble: A steel nail scratches marble, which also fizzes in vinegar. Quartzite resists both.
+    sandstone: 'Add a drop of water: it soaks into gritty sandstone and sits on quartzite.'
+    milky-quartz: Under a lens quartzite is made of countless grains, while milky quartz is one continuous, glassy mass.
+
+- name: Hornfels
+  aliases: [Spotted hornfels]
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [5, 7]
+  density: [2.65, 2.95]
+  streak: White to gray
+  streakColors: [gray, white]
+  colors: [black, gray, brown, green]
+  luster: [dull]
+  habit: [massive]
+  textures: [fine-grained, smooth, mottled]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Rock that lies against hot magma is fired like pottery into hornfels, a tough, splintery stone named for its likeness to horn. Some slabs ring so clearly that Victorian musicians toured with a xylophone made of them.
+  recognitionTips:
+    - Look for a dark, dense, very tough rock with no tendency to split, found near granite.
+    - Small dark spots or a faint purplish-brown cast are common.
+  localities: ['Skiddaw, Cumbria, England', 'Harz Mountains, Germany', 'Susa, Yamaguchi, Japan', 'Sierra Nevada, California, USA']
+  lookalikes:
+    basalt: A lens may show gas holes or tiny laths in basalt, but fuzzy spots or traces of bedding in hornfels.
+    slate: Slate splits into sheets and scratches easily; hornfels breaks into sharp blocks and resists a nail.
+
+- name: Skarn
+  aliases: [Tactite, Calc-silicate rock]
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic, hydrothermal]
+  mohs: [5, 7]
+  density: [3, 3.8]
+  streak: White to gray
+  streakColors: [white, gray]
+  colors: [green, brown, red, white, gray]
+  luster: [vitreous, dull, resinous]
+  habit: [granular, massive]
+  textures: [coarse-grained, mottled, crystalline, banded]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: null
+  magnetic: null
+  uvFluorescent: null
+  summary: Hot fluids from magma react with limestone to make skarn, a patchwork of garnet, pyroxene and other calcium silicates. Swedish miners used the word for waste rock, yet skarns are major sources of tungsten, copper and fine crystals.
+  recognitionTips:
+    - Look for a heavy, blotchy mix of red-brown garnet, green silicates and white calcite.
+    - Metallic ore grains are common, and shortwave UV may reveal blue specks of scheelite.
+  localities: ['Persberg, Sweden', 'Pine Creek, California, USA', 'Dalnegorsk, Russia', 'Serifos, Greece']
+  lookalikes:
+    eclogite: 'Put vinegar on pale patches: skarn often has calcite that fizzes, while evenly grained eclogite has none.'
+    marble: A nail scratches marble everywhere, but skids over the green and brown parts of heavier skarn.
+
+- name: Serpentinite
+  aliases: [Verd antique, Serpentine rock]
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: silicate
+  formation: [metamorphic, hydrothermal]
+  mohs: [2.5, 4]
+  density: [2.5, 2.75]
+  streak: White to pale green
+  streakColors: [white, green, gray]
+  colors: [green, black, gray, yellow]
+  luster: [waxy, greasy, dull]
+  habit: [massive]
+  textures: [mottled, smooth, fibrous]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: null
+  uvFluorescent: false
+  hazards: [asbestos]
+  summary: California's state rock is mantle peridotite that has soaked up water and turned to serpentine. It squeezes up along faults, which polish it into slick green lenses. Its soils support rare plants, and its silky veins can be asbestos.
+  recognitionTips:
+    - Look for a mottled green to black rock with curved, shiny surfaces that feel waxy.
+    - Specks of magnetite often tug at a magnet. Do not break or grind pieces with fibrous veins.
+  localities: ['Coast Ranges, California, USA', 'The Lizard, Cornwall, England', 'Val Malenco, Italy', 'Troodos Mountains, Cyprus']
+  lookalikes:
+    soapstone: Soapstone feels powdery and looks matte gray; serpentinite is greener, with a waxy gloss.
+    nephrite: 'Heft equal pieces: nephrite is clearly heavier and seldom attracts a magnet, while serpentinite often does.'
+    greenschist: A lens shows aligned flakes in greenschist, but a smooth, net-veined mass in serpentinite.
+
+- name: Soapstone
+  aliases: [Steatite, Soaprock, Potstone]
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: silicate
+  formation: [metamorphic]
+  mohs: [1, 3]
+  density: [2.7, 3]
+  streak: White
+  streakColors: [white]
+  colors: [gray, green, tan, brown, white]
+  luster: [greasy, dull, pearly]
+  habit: [massive]
+  textures: [smooth, mottled, fine-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: null
+  uvFluorescent: false
+  summary: So much talc is packed into soapstone that it can be carved with a pocketknife. It also holds heat and shrugs off acids, which suits it to stoves, cooking pots and laboratory benches. The statue of Christ the Redeemer in Rio is tiled with it.
+  recognitionTips:
+    - It feels like dry soap, is heavy for so soft a stone, and usually yields to a fingernail.
+    - Some deposits contain asbestos, so avoid making dust from a piece of unknown origin.
+  localities: ['Schuyler, Virginia, USA', 'Nunnanlahti, Finland', 'Minas Gerais, Brazil', 'Otta, Norway']
+  lookalikes:
+    serpentine: 'Rub it with a thumb: soapstone is slippery and opaque, while serpentine is waxy and glows at thin edges.'
+    alabaster: Alabaster passes light and feels dry. Soapstone blocks light, feels greasy and is heavier.
+  traditions:
+    properties: Thought by stone enthusiasts to create a calm, welcoming atmosphere.
+    symbolism: Hearth and adaptability
+    chakra: null
+    folklore: Egyptians carved it into glazed scarab amulets, the Indus cities made their seals from it, and Vikings traded soapstone cooking pots.
+
+- name: Mylonite
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [5.5, 7]
+  density: [2.6, 2.85]
+  streak: White to gray
+  streakColors: [white, gray]
+  colors: [gray, black, tan, pink, green]
+  luster: [dull, vitreous]
+  habit: [massive]
+  textures: [layered, banded, fine-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: uncommon
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Deep in a fault zone, rock is too warm to snap and smears out like dough instead. The product is mylonite, with fine, streaky layers flowing around surviving crystals. Their lopsided tails show which way the fault moved.
+  recognitionTips:
+    - Look for very thin, straight streaks wrapping around eye-shaped grains with tails.
+    - Layer surfaces carry fine parallel lines, like wood grain.
+  localities: ['Loch Eriboll, Scotland', 'Alpine Fault, New Zealand', 'Santa Catalina Mountains, Arizona, USA', 'Cap de Creus, Spain']
+  lookalikes:
+    gneiss: 'Compare the bands: gneiss has thick, coarsely crystalline ones, and mylonite has paper-thin, flinty ones.'
+    rhyolite: Crystals in banded rhyolite keep square corners; those in mylonite are rounded and drawn into tails.
+
+- name: Metaconglomerate
+  aliases: [Stretched-pebble conglomerate]
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [6, 7]
+  density: [2.65, 2.8]
+  streak: White to gray
+  streakColors: [white, gray]
+  colors: [gray, tan, brown, green, white]
+  luster: [dull, vitreous]
+  habit: [massive]
+  textures: [fragmental, coarse-grained, layered]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: uncommon
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Metamorphism can flatten the pebbles of a conglomerate into pancakes or stretch them into cigars. A metaconglomerate in Australia's Jack Hills holds zircon grains 4.4 billion years old, the oldest known pieces of Earth.
+  recognitionTips:
+    - Look for flattened pebbles all lying the same way in a hard, often glittery matrix.
+    - The rock breaks through its pebbles rather than around them.
+  localities: ['Jack Hills, Western Australia', 'Purgatory Chasm, Rhode Island, USA', 'Panamint Range, California, USA', 'Bygdin, Norway']
+  lookalikes:
+    conglomerate: Pebbles in conglomerate are round and can pop out, while those in metaconglomerate are squashed and fused in.
+    gneiss: 'Use a lens on the pale lumps: single feldspar crystals in gneiss, grainy pebbles of assorted rocks in metaconglomerate.'
+
+- name: Lapis lazuli
+  aliases: [Lapis, Denim lapis]
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: silicate
+  formation: [metamorphic]
+  mohs: [5, 5.5]
+  density: [2.7, 2.9]
+  streak: Light blue
+  streakColors: [blue]
+  colors: [blue, white, gold]
+  luster: [dull, vitreous, greasy]
+  habit: [massive, granular]
+  textures: [mottled, fine-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: rare
+  prevalence: 4
+  fizzesVinegar: null
+  magnetic: false
+  uvFluorescent: null
+  summary: Lapis lazuli is a rock of blue lazurite, white calcite and brassy pyrite, formed in metamorphosed limestone. One Afghan valley has supplied it for more than 6,000 years, and painters ground it into costly ultramarine. Pale material is often dyed.
+  recognitionTips:
+    - Look for an intense, opaque royal blue with golden specks and white streaks.
+    - Dye gives itself away by collecting in cracks and staining the white patches blue.
+  localities: ['Sar-i Sang, Badakhshan, Afghanistan', 'Lake Baikal, Russia', 'Ovalle, Chile']
+  lookalikes:
+    sodalite: Lapis lazuli has pyrite specks and a blue streak. Sodalite rarely has pyrite and streaks white.
+    azurite: 'Look at the company it keeps: azurite comes with green malachite, lighter lapis lazuli with pyrite and calcite.'
+    dyed-howlite: A steel nail easily scratches dyed howlite and shows white beneath; lapis lazuli is harder and blue throughout.
+  traditions:
+    properties: Believed since antiquity to carry the favor of the heavens, and today linked with wisdom and honest speech.
+    symbolism: Truth and royalty
+    chakra: Throat and Third eye
+    folklore: The Sumerian goddess Inanna wears lapis beads on her descent to the underworld, and the stone outlines the eyes of Tutankhamun's mask.
+
+- name: Shungite
+  aliases: [Elite shungite, Noble shungite]
+  stoneType: rock
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic, sedimentary]
+  mohs: [3.5, 4]
+  density: [1.8, 2.4]
+  streak: Black
+  streakColors: [black]
+  colors: [black, gray, silver]
+  luster: [dull, submetallic]
+  habit: [massive]
+  textures: [smooth, fine-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Shungite is a carbon-rich rock from Karelia, formed from the remains of microbes about two billion years ago. The common matte kind is roughly one-third carbon, and the silvery elite kind is over nine-tenths. It can leach heavy metals, so keep it out of drinking water.
+  recognitionTips:
+    - Look for a fairly light black stone that smudges the fingers and may have thin pyrite veins.
+    - It conducts electricity, as a multimeter will show.
+  localities: ['Shunga, Karelia, Russia', 'Zazhogino, Karelia, Russia']
+  lookalikes:
+    obsidian: Shungite streaks black and conducts electricity; glassy obsidian streaks white and does not.
+    jet: Jet is lighter and leaves a brown streak, while shungite leaves a black one.
+    anthracite: 'Touch it with multimeter probes: shungite conducts well, and lighter anthracite usually conducts poorly.'
+  traditions:
+    properties: Crystal enthusiasts regard it as a grounding stone that absorbs negativity.
+    symbolism: Purification
+    chakra: Root
+    folklore: Popular accounts tie it to Peter the Great, who founded Russia's first spa in Karelia in 1719. Most of its lore dates from the 1990s onward.
