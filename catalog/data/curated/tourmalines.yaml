@@ -1,0 +1,265 @@
+- name: Tourmaline
+  stoneType: mineral
+  family: Tourmaline family
+  chemicalClass: silicate
+  formula: (Na,Ca)(Fe,Mg,Li,Al)₃Al₆(BO₃)₃Si₆O₁₈(OH,F)₄
+  formation: [igneous, metamorphic, hydrothermal]
+  mohs: [7, 7.5]
+  density: [3, 3.25]
+  streak: White
+  streakColors: [white]
+  colors: [black, green, pink, brown, blue]
+  luster: [vitreous]
+  habit: [prismatic, acicular, radiating]
+  textures: [crystalline]
+  transparency: [opaque, translucent, transparent]
+  cleavage: poor
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Dozens of boron silicates share the name tourmaline, and between them they cover every color. Most are black. A crystal's two ends are different, and a change in temperature gives them opposite electric charges, so specimens in lit cases gather dust.
+  recognitionTips:
+    - Look for a long crystal with lengthwise grooves and a cross section like a bulging triangle.
+    - It snaps across in uneven, glassy breaks with no flat cleavage.
+  localities: ["Minas Gerais, Brazil", "Pala, California, USA", "Oxford County, Maine, USA", "Nuristan, Afghanistan", Madagascar]
+  lookalikes:
+    beryl: View it end on. Beryl is a regular hexagon; tourmaline is a rounded triangle.
+    epidote: Check a break. Epidote has one flat cleavage and a pistachio tint; tourmaline breaks unevenly.
+    hornblende: Turn a broken piece. Hornblende flashes from splintery cleavages; tourmaline has none.
+  traditions:
+    properties: Believed to protect and to restore balance, with a meaning for each color.
+    symbolism: Variety and reconciliation
+    chakra: null
+    folklore: Dutch traders of the 1700s called it aschentrekker, "ash puller," because a warmed crystal drew ash toward it.
+
+- name: Schorl
+  aliases: [Black tourmaline]
+  stoneType: mineral
+  parentId: tourmaline
+  family: Tourmaline family
+  chemicalClass: silicate
+  formula: NaFe₃Al₆(BO₃)₃Si₆O₁₈(OH)₄
+  formation: [igneous, metamorphic, hydrothermal]
+  mohs: [7, 7.5]
+  density: [3.18, 3.22]
+  streak: Grayish white
+  streakColors: [white, gray]
+  colors: [black]
+  luster: [vitreous]
+  habit: [prismatic, radiating, massive]
+  textures: [crystalline]
+  transparency: [opaque]
+  cleavage: poor
+  crystalSystem: trigonal
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Iron makes schorl coal black, and it is far more common than all other tourmalines together. It grows in granite, pegmatite and quartz veins, in anything from hairs to crystals as thick as an arm.
+  recognitionTips:
+    - Look for a shiny black column with deep grooves along its length.
+    - The end is a rounded triangle, and breaks look like pitch.
+  localities: ["Erongo Mountains, Namibia", "Minas Gerais, Brazil", "Ore Mountains, Germany", "Gilgit-Baltistan, Pakistan"]
+  lookalikes:
+    hornblende: Look at a break. Hornblende splits along flat planes; schorl breaks in uneven curves.
+    obsidian: Check the outside. Schorl has straight grooves; obsidian is smooth glass without crystal faces.
+    smoky-quartz: A flashlight shows brown through smoky quartz and nothing through schorl.
+  traditions:
+    properties: The most popular protection stone, often placed by a door to keep negativity out.
+    symbolism: A shield
+    chakra: Root
+    folklore: The name was in use among the tin miners of Saxony by the 1500s and is linked to the village of Zschorlau.
+
+- name: Elbaite
+  aliases: [Verdelite, Green tourmaline, Paraíba tourmaline, Achroite]
+  stoneType: mineral
+  parentId: tourmaline
+  family: Tourmaline family
+  chemicalClass: silicate
+  formula: Na(Li,Al)₃Al₆(BO₃)₃Si₆O₁₈(OH)₄
+  formation: [igneous]
+  mohs: [7, 7.5]
+  density: [2.9, 3.1]
+  streak: White
+  streakColors: [white]
+  colors: [green, pink, blue, red, yellow, colorless]
+  luster: [vitreous]
+  habit: [prismatic, radiating]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: poor
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Nearly all gem tourmaline is this lithium-bearing species, named for the island of Elba. The fluid in a pegmatite pocket changes as a crystal grows, and elbaite records each change as a new color. A trace of copper produces the neon blue of Paraíba stones.
+  recognitionTips:
+    - Look for a clear, grooved, pencil-like crystal that changes color along its length.
+    - Lilac lepidolite and white albite are typical companions.
+  localities: ["Elba, Italy", "Minas Gerais, Brazil", "Pala, California, USA", "Paprok, Afghanistan", "Mount Mica, Maine, USA"]
+  lookalikes:
+    emerald: View it end on. Emerald is a hexagon; green elbaite is a rounded triangle and much darker down its length.
+    diopside: Compare cross sections. Diopside is nearly square and cleaves; elbaite is three-sided and does not.
+  traditions:
+    properties: Green crystals are said to foster creativity and openness.
+    symbolism: Many-sidedness
+    chakra: Heart
+    folklore: Two students found it at Mount Mica in 1820, starting gem mining in Maine.
+
+- name: Dravite
+  aliases: [Brown tourmaline, Champagne tourmaline]
+  stoneType: mineral
+  parentId: tourmaline
+  family: Tourmaline family
+  chemicalClass: silicate
+  formula: NaMg₃Al₆(BO₃)₃Si₆O₁₈(OH)₄
+  formation: [metamorphic]
+  mohs: [7, 7.5]
+  density: [3.03, 3.18]
+  streak: White to light brown
+  streakColors: [white, brown]
+  colors: [brown, black, yellow, green]
+  luster: [vitreous, resinous]
+  habit: [prismatic]
+  textures: [crystalline]
+  transparency: [translucent, opaque, transparent]
+  cleavage: poor
+  crystalSystem: trigonal
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Magnesium tourmaline is typically the color of root beer. It prefers marble and schist to the pegmatites where its relatives grow. Western Australia has produced fat, fist-size crystals that are complete at both ends.
+  recognitionTips:
+    - Look for a stubby brown crystal capped by a low, three-faced point.
+    - Thin edges glow amber against a flashlight.
+  localities: ["Yinnietharra, Western Australia", "Dobrova, Slovenia", "Gouverneur, New York, USA", Nepal]
+  lookalikes:
+    schorl: Backlight an edge. Dravite glows brown, and schorl stays black.
+    vesuvianite: View it end on. Vesuvianite is square; dravite has three, six or nine sides.
+  traditions:
+    properties: Thought to encourage self-acceptance.
+    symbolism: Being at home in oneself
+    chakra: Root
+    folklore: It was named in the 1880s for the Drava River. Its crystal meanings are modern.
+
+- name: Rubellite
+  aliases: [Pink tourmaline, Red tourmaline]
+  stoneType: variety
+  parentId: elbaite
+  family: Tourmaline family
+  chemicalClass: silicate
+  formula: Na(Li,Al)₃Al₆(BO₃)₃Si₆O₁₈(OH)₄
+  formation: [igneous]
+  mohs: [7, 7.5]
+  density: [3, 3.1]
+  streak: White
+  streakColors: [white]
+  colors: [pink, red, purple]
+  luster: [vitreous]
+  habit: [prismatic, radiating]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: poor
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Manganese colors this tourmaline from candy pink to cranberry. Jewelers save the name for the deepest shades, while collectors use it more freely. Pale stones are often irradiated to strengthen the color.
+  recognitionTips:
+    - Look for grooved pink or red rods, often in white quartz or lilac mica.
+    - The color is deeper when you look down the length of the crystal.
+  localities: ["Jonas mine, Minas Gerais, Brazil", "Pala, California, USA", "Malkhan, Russia", Madagascar]
+  lookalikes:
+    ruby: Under UV light, ruby glows red and rubellite stays nearly dark.
+    kunzite: Compare shapes. Kunzite is a flat blade with cleavage; rubellite is a three-sided rod without it.
+  traditions:
+    properties: Associated with wholehearted love and zest for life.
+    symbolism: Passion
+    chakra: Heart
+    folklore: China's Empress Dowager Cixi was so fond of it that California mines shipped tons to Chinese carvers.
+
+- name: Indicolite
+  aliases: [Blue tourmaline, Indigolite]
+  stoneType: variety
+  parentId: elbaite
+  family: Tourmaline family
+  chemicalClass: silicate
+  formula: Na(Li,Al)₃Al₆(BO₃)₃Si₆O₁₈(OH)₄
+  formation: [igneous]
+  mohs: [7, 7.5]
+  density: [3.02, 3.14]
+  streak: White
+  streakColors: [white]
+  colors: [blue, green]
+  luster: [vitreous]
+  habit: [prismatic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: poor
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Blue is among the scarcest colors in tourmaline. Iron produces it, usually with a touch of green, in shades from teal to ink. Cutters orient the stone carefully, because it can look almost black from the end.
+  recognitionTips:
+    - Look for a grooved teal or indigo rod with a rounded triangular cross section.
+    - Turn it against a light and watch it darken sharply along its length.
+  localities: ["Minas Gerais, Brazil", "Kunar, Afghanistan", "Karibib, Namibia", "Utö, Sweden"]
+  lookalikes:
+    aquamarine: View it end on. Aquamarine is a pale hexagon; indicolite is a dark, rounded triangle.
+    kyanite: A steel needle scratches kyanite along its blade but cannot mark indicolite.
+  traditions:
+    properties: Said to help with honest speech and careful listening.
+    symbolism: Openness
+    chakra: Throat and Third eye
+    folklore: It was named for indigo around 1800 from Swedish crystals. Its meanings are modern.
+
+- name: Watermelon tourmaline
+  aliases: [Bicolor tourmaline]
+  stoneType: variety
+  parentId: elbaite
+  family: Tourmaline family
+  chemicalClass: silicate
+  formula: Na(Li,Al)₃Al₆(BO₃)₃Si₆O₁₈(OH)₄
+  formation: [igneous]
+  mohs: [7, 7.5]
+  density: [3, 3.1]
+  streak: White
+  streakColors: [white]
+  colors: [pink, green, white]
+  luster: [vitreous]
+  habit: [prismatic]
+  textures: [crystalline, banded]
+  transparency: [transparent, translucent]
+  cleavage: poor
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: The crystal began growing pink in a fluid that carried manganese, then added a green rind when iron became available. Sliced like a loaf, it looks just like the fruit, sometimes with a pale layer between.
+  recognitionTips:
+    - Look at the end of the crystal for a pink center inside a green rim.
+    - Natural cracks run through both colors. A glue line between them marks a fake.
+  localities: ["Newry, Maine, USA", "Minas Gerais, Brazil", Nigeria, Afghanistan]
+  lookalikes:
+    fluorite: A steel nail scratches pink and green fluorite but not watermelon tourmaline.
+    ruby-in-zoisite: Backlight it. Watermelon tourmaline is one glassy crystal; ruby in zoisite is an opaque, grainy rock.
+  traditions:
+    properties: Believed to balance giving and receiving in love.
+    symbolism: Harmony
+    chakra: Heart
+    folklore: The name was first used for crystals from Maine in the early 1900s.
