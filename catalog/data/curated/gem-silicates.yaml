@@ -1,0 +1,936 @@
+- name: Topaz
+  aliases: [White topaz, Sherry topaz]
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: Al₂SiO₄(F,OH)₂
+  formation: [igneous, hydrothermal]
+  mohs: [8, 8]
+  density: [3.49, 3.57]
+  streak: White
+  streakColors: [white]
+  colors: [colorless, brown, yellow, blue, orange, pink]
+  luster: [vitreous]
+  habit: [prismatic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: perfect
+  crystalSystem: orthorhombic
+  rarity: uncommon
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Fluorine-rich vapors escaping from granite and rhyolite build topaz, the standard for hardness 8. Hard as it is, one sharp knock can split it cleanly across. Most is colorless, and the sherry-brown crystals of Utah fade to clear in the sun.
+  recognitionTips:
+    - Look for a heavy, glassy prism with lengthwise lines and a mirror-flat broken base.
+    - Seen from the end, the crystal is diamond-shaped.
+  localities: ["Minas Gerais, Brazil", "Thomas Range, Utah, USA", "Gilgit-Baltistan, Pakistan", "Schneckenstein, Germany"]
+  lookalikes:
+    quartz: Compare broken ends. Topaz cleaves flat and is a third heavier; quartz breaks in curves.
+    danburite: Look at the base. Topaz has a perfect flat cleavage; the lighter danburite breaks unevenly.
+    barite: A steel nail scratches barite and slides off topaz.
+  traditions:
+    properties: Traditionally said to cool anger and bring wisdom.
+    symbolism: Friendship and good faith
+    chakra: Solar plexus
+    folklore: November's birthstone is probably named for Topazios, a Red Sea island whose gems were in fact peridot.
+
+- name: Imperial topaz
+  aliases: [Precious topaz, Golden topaz]
+  stoneType: variety
+  parentId: topaz
+  family: Silicates
+  chemicalClass: silicate
+  formula: Al₂SiO₄(F,OH)₂
+  formation: [hydrothermal]
+  mohs: [8, 8]
+  density: [3.49, 3.57]
+  streak: White
+  streakColors: [white]
+  colors: [orange, yellow, pink, red]
+  luster: [vitreous]
+  habit: [prismatic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: perfect
+  crystalSystem: orthorhombic
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: The most valued topaz is golden orange with a blush of pink or red from chromium. Almost all of it is dug from weathered veins around one Brazilian town. Cheap "imperial" stones are often colorless topaz with a coating.
+  recognitionTips:
+    - Look for a slim, grooved, orange-gold prism with a low pyramid at one end.
+    - The color often deepens toward pink at the ends of a cut gem.
+  localities: ["Ouro Preto, Minas Gerais, Brazil", "Sanarka River, Ural Mountains, Russia"]
+  lookalikes:
+    citrine: Weigh stones of equal size. Imperial topaz is a third heavier than citrine.
+    heliodor: View it end on. Heliodor is a hexagon; imperial topaz is a diamond shape.
+  traditions:
+    properties: Believed to strengthen confidence and ambition.
+    symbolism: Splendor
+    chakra: Solar plexus
+    folklore: Russia and Brazil both claim the name, one for its tsars and the other for its emperors.
+
+- name: Zircon
+  aliases: [Jacinth, Hyacinth, Jargoon, Starlite, Blue zircon]
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: ZrSiO₄
+  formation: [igneous, metamorphic, sedimentary]
+  mohs: [7.5, 7.5]
+  density: [4.6, 4.7]
+  streak: White
+  streakColors: [white]
+  colors: [brown, red, yellow, blue, colorless, green]
+  luster: [adamantine, vitreous, greasy]
+  habit: [prismatic, pyramidal, granular]
+  textures: [crystalline]
+  transparency: [translucent, transparent, opaque]
+  cleavage: poor
+  crystalSystem: tetragonal
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: true
+  summary: The oldest known pieces of Earth are zircon grains from Australia, 4.4 billion years old. Traces of uranium inside decay at a steady rate, making each crystal a clock. Blue gems are heated brown ones, and none of it is the same as man-made cubic zirconia.
+  recognitionTips:
+    - Look for a heavy, brilliant brown crystal, square in section, with a pyramid at each end.
+    - Many glow yellow under UV, and cut stones show doubled back edges.
+  localities: ["Ratanakiri, Cambodia", "Mud Tank, Northern Territory, Australia", Sri Lanka, "Seiland, Norway"]
+  lookalikes:
+    cubic-zirconia: Look through the top with a lens. Zircon doubles its back edges; cubic zirconia does not.
+    garnet: Compare shapes. Garnet is a many-faced ball; zircon is a square prism with points.
+    blue-topaz: Under a spotlight, blue zircon throws rainbow fire; blue topaz shows little.
+  traditions:
+    properties: Once carried by travelers for safety and a warm welcome.
+    symbolism: Wisdom and honor
+    chakra: Root
+    folklore: As jacinth it appears in medieval books of stones, and today it is a December birthstone.
+
+- name: Olivine
+  stoneType: mineral
+  family: Olivine family
+  chemicalClass: silicate
+  formula: (Mg,Fe)₂SiO₄
+  formation: [igneous, metamorphic]
+  mohs: [6.5, 7]
+  density: [3.27, 3.48]
+  streak: White
+  streakColors: [white]
+  colors: [green, yellow, brown]
+  luster: [vitreous]
+  habit: [granular, massive, prismatic]
+  textures: [crystalline, coarse-grained]
+  transparency: [transparent, translucent]
+  cleavage: poor
+  crystalSystem: orthorhombic
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Earth's upper mantle is mostly olivine, so a great deal of the planet is green inside. Volcanoes bring it up as grains and sugary lumps in basalt. It weathers quickly at the surface, though in Hawaii there is enough to make a green beach.
+  recognitionTips:
+    - Look for glassy, olive-green grains, like bits of bottle, in dark lava.
+    - Weathered grains turn rusty orange.
+  localities: ["San Carlos, Arizona, USA", "Papakōlea Beach, Hawaii, USA", "Åheim, Norway", "Lanzarote, Spain", "Eifel, Germany"]
+  lookalikes:
+    epidote: Check the shape. Epidote forms grooved prisms and veins; olivine forms rounded grains.
+    diopside: Turn a broken grain. Diopside has flat cleavage steps; olivine has curved chips.
+  traditions:
+    properties: Associated with renewal and with the energy of volcanoes.
+    symbolism: Fire from the deep
+    chakra: Heart
+    folklore: In popular Hawaiian lore its grains are called tears of Pele, the volcano goddess.
+
+- name: Peridot
+  aliases: [Chrysolite, Evening emerald]
+  stoneType: variety
+  parentId: olivine
+  family: Olivine family
+  chemicalClass: silicate
+  formula: (Mg,Fe)₂SiO₄
+  formation: [igneous, metamorphic]
+  mohs: [6.5, 7]
+  density: [3.27, 3.37]
+  streak: White
+  streakColors: [white]
+  colors: [green, yellow]
+  luster: [vitreous, greasy]
+  habit: [granular, prismatic]
+  textures: [crystalline]
+  transparency: [transparent]
+  cleavage: poor
+  crystalSystem: orthorhombic
+  rarity: uncommon
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Olivine clear enough to cut is called peridot. Its color comes from iron that is part of the mineral itself, so it is always some shade of yellow-green. A few gems have even been cut from meteorites.
+  recognitionTips:
+    - Look for a clear lime or olive green with a slightly oily shine.
+    - A lens shows doubled back edges and sometimes round "lily pad" cracks.
+  localities: ["San Carlos, Arizona, USA", "Zabargad Island, Egypt", "Sapat, Kohistan, Pakistan", "Mogok, Myanmar"]
+  lookalikes:
+    emerald: Compare in daylight. Emerald is bluish green; peridot is yellowish and strongly doubles its back edges.
+    sea-glass: Use a lens. Green sea glass may hold round bubbles and never doubles an edge; peridot doubles them.
+  traditions:
+    properties: Believed to drive off envy and night terrors, especially when set in gold.
+    symbolism: Light and good cheer
+    chakra: Heart and Solar plexus
+    folklore: August's birthstone was mined on a Red Sea island over 2,000 years ago, where it was said to be found by its glow after dark.
+
+- name: Zoisite
+  aliases: [Saualpite]
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: Ca₂Al₃(Si₂O₇)(SiO₄)O(OH)
+  formation: [metamorphic, hydrothermal]
+  mohs: [6, 7]
+  density: [3.15, 3.37]
+  streak: White
+  streakColors: [white]
+  colors: [green, gray, white, brown, yellow]
+  luster: [vitreous, pearly]
+  habit: [prismatic, massive, bladed]
+  textures: [crystalline]
+  transparency: [translucent, transparent, opaque]
+  cleavage: perfect
+  crystalSystem: orthorhombic
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: This close relative of epidote forms when calcium-rich feldspar breaks down under pressure. Ordinary zoisite is gray or greenish and easy to overlook. Traces of vanadium turn it into tanzanite, and manganese into pink thulite.
+  recognitionTips:
+    - Look for bundles of grooved gray-green columns with one pearly cleavage face.
+    - It occurs in schist and eclogite with garnet and hornblende.
+  localities: ["Saualpe, Carinthia, Austria", "Longido, Tanzania", "Alchuri, Shigar Valley, Pakistan"]
+  lookalikes:
+    epidote: Compare in daylight. Epidote is pistachio to blackish green; zoisite is usually paler and grayer.
+    tremolite: Examine a broken end. Zoisite has one flat cleavage; tremolite has two that form a wedge.
+  traditions:
+    properties: Said to turn idleness into creative effort.
+    symbolism: Return to oneself
+    chakra: Heart
+    folklore: It was named in 1805 for Sigmund Zois, a Slovene baron who paid for mineral-collecting expeditions.
+
+- name: Tanzanite
+  aliases: [Blue zoisite]
+  stoneType: variety
+  parentId: zoisite
+  family: Silicates
+  chemicalClass: silicate
+  formula: Ca₂Al₃(Si₂O₇)(SiO₄)O(OH)
+  formation: [metamorphic, hydrothermal]
+  mohs: [6, 7]
+  density: [3.3, 3.38]
+  streak: White
+  streakColors: [white]
+  colors: [blue, purple]
+  luster: [vitreous]
+  habit: [prismatic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: perfect
+  crystalSystem: orthorhombic
+  rarity: rare
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: The world's supply comes from a strip of hills a few miles long near Mount Kilimanjaro. Vanadium colors this zoisite blue, violet or burgundy depending on the direction of view. Most is brownish when mined and is heated to bring out the blue.
+  recognitionTips:
+    - Turn it against the light and watch it shift between blue and violet.
+    - Crystals are flattened, grooved prisms, often with a little graphite attached.
+  localities: ["Merelani Hills, Manyara, Tanzania"]
+  lookalikes:
+    sapphire: Rotate it under a lamp. Tanzanite flashes violet and red; the heavier sapphire shifts only toward greenish blue.
+    iolite: Turn it. Iolite goes nearly colorless or straw in one direction; tanzanite stays richly colored.
+  traditions:
+    properties: Linked with insight and transformation.
+    symbolism: New beginnings
+    chakra: Third eye and Crown
+    folklore: Found in 1967 and named by Tiffany, it was added to the December birthstones in 2002.
+
+- name: Thulite
+  aliases: [Pink zoisite, Rosaline]
+  stoneType: variety
+  parentId: zoisite
+  family: Silicates
+  chemicalClass: silicate
+  formula: Ca₂Al₃(Si₂O₇)(SiO₄)O(OH)
+  formation: [metamorphic, hydrothermal]
+  mohs: [6, 6.5]
+  density: [3.1, 3.35]
+  streak: White
+  streakColors: [white]
+  colors: [pink, red, white]
+  luster: [vitreous, pearly]
+  habit: [massive, granular]
+  textures: [mottled, fine-grained]
+  transparency: [opaque, translucent]
+  cleavage: perfect
+  crystalSystem: orthorhombic
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Manganese turns massive zoisite a cheerful rose pink, usually mottled with white quartz or calcite. It was discovered in Norway in 1820 and is still cut there for jewelry and carvings.
+  recognitionTips:
+    - Look for a sugary, strawberry-pink stone flecked with white or gray.
+    - It lacks the black veins that are typical of rhodonite.
+  localities: ["Sauland, Telemark, Norway", "Leksvik, Norway", "Mitchell County, North Carolina, USA"]
+  lookalikes:
+    rhodonite: Look for black. Rhodonite is usually veined with manganese oxide; thulite is mottled only with white and gray.
+    rhodochrosite: A steel nail scratches rhodochrosite but not thulite.
+  traditions:
+    properties: Thought to draw out the shy and to favor performers.
+    symbolism: Lively expression
+    chakra: Heart
+    folklore: It is named for Thule, the land that ancient geographers placed at the northern edge of the world.
+
+- name: Ruby in zoisite
+  aliases: [Anyolite, Ruby zoisite]
+  stoneType: variety
+  parentId: zoisite
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic]
+  mohs: [6, 7]
+  density: [3.2, 3.6]
+  streak: White
+  streakColors: [white]
+  colors: [green, red, black, pink]
+  luster: [vitreous, dull]
+  habit: [massive, granular]
+  textures: [mottled, coarse-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: true
+  summary: Real, opaque rubies sit in grass-green zoisite peppered with black amphibole. The rock was found in northern Tanzania in the mid-1900s. Carvers love the contrast but must work around rubies that, at hardness 9, are far harder than the rest.
+  recognitionTips:
+    - Look for purplish red spots in a grainy green rock with black flecks.
+    - The ruby glows bright red under a UV flashlight.
+  localities: ["Mundarara mine, Longido, Tanzania"]
+  lookalikes:
+    fuchsite: Try a steel nail on the green. Ruby-bearing fuchsite scratches easily; ruby in zoisite resists.
+    unakite: Under UV light, the red in ruby in zoisite blazes; the salmon feldspar of unakite stays dull.
+  traditions:
+    properties: Believed to join passion with patience.
+    symbolism: Individuality within a whole
+    chakra: Heart and Root
+    folklore: Its other name, anyolite, is said to come from a Maasai word for green.
+
+- name: Unakite
+  aliases: [Unakite jasper, Epidotized granite]
+  stoneType: variety
+  parentId: granite
+  family: Metamorphic rock
+  chemicalClass: mixture
+  formation: [metamorphic, hydrothermal]
+  mohs: [6, 7]
+  density: [2.7, 3.1]
+  streak: White
+  streakColors: [white]
+  colors: [green, pink, orange, gray]
+  luster: [vitreous, dull]
+  habit: [massive, granular]
+  textures: [mottled, coarse-grained]
+  transparency: [opaque]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Hot water worked through a granite and turned its plagioclase into pistachio-green epidote, sparing the pink potassium feldspar and gray quartz. Glaciers left pebbles of it around Lake Superior. It is often sold as a jasper, which it is not.
+  recognitionTips:
+    - Look for a coarse patchwork of moss green and salmon pink.
+    - The pink grains flash from flat faces, with glassy gray quartz between.
+  localities: ["Unaka Range, North Carolina and Tennessee, USA", "Blue Ridge, Virginia, USA", "Lake Superior, USA", South Africa]
+  lookalikes:
+    ruby-in-zoisite: A UV flashlight lights up the red in ruby in zoisite but not the pink in unakite.
+    granite: Wet it. Granite has white and black grains beside the pink; unakite has bright green.
+  traditions:
+    properties: Said to encourage patience and living in the present.
+    symbolism: Things that belong together
+    chakra: Heart
+    folklore: It was named in 1874 for the Unaka Mountains. Its crystal meanings came a century later.
+
+- name: Cordierite
+  aliases: [Dichroite]
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: (Mg,Fe)₂Al₄Si₅O₁₈
+  formation: [metamorphic, igneous]
+  mohs: [7, 7.5]
+  density: [2.57, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [blue, gray, purple, brown]
+  luster: [vitreous, greasy]
+  habit: [granular, massive, prismatic]
+  textures: [crystalline]
+  transparency: [translucent, transparent]
+  cleavage: poor
+  crystalSystem: orthorhombic
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Cordierite grows when clay-rich rock is baked at fairly shallow depth, making the spots in some hornfels and blue-gray grains in gneiss. It barely expands when hot, so a synthetic version forms the honeycomb inside catalytic converters.
+  recognitionTips:
+    - Look for grains like bluish quartz that change color as you turn them.
+    - Edges are often altered to a dull, gray-green, micalike crust.
+  localities: ["Bodenmais, Bavaria, Germany", "Orijärvi, Finland", "Kragerø, Norway", "Richmond, New Hampshire, USA"]
+  lookalikes:
+    quartz: Rotate a clear chip. Cordierite shifts from blue to yellowish gray; quartz stays the same.
+    sapphire: Compare equal pieces. Sapphire is half again as heavy as cordierite.
+
+- name: Iolite
+  aliases: [Water sapphire]
+  stoneType: variety
+  parentId: cordierite
+  family: Silicates
+  chemicalClass: silicate
+  formula: (Mg,Fe)₂Al₄Si₅O₁₈
+  formation: [metamorphic, igneous]
+  mohs: [7, 7.5]
+  density: [2.57, 2.66]
+  streak: White
+  streakColors: [white]
+  colors: [blue, purple, gray]
+  luster: [vitreous]
+  habit: [massive, granular, prismatic]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: poor
+  crystalSystem: orthorhombic
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: "Gem cordierite is three colors in one stone: violet-blue from one side, pale blue from another and straw yellow from the third. Few gems show this effect, pleochroism, so plainly. It is not normally treated."
+  recognitionTips:
+    - Turn it against the light. The inky violet drains to gray or yellowish.
+    - It weighs about the same as quartz, light for a blue gem.
+  localities: ["Odisha, India", Sri Lanka, Madagascar, "Palmer Canyon, Wyoming, USA"]
+  lookalikes:
+    tanzanite: Rotate it. Tanzanite stays blue or violet; iolite turns almost colorless in one direction.
+    amethyst: View it from three sides. Amethyst is purple from all of them; iolite is yellowish from one.
+  traditions:
+    properties: Regarded as a stone of vision and finding one's way.
+    symbolism: The inner compass
+    chakra: Third eye
+    folklore: It is nicknamed the Viking compass, from an unproven idea that Norse sailors used it to locate the sun through clouds.
+
+- name: Rhodonite
+  aliases: [Orlets, Fowlerite]
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: CaMn₄Si₅O₁₅
+  formation: [metamorphic, hydrothermal]
+  mohs: [5.5, 6.5]
+  density: [3.57, 3.76]
+  streak: White
+  streakColors: [white]
+  colors: [pink, black, red, brown]
+  luster: [vitreous, pearly]
+  habit: [massive, granular, tabular]
+  textures: [mottled, fine-grained, crystalline]
+  transparency: [opaque, translucent, transparent]
+  cleavage: perfect
+  crystalSystem: triclinic
+  rarity: uncommon
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: "Manganese gives rhodonite both of its colors: rose pink in the fresh silicate, and black where air and water have oxidized it along cracks. A sooty boulder can be bright pink inside. It is the state gem of Massachusetts."
+  recognitionTips:
+    - Look for a dense, rose-pink stone crossed by black veins or branching patches.
+    - It is hard enough to resist a steel nail.
+  localities: ["Ural Mountains, Russia", "Broken Hill, New South Wales, Australia", "Franklin, New Jersey, USA", "Plainfield, Massachusetts, USA"]
+  lookalikes:
+    rhodochrosite: A steel nail scratches white-banded rhodochrosite but not black-veined rhodonite.
+    thulite: Look at the markings. Rhodonite has black veins; thulite has white or gray mottling.
+  traditions:
+    properties: Believed to help with forgiveness and mending friendships.
+    symbolism: Compassion
+    chakra: Heart
+    folklore: Russian carvers made the sarcophagus of Empress Maria Alexandrovna from a single huge block.
+
+- name: Pectolite
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: NaCa₂Si₃O₈(OH)
+  formation: [hydrothermal, igneous]
+  mohs: [4.5, 5]
+  density: [2.84, 2.9]
+  streak: White
+  streakColors: [white]
+  colors: [white, gray, colorless, pink]
+  luster: [silky, vitreous]
+  habit: [radiating, acicular, fibrous, botryoidal]
+  textures: [fibrous]
+  transparency: [translucent, opaque]
+  cleavage: perfect
+  crystalSystem: triclinic
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  hazards: [sharp]
+  summary: Tight sprays of white needles fill cavities in basalt, alongside zeolites and prehnite. They look soft but break off in skin like glass splinters, so handle specimens with gloves. The compact blue form is larimar.
+  recognitionTips:
+    - Look for silky white fans radiating from points inside a rounded mass.
+    - Some pieces glow orange or pink under UV light. Do not stroke the needles.
+  localities: ["Paterson, New Jersey, USA", "Jeffrey mine, Quebec, Canada", "Monte Baldo, Italy"]
+  lookalikes:
+    natrolite: Use a lens. Natrolite has separate, square, glassy needles; pectolite has tightly packed silky ones.
+    wollastonite: Check the host rock. Wollastonite forms in marble; pectolite usually lines holes in basalt.
+
+- name: Larimar
+  aliases: [Blue pectolite, Dolphin stone, Atlantis stone]
+  stoneType: variety
+  parentId: pectolite
+  family: Silicates
+  chemicalClass: silicate
+  formula: NaCa₂Si₃O₈(OH)
+  formation: [hydrothermal]
+  mohs: [4.5, 5]
+  density: [2.7, 2.9]
+  streak: White
+  streakColors: [white]
+  colors: [blue, white, green]
+  luster: [silky, waxy]
+  habit: [massive, nodular, radiating]
+  textures: [mottled, smooth]
+  transparency: [opaque, translucent]
+  cleavage: perfect
+  crystalSystem: triclinic
+  rarity: rare
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: Sky-blue pectolite is mined on just one mountainside in the Dominican Republic, where it fills cavities in altered basalt. Its color is usually credited to traces of copper. Pebbles washed down to the beach led searchers to the source.
+  recognitionTips:
+    - Look for a white network over sea blue, like sunlight on the bottom of a pool.
+    - A lens shows fine radiating fibers, sometimes with red-brown specks.
+  localities: ["Los Chupaderos, Barahona, Dominican Republic"]
+  lookalikes:
+    turquoise: Look at the pattern. Turquoise is a solid color with dark veins; larimar has silky white clouds.
+    amazonite: Tilt it. Amazonite flashes from flat planes and has straight streaks; larimar has rounded, fibrous cells.
+    dyed-howlite: Inspect a chip or drill hole. Dyed howlite is white inside with gray veins; larimar is blue right through.
+  traditions:
+    properties: Said to carry the calm of sea and sky.
+    symbolism: Serenity
+    chakra: Throat
+    folklore: Miguel Méndez named it in 1974 by joining his daughter's name, Larissa, to mar, Spanish for sea.
+
+- name: Charoite
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: (K,Sr,Ba)(Ca,Na)₂Si₄O₁₀(OH,F)·H₂O
+  formation: [metamorphic]
+  mohs: [5, 6]
+  density: [2.54, 2.58]
+  streak: White
+  streakColors: [white]
+  colors: [purple, white, black]
+  luster: [silky, pearly, vitreous]
+  habit: [massive, fibrous]
+  textures: [fibrous, mottled]
+  transparency: [opaque, translucent]
+  cleavage: good
+  crystalSystem: monoclinic
+  rarity: rare
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: Its swirls of violet look so unlikely that early buyers suspected a synthetic. Charoite is known from one remote area in Siberia, where potassium-rich syenite reacted with limestone. It was not formally described until 1978.
+  recognitionTips:
+    - Look for curling purple fibers with a pearly shimmer, like stirred paint.
+    - Black aegirine needles and orange tinaksite often run through it.
+  localities: ["Murun massif, Sakha, Russia"]
+  lookalikes:
+    sugilite: Tilt it. Charoite shimmers with fibers; sugilite is evenly grainy with no sheen.
+    lepidolite: A steel nail easily flakes glittery lepidolite and hardly marks charoite.
+  traditions:
+    properties: Thought to help people face fear and accept change.
+    symbolism: Transformation
+    chakra: Crown and Third eye
+    folklore: It is named for the Chara River, though Russians also hear in it chary, their word for enchantment.
+
+- name: Sugilite
+  aliases: [Luvulite, Lavulite, Royal azel]
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: KNa₂(Fe,Mn,Al)₂Li₃Si₁₂O₃₀
+  formation: [metamorphic, hydrothermal, igneous]
+  mohs: [6, 6.5]
+  density: [2.74, 2.79]
+  streak: White
+  streakColors: [white]
+  colors: [purple, pink, black, brown]
+  luster: [waxy, vitreous]
+  habit: [massive, granular]
+  textures: [mottled, fine-grained, smooth]
+  transparency: [opaque, translucent]
+  cleavage: poor
+  crystalSystem: hexagonal
+  rarity: rare
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: The first sugilite, found in Japan in 1944, was a scatter of dull yellowish grains. Then in the 1970s a manganese mine in the Kalahari struck layers of it in royal purple. Translucent "gel" pieces are the most prized.
+  recognitionTips:
+    - Look for dense grape or magenta purple, mottled or layered with black.
+    - It has a waxy polish with no fibers or sparkle.
+  localities: ["Wessels mine, Northern Cape, South Africa", "N'Chwaning mines, Northern Cape, South Africa", "Iwagi Island, Japan"]
+  lookalikes:
+    charoite: Turn it under a lamp. Charoite has silky swirls; sugilite has flat, even color.
+    stichtite: A fingernail scratches stichtite, while even a steel nail fails on sugilite.
+  traditions:
+    properties: Regarded as a protective stone for sensitive people.
+    symbolism: Spiritual love
+    chakra: Third eye and Crown
+    folklore: Named for the petrologist Ken-ichi Sugi, it became an emblem of the New Age movement in the 1980s.
+
+- name: Prehnite
+  aliases: [Cape emerald]
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: Ca₂Al₂Si₃O₁₀(OH)₂
+  formation: [hydrothermal, metamorphic]
+  mohs: [6, 6.5]
+  density: [2.8, 2.95]
+  streak: White
+  streakColors: [white]
+  colors: [green, yellow, white]
+  luster: [vitreous, waxy, pearly]
+  habit: [botryoidal, radiating, tabular]
+  textures: [smooth, crystalline]
+  transparency: [translucent]
+  cleavage: good
+  crystalSystem: orthorhombic
+  rarity: common
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Glowing mounds like peeled green grapes line cavities in basalt. Each mound is a fan of tightly packed prehnite crystals, whose edges form small ridges on the surface. Pieces from Mali are often speared with dark needles of epidote.
+  recognitionTips:
+    - Look for translucent, pale yellow-green balls or crusts with a finely ridged surface.
+    - A broken ball shows rays spreading from its center.
+  localities: ["Kayes, Mali", "Paterson, New Jersey, USA", "Wave Hill, Northern Territory, Australia", "Brandberg, Namibia"]
+  lookalikes:
+    smithsonite: A steel nail scratches the much heavier smithsonite but not prehnite.
+    chrysoprase: Backlight it. Prehnite shows radiating fibers; chrysoprase is evenly cloudy.
+  traditions:
+    properties: Believed to sharpen intuition and help with letting go of clutter.
+    symbolism: Preparedness
+    chakra: Heart and Solar plexus
+    folklore: Named in 1788 for Colonel Hendrik von Prehn, it is often cited as the first mineral named after a person.
+
+- name: Chrysocolla
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: (Cu,Al)₂H₂Si₂O₅(OH)₄·nH₂O
+  formation: [sedimentary, hydrothermal]
+  mohs: [2, 4]
+  density: [1.93, 2.4]
+  streak: White to pale blue-green
+  streakColors: [white, blue, green]
+  colors: [blue, green, brown]
+  luster: [waxy, dull, vitreous]
+  habit: [massive, botryoidal, encrusting]
+  textures: [mottled, smooth, earthy]
+  transparency: [opaque, translucent]
+  cleavage: none
+  crystalSystem: orthorhombic
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  hazards: [copper]
+  summary: Where copper ore weathers in dry country, chrysocolla paints the rocks a bright blue-green that prospectors can spot from afar. Pure material is soft and cracks as it dries. The pieces used in jewelry are hardened by natural quartz or by resin.
+  recognitionTips:
+    - Look for vivid blue-green crusts with no crystals, mixed with green malachite and brown rock.
+    - It feels light and often shows a web of shrinkage cracks.
+  localities: ["Globe-Miami district, Arizona, USA", "Katanga, Democratic Republic of the Congo", "Ica, Peru", "Timna Valley, Israel"]
+  lookalikes:
+    turquoise: Compare with a lens. Turquoise is dense and even like porcelain; chrysocolla is lighter, patchy and often crackled.
+    malachite: Look in daylight. Malachite is pure green, banded and heavy; chrysocolla is bluer and light.
+  traditions:
+    properties: Associated with gentle speech and with teaching.
+    symbolism: Wise words
+    chakra: Throat and Heart
+    folklore: Its name is Greek for "gold glue," first used for green copper minerals that goldsmiths put in their solder.
+
+- name: Kyanite
+  aliases: [Disthene, Cyanite, Blue kyanite]
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: Al₂SiO₅
+  formation: [metamorphic]
+  mohs: [4.5, 7]
+  density: [3.53, 3.67]
+  streak: White
+  streakColors: [white]
+  colors: [blue, white, gray, green, black, orange]
+  luster: [vitreous, pearly]
+  habit: [bladed, tabular, radiating]
+  textures: [crystalline]
+  transparency: [translucent, transparent]
+  cleavage: perfect
+  crystalSystem: triclinic
+  rarity: common
+  prevalence: 4
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: "One crystal has two hardnesses: about 4.5 along the blade and nearly 7 across it. Kyanite forms when clay-rich rock is buried deep beneath mountains, so geologists read it as a sign of high pressure. Industry turns it into spark plug ceramics and kiln linings."
+  recognitionTips:
+    - Look for long, flat blue blades, darkest along the middle, with a pearly sheen.
+    - A steel needle scratches it lengthwise but not crosswise.
+  localities: ["Minas Gerais, Brazil", "Pizzo Forno, Switzerland", Nepal, "Willis Mountain, Virginia, USA"]
+  lookalikes:
+    sapphire: A steel needle scratches kyanite along its length and cannot mark sapphire at all.
+    indicolite: Compare shapes. Indicolite is a three-sided rod; kyanite is a flat blade that flakes.
+  traditions:
+    properties: Said to bring all the chakras into line and never to need cleansing.
+    symbolism: Alignment
+    chakra: Throat and Third eye
+    folklore: The name is from the Greek kyanos, dark blue. Its old name disthene means "two strengths."
+
+- name: Phenakite
+  aliases: [Phenacite]
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: Be₂SiO₄
+  formation: [igneous, hydrothermal, metamorphic]
+  mohs: [7.5, 8]
+  density: [2.93, 3]
+  streak: White
+  streakColors: [white]
+  colors: [colorless, white, yellow]
+  luster: [vitreous]
+  habit: [rhombohedral, prismatic, tabular]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: poor
+  crystalSystem: trigonal
+  rarity: rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Its name means "deceiver," because it passes so easily for quartz. This beryllium silicate was first recognized in the emerald mines of the Urals. It grows in pegmatite pockets with topaz, beryl and amazonite.
+  recognitionTips:
+    - Look for very bright, colorless crystals shaped like lenses or short prisms with low ends.
+    - Twinned crystals have notched tips like a drill bit.
+  localities: ["Malysheva, Ural Mountains, Russia", "Mount Antero, Colorado, USA", "Rio Piracicaba, Minas Gerais, Brazil", "Momeik, Myanmar"]
+  lookalikes:
+    clear-quartz: Check the side faces. Clear quartz is lined crosswise; phenakite is lined lengthwise and scratches quartz.
+    topaz: Look at a break. Topaz cleaves mirror flat; phenakite breaks in curves.
+  traditions:
+    properties: Prized by enthusiasts as an especially intense stone for meditation.
+    symbolism: Awakening
+    chakra: Third eye and Crown
+    folklore: Its reputation dates from crystal books of the late 20th century.
+
+- name: Euclase
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: BeAlSiO₄(OH)
+  formation: [hydrothermal, igneous]
+  mohs: [7.5, 7.5]
+  density: [2.99, 3.1]
+  streak: White
+  streakColors: [white]
+  colors: [colorless, blue, green, white]
+  luster: [vitreous]
+  habit: [prismatic, tabular]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: perfect
+  crystalSystem: monoclinic
+  rarity: rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Euclase would be a famous gem if it did not split so readily. Its name is Greek for "breaks well." It often forms from the breakdown of beryl, and the best crystals from Zimbabwe are a deep sapphire blue.
+  recognitionTips:
+    - Look for a flattened, grooved crystal with a slanted chisel tip.
+    - Blue often runs as a stripe through an otherwise colorless crystal.
+  localities: ["Mwami, Zimbabwe", "Ouro Preto, Minas Gerais, Brazil", "Gachalá, Colombia"]
+  lookalikes:
+    aquamarine: View it end on. Aquamarine is a hexagon; euclase is flattened, with a mirrorlike cleavage.
+    topaz: Find the cleavage. It runs across a topaz crystal and along the length of euclase.
+
+- name: Kornerupine
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: (Mg,Fe)₄Al₆(Si,Al,B)₅O₂₁(OH)
+  formation: [metamorphic]
+  mohs: [6, 7]
+  density: [3.27, 3.45]
+  streak: White
+  streakColors: [white]
+  colors: [green, brown, yellow, blue, colorless]
+  luster: [vitreous]
+  habit: [prismatic, radiating]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: good
+  crystalSystem: orthorhombic
+  rarity: rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Only rocks metamorphosed at very high temperature, with a little boron on hand, grow kornerupine. It was found in Greenland and named for the Danish geologist Andreas Kornerup. Most gems turn up as pebbles in Sri Lankan and Madagascan gravels.
+  recognitionTips:
+    - Turn a clear piece against the light and watch green change to yellow or reddish brown.
+    - In rock it forms bundles of long prisms. A gem lab is needed to be sure.
+  localities: ["Fiskenæsset, Greenland", "Ratnapura, Sri Lanka", "Itrongay, Madagascar", "Kwale, Kenya"]
+  lookalikes:
+    tourmaline: Use a lens. Tourmaline doubles its back edges more strongly and lacks cleavage; kornerupine cleaves lengthwise.
+    andalusite: A jeweler's refractometer reads about 1.67 for kornerupine and 1.64 for andalusite.
+
+- name: Pollucite
+  stoneType: mineral
+  parentId: zeolite
+  family: Zeolite family
+  chemicalClass: silicate
+  formula: (Cs,Na)₂Al₂Si₄O₁₂·2H₂O
+  formation: [igneous]
+  mohs: [6.5, 7]
+  density: [2.7, 3]
+  streak: White
+  streakColors: [white]
+  colors: [colorless, white, gray, pink]
+  luster: [vitreous, greasy]
+  habit: [massive, granular]
+  textures: [crystalline]
+  transparency: [transparent, translucent]
+  cleavage: none
+  crystalSystem: cubic
+  rarity: rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: The cesium in atomic clocks comes from this plain-looking mineral, a zeolite found only in the most chemically evolved pegmatites. It was discovered on Elba beside another new mineral, and the pair were named for the twins Castor and Pollux.
+  recognitionTips:
+    - Look for a quartzlike mass with thin white veinlets among lithium minerals.
+    - Clear pieces are often etched like melting ice.
+  localities: ["Bernic Lake, Manitoba, Canada", "Bikita, Zimbabwe", "Elba, Italy", "Gilgit-Baltistan, Pakistan"]
+  lookalikes:
+    quartz: Rotate a clear piece between crossed polarizers. Quartz blinks light and dark; pollucite stays dark.
+    petalite: Look at a break. Petalite has flat cleavage; the heavier pollucite has none.
+
+- name: Blue topaz
+  aliases: [London blue topaz, Swiss blue topaz, Sky blue topaz]
+  stoneType: variety
+  parentId: topaz
+  family: Silicates
+  chemicalClass: silicate
+  formula: Al₂SiO₄(F,OH)₂
+  formation: [igneous, hydrothermal]
+  mohs: [8, 8]
+  density: [3.49, 3.57]
+  streak: White
+  streakColors: [white]
+  colors: [blue]
+  luster: [vitreous]
+  habit: [prismatic]
+  textures: [crystalline]
+  transparency: [transparent]
+  cleavage: perfect
+  crystalSystem: orthorhombic
+  rarity: uncommon
+  prevalence: 3
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: Nature makes blue topaz only in pale shades. The sky, Swiss and London blues in jewelry stores are colorless topaz that has been irradiated and heated, then held until it is safe to wear. The color is permanent.
+  recognitionTips:
+    - Look for a very clean, evenly blue gem that feels heavy and slick.
+    - Natural crystals are icy pale, with a flat cleaved base.
+  localities: ["Minas Gerais, Brazil", "Murzinka, Ural Mountains, Russia", "Mason County, Texas, USA", "St. Anne's mine, Zimbabwe"]
+  lookalikes:
+    aquamarine: Weigh stones of equal size. Blue topaz is nearly a third heavier than aquamarine.
+    zircon: Look through it with a lens. Blue zircon strongly doubles its back edges; blue topaz barely does.
+  traditions:
+    properties: Believed to help writers and speakers find their words.
+    symbolism: Clear expression
+    chakra: Throat
+    folklore: Texas adopted its native blue topaz as the state gem in 1969.
+
+- name: Bustamite
+  stoneType: mineral
+  family: Silicates
+  chemicalClass: silicate
+  formula: CaMnSi₂O₆
+  formation: [metamorphic]
+  mohs: [5.5, 6.5]
+  density: [3.32, 3.43]
+  streak: White
+  streakColors: [white]
+  colors: [pink, brown, red]
+  luster: [vitreous]
+  habit: [massive, prismatic, fibrous]
+  textures: [crystalline, fibrous]
+  transparency: [translucent, transparent]
+  cleavage: perfect
+  crystalSystem: triclinic
+  rarity: rare
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: A calcium-rich cousin of rhodonite, bustamite forms where manganese ores have been metamorphosed. It is usually paler and browner, and its pink can fade in sunlight. Broken Hill has produced rare clear crystals.
+  recognitionTips:
+    - Look for salmon or brownish pink masses with a splintery, fibrous grain.
+    - It is often found with galena, sphalerite or rhodonite.
+  localities: ["Broken Hill, New South Wales, Australia", "Franklin, New Jersey, USA", "Långban, Sweden", "Kalahari manganese field, South Africa"]
+  lookalikes:
+    rhodonite: Measure the density. Bustamite is below 3.45 and often fibrous; rhodonite is above 3.55 and rosier.
+    rhodochrosite: A steel nail scratches rhodochrosite but not bustamite.
