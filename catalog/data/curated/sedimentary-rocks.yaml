@@ -855,7 +855,7 @@
   localities: ['Khewra, Pakistan', 'Wieliczka, Poland', 'Goderich, Ontario, Canada', 'Winsford, Cheshire, England']
   lookalikes:
     rose-quartz: A copper coin scratches rock salt, while even steel cannot mark rose quartz.
-    rock-gypsum: 'Stir a crumb in warm water: rock salt vanishes in minutes, and rock gypsum remains.'
+    rock-gypsum: 'Check the grains with a lens: rock salt breaks into tiny cubes, and rock gypsum into flat flakes or fibers.'
     orange-calcite: Orange calcite breaks into slanted blocks and fizzes in vinegar; rock salt breaks into cubes and does not.
   traditions:
     properties: Widely believed to purify a place and keep evil away.
@@ -1368,7 +1368,7 @@
     folklore: A story attributed to the Warm Springs people says that thunder spirits on Mount Hood and Mount Jefferson hurled the eggs of thunderbirds at each other.
 
 - name: Stromatolite
-  aliases: [Stromatolite fossil, Algal limestone]
+  aliases: [Stromatolite fossil]
   stoneType: rock
   family: Fossil
   chemicalClass: mixture
@@ -1570,3 +1570,34 @@
   lookalikes:
     conglomerate: 'See whether the pebbles touch: in conglomerate they are packed and rounded, in tillite scattered and often angular.'
     concrete: Concrete's pale paste has air holes and fizzes slowly in vinegar, while tillite's matrix is dense and usually inert.
+
+- name: Siliceous sinter
+  aliases: [Geyserite, Silica sinter]
+  stoneType: rock
+  family: Sedimentary rock
+  chemicalClass: silicate
+  formation: [sedimentary, hydrothermal]
+  mohs: [5, 6.5]
+  density: [1.5, 2.2]
+  streak: White
+  streakColors: [white]
+  colors: [white, gray, tan, pink]
+  luster: [dull, waxy, pearly]
+  habit: [encrusting, botryoidal, massive]
+  textures: [porous, layered, banded]
+  transparency: [opaque, translucent]
+  cleavage: not-applicable
+  crystalSystem: not-applicable
+  rarity: uncommon
+  prevalence: 1
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: null
+  summary: Geysers and hot springs build their cones and terraces from this rock, a crust of opal left as silica-rich water cools and dries. It entombs microbes so well that similar deposits on Mars are prime places to search for signs of life.
+  recognitionTips:
+    - Look for a light, whitish crust with thin layers or a knobby, cauliflower-like surface.
+    - It feels harsh, and vinegar has no effect on it.
+  localities: ['Yellowstone, Wyoming, USA', 'Geysir, Iceland', 'Rotorua, New Zealand', 'El Tatio, Chile']
+  lookalikes:
+    travertine: Travertine fizzes in vinegar and yields easily to a nail. Siliceous sinter is harder and does not react.
+    pumice: Under a lens pumice is a froth of glass bubbles, while siliceous sinter is built of thin crusts and beads.
