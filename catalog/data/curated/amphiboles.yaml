@@ -1,5 +1,4 @@
 - name: Hornblende
-  aliases: [Amphibole]
   stoneType: mineral
   family: Amphibole family
   chemicalClass: silicate
@@ -141,7 +140,7 @@
   chemicalClass: silicate
   formula: Na₂(Mg₃Al₂)Si₈O₂₂(OH)₂
   formation: [metamorphic]
-  mohs: [6, 6]
+  mohs: [5, 6]
   density: [3.08, 3.22]
   streak: Grayish blue
   streakColors: [blue, gray]
@@ -173,7 +172,7 @@
   chemicalClass: silicate
   formula: Na₂(Fe²⁺₃Fe³⁺₂)Si₈O₂₂(OH)₂
   formation: [igneous, metamorphic]
-  mohs: [5, 6]
+  mohs: [5, 5.5]
   density: [3.28, 3.44]
   streak: Bluish gray
   streakColors: [gray, blue]
