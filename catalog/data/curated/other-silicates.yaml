@@ -294,7 +294,7 @@
   chemicalClass: silicate
   formula: CaAl₂Si₂O₇(OH)₂·H₂O
   formation: [metamorphic]
-  mohs: [6, 7.5]
+  mohs: [7.5, 7.5]
   density: [3.05, 3.12]
   streak: White
   streakColors: [white]
