@@ -1,5 +1,5 @@
 - name: Granite
-  aliases: [Pink granite, Granitoid]
+  aliases: [Pink granite]
   stoneType: rock
   family: Plutonic rock
   chemicalClass: mixture
@@ -354,7 +354,7 @@
     folklore: Neolithic builders moved the bluestones some 140 miles from Wales to Stonehenge. A medieval chronicle credited the monument to Merlin.
 
 - name: Peridotite
-  aliases: [Lherzolite, Harzburgite, Mantle xenolith]
+  aliases: [Lherzolite, Harzburgite, Olivine bomb]
   stoneType: rock
   family: Plutonic rock
   chemicalClass: mixture
@@ -469,7 +469,7 @@
   fizzesVinegar: null
   magnetic: null
   uvFluorescent: false
-  summary: Kimberlite rushes up from more than 90 miles down and blasts out carrot-shaped pipes, sometimes bringing diamonds along. Miners call the fresh rock blue ground and the weathered rock yellow ground. Even rich ore holds only about a carat per ton.
+  summary: Kimberlite rushes up from more than 90 miles down and blasts out carrot-shaped pipes, sometimes bringing diamonds along. Miners call the fresh rock blue ground and the weathered rock yellow ground. Even rich ore holds only a few carats per ton.
   recognitionTips:
     - Look for a dull blue-gray or greenish rock studded with rounded crystals and rock fragments.
     - Wine-red garnet, bright green diopside and bronze mica are the best clues.
