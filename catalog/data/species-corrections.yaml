@@ -14,3 +14,55 @@ linnaeite: { density: [4.77, 4.77] }
 metatyuyamunite: { crystalSystem: orthorhombic }
 polybasite: { mohs: [2.5, 3] }
 thortveitite: { mohs: [6, 7] }
+
+# Members of a curated group that the Nickel-Strunz code does not single out.
+chlorapatite: { parentId: apatite }
+fluorapatite: { parentId: apatite }
+hydroxylapatite: { parentId: apatite, aliases: [Hydroxyapatite] }
+ferberite: { parentId: wolframite, family: Wolframite family }
+hubnerite: { parentId: wolframite, family: Wolframite family, aliases: [Huebnerite] }
+ferro-hornblende: { parentId: hornblende }
+magnesio-hornblende: { parentId: hornblende }
+fluorapophyllite-k: { parentId: apophyllite, family: Apophyllite family }
+fluorapophyllite-na: { parentId: apophyllite, family: Apophyllite family }
+hydroxyapophyllite-k: { parentId: apophyllite, family: Apophyllite family }
+glauconite: { strunzCode: 9.EC.15 }
+illite: { strunzCode: 9.EC.60 }
+zinnwaldite: { strunzCode: 9.EC.20 }
+pezzottaite-cs: { family: Beryl family }
+
+# Species that share the Nickel-Strunz code of a group without belonging to it. The shorter code names no group.
+afmite: { strunzCode: 8.DD }
+bicchulite: { strunzCode: 9.FB }
+danalite: { strunzCode: 9.FB }
+helvine: { strunzCode: 9.FB, aliases: [Helvite] }
+wadalite: { strunzCode: 9.AD }
+wenkite: { strunzCode: '9.' }
+
+# Known to occur in an asbestos-like form, although the recorded habit does not say so.
+erionite-ca: { hazards: [asbestos] }
+ferro-actinolite: { hazards: [asbestos] }
+ferro-anthophyllite: { hazards: [asbestos] }
+fluoro-edenite: { hazards: [asbestos] }
+winchite: { hazards: [asbestos] }
+
+# Home tests and solubility where the rules leave a well-known result open, or a source overstates it.
+cylindrite: { magnetic: false }
+laurionite: { isWaterSoluble: false }
+nantokite: { isWaterSoluble: false }
+
+# Other spellings and former names.
+bohmite: { aliases: [Boehmite] }
+hauyne: { aliases: [Hauynite] }
+lollingite: { aliases: [Loellingite] }
+niter: { aliases: [Saltpeter, Nitre] }
+salammoniac: { aliases: [Sal ammoniac] }
+spherocobaltite: { aliases: [Sphaerocobaltite] }
+tangeite: { aliases: [Calciovolborthite] }
+
+# Minerals that are known mainly from meteorites.
+iron: { environments: [meteorite, mafic-rock], aliases: [Native iron] }
+schreibersite: { environments: [meteorite], magnetic: true }
+taenite: { environments: [meteorite], magnetic: true }
+tetrataenite: { environments: [meteorite], magnetic: true }
+troilite: { environments: [meteorite, mafic-rock], magnetic: false }

@@ -4,7 +4,7 @@ import { listElements } from './elements.ts';
 
 type HazardInput = Pick<CatalogStone, 'formula' | 'chemicalClass' | 'family' | 'habit' | 'hazards'>;
 
-const SALT_CLASSES: ChemicalClass[] = ['carbonate', 'sulfate', 'halide', 'phosphate', 'borate'];
+const SALT_CLASSES: ChemicalClass[] = ['carbonate', 'sulfate', 'halide', 'phosphate', 'borate', 'organic'];
 const ASBESTOS_FAMILIES = ['Amphibole family', 'Serpentine family'];
 /** These phosphates hold little copper, and do not release it. */
 const LOW_COPPER_FAMILY = 'Turquoise family';

@@ -10,7 +10,7 @@ function convertCharacters(text: string, { plain, converted }: typeof SUBSCRIPTS
 
 /**
  * Converts a formula in HTML or Unicode to Unicode, without a trailing condition such as "(x ≈ 0.2)". Returns
- * undefined when it needs a character that Unicode has no subscript for.
+ * undefined when it is malformed or needs a character that Unicode has no subscript for.
  */
 export function parseFormula(text: string): string | undefined {
   const formula = text
@@ -22,7 +22,10 @@ export function parseFormula(text: string): string | undefined {
     .replace(/[□◻]/g, '☐')
     .replace(/[•∙⋅*]/g, '·')
     .replace(/(\d)-(\d)/g, '$1–$2');
-  return FORMULA_PATTERN.test(formula) && !LOST_SUBSCRIPT_PATTERN.test(formula) ? formula : undefined;
+  const isBalanced = formula.split(/[([{]/).length === formula.split(/[)\]}]/).length;
+  return isBalanced && FORMULA_PATTERN.test(formula) && !LOST_SUBSCRIPT_PATTERN.test(formula)
+    ? formula
+    : undefined;
 }
 
 /** Returns a Nickel-Strunz code such as "8.BB.30", or the leading part of one that `text` gives. */

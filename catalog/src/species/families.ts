@@ -20,7 +20,7 @@ const MINERAL_GROUPS: MineralGroup[] = [
   { family: 'Tourmaline family', parentId: 'tourmaline', strunzPattern: /^9\.CK($|\.05)/ },
   { family: 'Pyroxene family', parentId: 'pyroxene', strunzPattern: /^9\.DA/ },
   { family: 'Amphibole family', strunzPattern: /^9\.D[DE]/ },
-  { family: 'Mica family', parentId: 'mica', strunzPattern: /^9\.EC\.(15|20|25|30|35)/ },
+  { family: 'Mica family', parentId: 'mica', strunzPattern: /^9\.EC\.(15|2\d|30|35)/ },
   { family: 'Chlorite family', parentId: 'chlorite', strunzPattern: /^9\.EC\.55/ },
   { family: 'Clay family', strunzPattern: /^9\.(EC\.(40|45|50|60)|ED\.(05|10))/ },
   { family: 'Serpentine family', parentId: 'serpentine', strunzPattern: /^9\.ED\.15/ },

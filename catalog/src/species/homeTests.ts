@@ -5,6 +5,7 @@ import type { Species } from './species.ts';
 
 const ALKALI_CATIONS = ['Na', 'K', 'NH₄'];
 const MAGNETIC_ELEMENTS = ['Fe', 'Ni', 'Co'];
+const SEMIMETALS = ['As', 'Sb', 'Bi', 'Te'];
 /** In the other classes, iron is too dilute for a household magnet. */
 const MAGNETIC_CLASSES: ChemicalClass[] = ['native-element', 'oxide', 'sulfide'];
 /** The anhydrous carbonates of the dolomite and siderite kind, and the rare-earth fluorocarbonates. */
@@ -19,10 +20,12 @@ export function deriveFizz({ compound, strunzCode, formula }: Species): boolean 
 
 /** Returns whether a household magnet attracts the species, or null when that is doubtful and undocumented. */
 export function deriveMagnetism({ compound, formula, luster, magnetic }: Species): boolean | null {
-  const hasMagneticElement = intersection(listElements(formula), MAGNETIC_ELEMENTS).length > 0;
+  const elements = listElements(formula);
+  const hasMagneticElement = intersection(elements, MAGNETIC_ELEMENTS).length > 0;
   if (!hasMagneticElement || !MAGNETIC_CLASSES.includes(compound.chemicalClass)) return false;
   const isMetallic = luster.includes('metallic') || luster.includes('submetallic');
-  return magnetic ?? (isMetallic ? null : false);
+  const isArsenideOrSulfosalt = intersection(elements, SEMIMETALS).length > 0;
+  return magnetic ?? (isMetallic && !isArsenideOrSulfosalt ? null : false);
 }
 
 /** True when a source says so, and for the alkali salts and the simple sulfates, chlorides and nitrates. */

@@ -17,6 +17,10 @@ interface SelectionOptions extends Selection {
   speciesCount: number;
 }
 
+function countSources({ sources }: Species): number {
+  return sources.length;
+}
+
 /** Gives a root name such as "Xenotime" to the first of the `species` that share it, as an alias. */
 function addRootAliases(species: Species[]): Species[] {
   const names = new Set(species.map(({ name }) => name));
@@ -33,13 +37,10 @@ export function selectSpecies(candidates: Species[], options: SelectionOptions):
   const { includedIds, excludedIds, curatedSlugs, speciesCount } = options;
   const isIncluded = ({ id }: Species): boolean => includedIds.includes(id);
   const eligibleSpecies = candidates
-    .filter((species) => (species.isSpecies || isIncluded(species)) && !excludedIds.includes(species.id))
+    .filter((species) => isIncluded(species) || (species.isSpecies && species.streak))
+    .filter(({ id }) => !excludedIds.includes(id))
     .filter(({ id, name }) => !curatedSlugs.has(id) && !curatedSlugs.has(createSlug(getRootName(name))))
     .filter((species) => estimateLocalityCount(species) > 0);
-  const rankedSpecies = orderBy(eligibleSpecies, [isIncluded, estimateLocalityCount, hasHabit], ['desc']);
+  const rankedSpecies = orderBy(eligibleSpecies, [isIncluded, estimateLocalityCount, countSources], ['desc']);
   return addRootAliases(orderBy(rankedSpecies.slice(0, speciesCount), [estimateLocalityCount], ['desc']));
-}
-
-function hasHabit({ habit }: Species): boolean {
-  return habit !== undefined;
 }

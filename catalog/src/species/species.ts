@@ -24,7 +24,6 @@ const completeFactsSchema = z.object({ ...mineralFactsSchema.shape, ...correctio
   crystalSystem: true,
   colors: true,
   luster: true,
-  streak: true,
 });
 
 /** A mineral with every fact that a record of the second tier needs. */

@@ -1,6 +1,6 @@
 import type { HomeTest, StreakColor } from '@lapidex/domain';
 import { compact, intersection, lowerFirst, round } from 'es-toolkit';
-import { formatHardness, HABIT_NOUNS, isSafeToTest, type StoneFacts } from './wording.ts';
+import { formatHardness, getVisibleCleavage, HABIT_NOUNS, isSafeToTest, type StoneFacts } from './wording.ts';
 
 /** Returns a sentence on how `lookalike` differs from `stone`, or undefined when the test does not separate them. */
 type Comparison = (stone: StoneFacts, lookalike: StoneFacts) => string | undefined;
@@ -62,7 +62,7 @@ function createHomeTestComparison(homeTest: HomeTest, predicate: string): Compar
 }
 
 function compareCleavage(stone: StoneFacts, lookalike: StoneFacts): string | undefined {
-  const cleaving = [stone, lookalike].find(({ cleavage }) => cleavage === 'perfect');
+  const cleaving = [stone, lookalike].find((member) => getVisibleCleavage(member) === 'perfect');
   const fracturing = [stone, lookalike].find(({ cleavage }) => cleavage === 'none' || cleavage === 'poor');
   if (!cleaving || !fracturing) return undefined;
   return `Look at an already broken edge: ${lowerFirst(cleaving.name)} shows smooth, flat faces and ${lowerFirst(fracturing.name)} does not.`;

@@ -3,6 +3,7 @@ import { compact, lowerFirst, round, without } from 'es-toolkit';
 import {
   COLOR_ADJECTIVES,
   formatHardness,
+  getVisibleCleavage,
   HABIT_NOUNS,
   isSafeToTest,
   joinWithAnd,
@@ -17,16 +18,18 @@ const MOHS_OF_TOOL = { fingernail: 2.5, coin: 3.5, glass: 5.5, quartz: 7 };
 const DENSITY_THRESHOLDS = { light: 2.1, heavy: 3.5, veryHeavy: 6 };
 const QUARTZ_DENSITY = 2.65;
 
-const TRANSPARENCY_PHRASES: Record<Transparency, string> = {
-  transparent: 'can be clear enough to see through',
-  translucent: 'can let some light through',
-  opaque: 'lets no light through',
+const TRANSPARENCY_TIPS: Record<Transparency, string> = {
+  transparent: 'The best pieces are clear enough to see through.',
+  translucent: 'Held up to a lamp, it lets some light through.',
+  opaque: 'It lets no light through.',
 };
-const CLEAVAGE_PHRASES: Partial<Record<Cleavage, string>> = {
-  perfect: 'shows smooth, flat faces where it has broken (perfect cleavage)',
-  good: 'shows fairly flat faces where it has broken (good cleavage)',
-  none: 'shows no flat faces where it has broken (no cleavage)',
+const CLEAVAGE_TIPS: Partial<Record<Cleavage, string>> = {
+  perfect: 'Broken pieces show smooth, flat faces (perfect cleavage).',
+  good: 'Broken pieces show fairly flat faces (good cleavage).',
+  none: 'Broken pieces have no flat faces (no cleavage).',
 };
+const VERY_RARE_TIP =
+  'Rule out its more common look-alikes first: it takes a laboratory to confirm so rare a mineral.';
 
 function describeAppearance(stone: StoneFacts): string {
   const colors = stone.colors
@@ -48,13 +51,13 @@ function describeScratchTest({ mohsMin, mohsMax }: StoneFacts): string {
   if (mohsMax < MOHS_OF_TOOL.glass) return 'A steel nail scratches it';
   if (mohsMin > MOHS_OF_TOOL.quartz) return 'It scratches glass and even quartz';
   if (mohsMin > MOHS_OF_TOOL.glass) return 'It scratches glass';
-  return mohsMax > MOHS_OF_TOOL.glass ? 'Harder pieces scratch glass' : 'It is no harder than glass';
+  return mohsMax > MOHS_OF_TOOL.glass ? 'It may just scratch glass' : 'It is no harder than glass';
 }
 
 function describeHardnessAndStreak(stone: StoneFacts): string {
   const hardness = `${describeScratchTest(stone)} (hardness ${formatHardness(stone)})`;
   // A stone as hard as quartz scratches the tile and leaves no powder.
-  if (stone.mohsMax >= MOHS_OF_TOOL.quartz) return `${hardness}.`;
+  if (stone.streak === '' || stone.mohsMax >= MOHS_OF_TOOL.quartz) return `${hardness}.`;
   return `${hardness}, and its streak on unglazed tile is ${lowerFirst(stone.streak)}.`;
 }
 
@@ -69,21 +72,19 @@ function describeHomeTests(stone: StoneFacts): string | undefined {
 
 function describeWeight({ densityGcc }: StoneFacts): string | undefined {
   if (densityGcc < DENSITY_THRESHOLDS.light)
-    return 'It is light for its size, noticeably lighter than quartz.';
+    return 'It is noticeably lighter than a piece of quartz of the same size.';
   if (densityGcc < DENSITY_THRESHOLDS.heavy) return undefined;
   const weight = densityGcc < DENSITY_THRESHOLDS.veryHeavy ? 'heavy' : 'very heavy';
-  return `A solid piece is ${weight}, about ${round(densityGcc / QUARTZ_DENSITY, 1)} times the weight of quartz of the same size.`;
+  const ratio = round(densityGcc / QUARTZ_DENSITY, 1);
+  return `A solid piece is ${weight} for its size, about ${ratio === 2 ? 'twice' : `${ratio} times`} as heavy as quartz.`;
 }
 
-function describeTransparencyAndCleavage({
-  transparency: [transparency],
-  cleavage,
-}: StoneFacts): string | undefined {
-  const phrases = compact([
-    transparency && TRANSPARENCY_PHRASES[transparency],
-    cleavage && CLEAVAGE_PHRASES[cleavage],
-  ]);
-  return phrases.length > 0 ? `It ${phrases.join(', and it ')}.` : undefined;
+function describeTransparencyAndCleavage(stone: StoneFacts): string {
+  const [transparency] = stone.transparency;
+  const cleavage = getVisibleCleavage(stone);
+  return compact([transparency && TRANSPARENCY_TIPS[transparency], cleavage && CLEAVAGE_TIPS[cleavage]]).join(
+    ' ',
+  );
 }
 
 /** The tips for a hazardous stone need only eyes, a lamp or a magnet. */
@@ -94,5 +95,6 @@ export function composeRecognitionTips(stone: StoneFacts): string[] {
     describeHomeTests(stone),
     describeWeight(stone),
     describeTransparencyAndCleavage(stone),
+    stone.rarity === 'very-rare' && VERY_RARE_TIP,
   ]).slice(0, MAXIMUM_TIP_COUNT);
 }

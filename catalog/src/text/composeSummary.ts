@@ -7,6 +7,8 @@ import { joinWithAnd } from './wording.ts';
 const MAXIMUM_ENVIRONMENT_COUNT = 2;
 const MAXIMUM_COUNTRY_COUNT = 3;
 const FEW_LOCALITIES_COUNT = 10;
+/** Below this count, the order of the countries is mostly ties. */
+const RANKED_LOCALITIES_COUNT = 50;
 const COUNTRY_PHRASES: Partial<Record<string, string>> = {
   USA: 'the United States',
   UK: 'the United Kingdom',
@@ -28,7 +30,8 @@ const NOTABLE_NONMETALS = {
 function describeCompound({ compound: { kind, cations }, formula }: Species): string {
   const cationNames = joinWithAnd(cations.map(getElementName));
   if (kind === 'silica') return 'a form of silica, the compound of silicon and oxygen that also makes quartz';
-  if (kind === 'element') return `the element ${cationNames} in its natural, uncombined state`;
+  if (kind === 'element')
+    return `a native element: ${cationNames} as found in nature, uncombined with any other`;
   if (kind === 'alloy') return `a natural alloy of ${cationNames}`;
 
   const noun = /(?<!,)H₂O(?!,)/.test(formula) ? `water-bearing ${kind}` : kind;
@@ -40,7 +43,9 @@ function describeCompound({ compound: { kind, cations }, formula }: Species): st
       .map(([symbol]) => getElementName(symbol)),
   );
   const components = compact([cationNames, nonmetalNames]).join(' that also contains ');
-  return `${article} ${noun} of ${components || joinWithAnd(elements.map(getElementName))}`;
+  return components
+    ? `${article} ${noun} of ${components}`
+    : `a compound of ${joinWithAnd(elements.map(getElementName))}`;
 }
 
 function describeChemistry(species: Species, family: string): string {
@@ -54,7 +59,7 @@ function describeFormation({ environments }: Species): string | undefined {
   if (!environments) return undefined;
   const phrases = environments.slice(0, MAXIMUM_ENVIRONMENT_COUNT).map((id) => ENVIRONMENTS[id].phrase);
   const remainder = environments.length > phrases.length ? ', among other settings' : '';
-  return `It forms ${phrases.join(' or ')}${remainder}.`;
+  return `It forms ${phrases.join(' and ')}${remainder}.`;
 }
 
 function formatCountry(country: string): string {
@@ -72,9 +77,11 @@ function formatLowerBound(count: number): string {
 function describeDistribution({ localityCount, countries }: Species): string | undefined {
   if (!localityCount || !countries) return undefined;
   const countryNames = joinWithAnd(countries.slice(0, MAXIMUM_COUNTRY_COUNT).map(formatCountry));
-  return localityCount < FEW_LOCALITIES_COUNT
-    ? `It has been found in only a few places, with reports from ${countryNames}.`
-    : `It has been reported from at least ${formatLowerBound(localityCount)} places, most often in ${countryNames}.`;
+  if (localityCount < FEW_LOCALITIES_COUNT) {
+    return `It has been found in only a few places, with reports from ${countryNames}.`;
+  }
+  const preposition = localityCount < RANKED_LOCALITIES_COUNT ? 'including sites in' : 'most often in';
+  return `It has been reported from at least ${formatLowerBound(localityCount)} places, ${preposition} ${countryNames}.`;
 }
 
 /** States what the species is made of, how it forms and where it is reported. */

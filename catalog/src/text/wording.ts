@@ -1,5 +1,6 @@
-import type { Color, Habit, Luster } from '@lapidex/domain';
+import type { Cleavage, Color, Habit, Luster } from '@lapidex/domain';
 import type { UnlinkedStone } from '../build/stoneFields.ts';
+import { listElements } from '../chemistry/elements.ts';
 
 /** The fields of a record that its text is composed from. */
 export type StoneFacts = Omit<
@@ -23,14 +24,14 @@ export const LUSTER_ADJECTIVES: Record<Luster, string> = {
 };
 
 export const HABIT_NOUNS: Record<Habit, string> = {
-  prismatic: 'column-shaped crystals',
-  pyramidal: 'pyramid-shaped crystals',
-  tabular: 'flat crystals',
+  prismatic: 'columns',
+  pyramidal: 'pyramids',
+  tabular: 'flat plates',
   bladed: 'blades',
   acicular: 'needles',
   fibrous: 'fibers',
   radiating: 'radiating clusters',
-  cubic: 'cube-shaped crystals',
+  cubic: 'cubes',
   octahedral: 'eight-faced crystals',
   dodecahedral: 'twelve-faced crystals',
   rhombohedral: 'slanted blocks',
@@ -42,6 +43,9 @@ export const HABIT_NOUNS: Record<Habit, string> = {
   granular: 'grains',
   massive: 'shapeless masses',
 };
+
+/** These have no value in `HAZARDS`, but their dust is best avoided unless a silicate binds them. */
+const HARMFUL_DUST_ELEMENTS = ['Be', 'Se', 'Te', 'V', 'Ni', 'Co', 'Ba'];
 
 const CONJUNCTION_FORMAT = new Intl.ListFormat('en-US', { type: 'conjunction' });
 const DISJUNCTION_FORMAT = new Intl.ListFormat('en-US', { type: 'disjunction' });
@@ -59,6 +63,14 @@ export function formatHardness({ mohsMin, mohsMax }: StoneFacts): string {
 }
 
 /** Whether a tip may suggest scratching, streaking or wetting `stone`. */
-export function isSafeToTest(stone: StoneFacts): boolean {
-  return stone.hazards.length === 0;
+export function isSafeToTest({ hazards, formula, chemicalClass }: StoneFacts): boolean {
+  const hasHarmfulElement = listElements(formula ?? '').some((symbol) =>
+    HARMFUL_DUST_ELEMENTS.includes(symbol),
+  );
+  return hazards.length === 0 && (chemicalClass === 'silicate' || !hasHarmfulElement);
+}
+
+/** Cleavage cannot be seen in a stone that typically has no distinct crystals. */
+export function getVisibleCleavage({ cleavage, textures: [texture] }: StoneFacts): Cleavage | null {
+  return texture && ['fine-grained', 'earthy', 'smooth', 'fibrous'].includes(texture) ? null : cleavage;
 }
