@@ -24,7 +24,7 @@
   uvFluorescent: false
   summary: Quartz fibers too fine to see, woven together with a related mineral called moganite, make this tough, waxy stone. It is deposited by silica-rich water in cracks and gas cavities. Agate, carnelian, onyx and chrysoprase are all chalcedony with a particular color or pattern.
   recognitionTips:
-    - Look for a hard stone that glows like candle wax when lit from behind.
+    - Lit from behind, this hard, smooth stone glows like candle wax.
     - Natural surfaces are often bubbly, and broken ones are smooth and curved.
   localities: ["Rio Grande do Sul, Brazil", "Maharashtra, India", "Arizona, USA", "Eskişehir, Turkey"]
   lookalikes:
@@ -63,7 +63,7 @@
   uvFluorescent: false
   summary: There is no blue pigment in this stone. Its ultrafine structure scatters blue light toward the eye, much as air does to color the sky. Natural pieces are a misty gray-blue or lavender, while bright aqua ones are nearly always dyed.
   recognitionTips:
-    - Look for an even, misty blue with a waxy glow and little or no banding.
+    - The blue is even and misty, with a waxy glow and little or no banding.
     - Light shining through it turns warm yellow or pinkish.
   localities: ["Eskişehir, Turkey", Namibia, "Ngabu, Malawi", "Mojave Desert, California, USA"]
   lookalikes:
@@ -140,7 +140,7 @@
   uvFluorescent: false
   summary: Nickel gives chrysoprase its apple green and makes it one of the most valued chalcedonies. It fills veins where nickel-bearing serpentinite has weathered deeply. Prolonged sun or heat can pale the color.
   recognitionTips:
-    - Look for a smooth, glowing apple or mint green, often edged with a rusty brown crust.
+    - A smooth, glowing apple green is the giveaway, often edged with a rusty brown crust.
     - It shows no glitter or fibers, even under a lens.
   localities: ["Marlborough, Queensland, Australia", "Szklary, Poland", "Haneti, Tanzania", "Goiás, Brazil"]
   lookalikes:
@@ -179,7 +179,7 @@
   uvFluorescent: false
   summary: Drops of red iron oxide spatter a dark green chalcedony that is colored by tiny grains of green silicate minerals. Yellow and white patches are common too. Most of it weathers out of the basalt of western India.
   recognitionTips:
-    - Look for bright red spots or streaks on deep forest green.
+    - Bright red spots or streaks stand out against deep forest green.
     - It takes a smooth, waxy polish and resists a steel nail.
   localities: ["Kathiawar Peninsula, Gujarat, India", "Isle of Rum, Scotland", Madagascar, Western Australia]
   lookalikes:
@@ -217,7 +217,7 @@
   uvFluorescent: false
   summary: To a gemologist, onyx is chalcedony in flat, parallel layers, classically black and white. Carvers cut through one layer to leave a pale figure on a dark ground. The honey or green "onyx" of bookends and chess sets is a different, much softer stone, banded calcite.
   recognitionTips:
-    - Look for straight, sharply divided dark and white bands in a hard, waxy stone.
+    - Seen from the side, its dark and white bands are straight and sharply divided.
     - True onyx scratches glass and does not react to vinegar.
   localities: ["Rio Grande do Sul, Brazil", "Artigas, Uruguay", "Gujarat, India"]
   lookalikes:
@@ -255,7 +255,7 @@
   uvFluorescent: false
   summary: Solid black chalcedony is scarce in nature, so almost all black onyx starts out gray. It is dyed, traditionally by soaking it in sugar and turning the sugar to carbon inside its pores. The color is permanent.
   recognitionTips:
-    - Look for a perfectly even black stone with a high polish that feels cold in the hand.
+    - It is a perfectly even black, takes a high polish and feels cold in the hand.
     - A strong light may reveal faint bands or a brownish gray edge.
   localities: ["Rio Grande do Sul, Brazil", "Artigas, Uruguay", India]
   lookalikes:
@@ -331,7 +331,7 @@
   uvFluorescent: false
   summary: In jewelry, green onyx is chalcedony dyed a rich green, usually with chromium salts. Decorators use the same name for a pale green banded calcite from Pakistan, which is far softer.
   recognitionTips:
-    - Look for a very even, jellylike emerald green with no flecks or sparkle.
+    - The emerald color is as even as jelly, with no flecks or sparkle.
     - If it has brown and cream bands and a nail scratches it, it is the calcite kind.
   localities: ["Rio Grande do Sul, Brazil", "Gujarat, India"]
   lookalikes:
@@ -369,7 +369,7 @@
   uvFluorescent: false
   summary: Layers of reddish brown sard alternate with white chalcedony in this classic cameo stone. It is one of the August birthstones. Many modern pieces are stained to sharpen the contrast.
   recognitionTips:
-    - Look for straight white stripes across rust red or chestnut brown.
+    - Straight white stripes cross a ground of rust red or chestnut brown.
     - The dark layers glow against a light while the white ones stay dense.
   localities: ["Gujarat, India", "Rio Grande do Sul, Brazil", Uruguay]
   lookalikes:
@@ -445,7 +445,7 @@
   uvFluorescent: false
   summary: Ruffled ribbons of powder blue and white make this agate easy to love and easy to name. It grew in veins instead of round nodules, often leaving a seam of tiny crystals down the middle. The classic material came from one farm in southern Namibia.
   recognitionTips:
-    - Look for fine, wavy white bands on pale sky blue or lavender.
+    - Fine white bands ripple across pale sky blue or lavender.
     - Natural pieces are always pastel.
   localities: ["Ysterputs farm, Namibia", "Ngabu, Malawi"]
   lookalikes:
@@ -483,7 +483,7 @@
   uvFluorescent: false
   summary: Loops, eyes and zigzags crowd together in this vein agate from the limestone of northern Mexico. Some of its jagged bands trace crystals of other minerals that the silica coated and replaced. Iron oxides supply the reds and yellows, and blue or purple pieces are dyed.
   recognitionTips:
-    - Look for tight, frilly bands that change direction every fraction of an inch.
+    - Try to follow one band. It twists, frills and doubles back every fraction of an inch.
     - It is more opaque than most agates and may have small crystal-lined pits.
   localities: ["Sierra Santa Lucía, Chihuahua, Mexico", "Ejido Benito Juárez, Chihuahua, Mexico"]
   lookalikes:
@@ -559,7 +559,7 @@
   uvFluorescent: false
   summary: Manganese and iron oxides crept between layers of pale chalcedony and branched like frost on a window. The little trees look like fossils but are entirely mineral. Cutters grind down to just above them to frame a miniature landscape.
   recognitionTips:
-    - Look for crisp black or brown ferns inside a milky, translucent stone.
+    - Crisp black or brown ferns lie inside a milky, translucent stone.
     - Each fern lies in a thin plane under the surface and does not rub off.
   localities: ["Ken River, Banda, India", "Yellowstone River, Montana, USA", Kazakhstan, Madagascar]
   lookalikes:
@@ -634,7 +634,7 @@
   uvFluorescent: false
   summary: Bunches of little purple balls grew in clay-filled gaps between pillows of undersea lava on Sulawesi. Despite the trade name it is not an agate. Each ball is a spray of tiny amethyst crystals radiating from a center.
   recognitionTips:
-    - Look for a cluster of purple spheres, each about the size of a peppercorn.
+    - The cluster is built of purple spheres, each about the size of a peppercorn.
     - The spheres have a sugary sparkle, and some are gray-green.
   localities: ["Mamuju area, West Sulawesi, Indonesia"]
   lookalikes:
@@ -671,7 +671,7 @@
   uvFluorescent: false
   summary: Few agates have finer lines than these small nodules, which weather out of basalt about 180 million years old. Smoky gray, mauve and dusty pink alternate with crisp white. Apricot-colored pieces have often been heated.
   recognitionTips:
-    - Look for many hair-thin white bands in soft gray, brown or pink.
+    - Dozens of hair-thin white lines run through soft gray, brown or pink.
     - In good pieces a shadow seems to move between the bands as you tilt the stone.
   localities: ["Bobonong, Botswana", "Tuli Block, Botswana"]
   lookalikes:
@@ -747,7 +747,7 @@
   uvFluorescent: false
   summary: Opaque cream and peach plumes billow through clearer chalcedony, and where the saw cuts across them they open like blossoms. It comes from Madagascar and is mostly sold as palm stones and towers. Bright green or blue pieces may be dyed.
   recognitionTips:
-    - Look for puffy, petal-like clusters floating in a pale pink, translucent base.
+    - Puffy, petal-like clusters float in a pale pink, translucent base.
     - Small pockets of sparkling quartz are common.
   localities: [Madagascar]
   lookalikes:
@@ -785,7 +785,7 @@
   uvFluorescent: false
   summary: Snail shells piled up in a Wyoming lake about 50 million years ago and were turned to chalcedony. The name is a mistake that stuck. Turritella lives in the sea, and these are the freshwater snail Elimia tenera.
   recognitionTips:
-    - Look for pale, pointed spiral shells packed in dark brown stone.
+    - Pale, pointed spiral shells are packed into dark brown stone.
     - Shells cut crosswise appear as rings, often filled with translucent agate.
   localities: ["Wamsutter, Wyoming, USA", "Green River Basin, Wyoming, USA"]
   lookalikes:
