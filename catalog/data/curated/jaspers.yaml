@@ -23,7 +23,7 @@
   uvFluorescent: false
   summary: Load fine-grained quartz with enough iron oxide and clay to block the light, and you have jasper. Much of it began as seafloor mud or volcanic ash that was soaked in silica. Shops stretch the name to cover almost any patterned rock that takes a polish.
   recognitionTips:
-    - Look for a richly colored, smooth stone that lets no light through, even at the edges.
+    - It is smooth and richly colored, and lets no light through even at the edges.
     - It chips in shell-like curves and resists a steel nail.
   localities: ["Oregon, USA", "Ural Mountains, Russia", "Pilbara, Western Australia", Madagascar, India]
   lookalikes:
@@ -61,7 +61,7 @@
   uvFluorescent: false
   summary: Dust-fine hematite turns this jasper the color of brick. Some of it was laid down more than two billion years ago, as oxygen began to rust the iron dissolved in the oceans. It is tough enough to survive long journeys in rivers and glaciers.
   recognitionTips:
-    - Look for a solid brick-red pebble that feels slick and brightens when wet.
+    - Wet a dull brick-red pebble. Jasper brightens, feels slick and shows no grains.
     - Thin white quartz veins or steel-gray seams often cross it.
   localities: ["Northern Cape, South Africa", India, "Upper Peninsula, Michigan, USA", "Minas Gerais, Brazil"]
   lookalikes:
@@ -138,7 +138,7 @@
   uvFluorescent: false
   summary: Iron-stained water seeped through mud and volcanic ash before silica hardened them, leaving lines that look like dunes and far-off hills. Manganese dendrites sometimes add the trees. Each deposit has a style that collectors know by sight.
   recognitionTips:
-    - Look for flowing tan and brown bands that resemble a desert landscape.
+    - Tan and brown bands flow across it like the hills of a desert landscape.
     - Fine dark lines often outline the "horizons."
   localities: ["Biggs Junction, Oregon, USA", "Owyhee Mountains, Idaho and Oregon, USA", Namibia]
   lookalikes:
@@ -176,7 +176,7 @@
   uvFluorescent: false
   summary: Earth movements or shrinkage shattered a bed of jasper, and quartz and hematite glued the pieces back together. The mend is so complete that the stone polishes as one piece.
   recognitionTips:
-    - Look for angular red fragments separated by white, gray or metallic seams.
+    - White, gray or metallic seams divide the stone into angular red fragments.
     - Neighboring pieces often fit together like a jigsaw puzzle.
   localities: ["Northern Cape, South Africa", "Stone Canyon, California, USA", Western Australia]
   lookalikes:
@@ -214,7 +214,7 @@
   uvFluorescent: false
   summary: Crowds of ringed orbs fill this silica-rich stone, usually described as a silicified rhyolite or tuff. Each orb grew outward from a point as a ball of fibers. The first mine lay on the shore in northwest Madagascar and could be worked only at low tide.
   recognitionTips:
-    - Look for small bull's-eyes in green, white, pink or yellow.
+    - Small bull's-eyes of green, white, pink or yellow cover the surface.
     - Translucent patches and tiny crystal pockets lie between the orbs.
   localities: ["Marovato, Madagascar", "Kabamby, Madagascar"]
   lookalikes:
@@ -252,7 +252,7 @@
   uvFluorescent: false
   summary: The glassy skeletons of countless radiolarians, a kind of plankton, settled on a Cretaceous seabed to make this rock. Groundwater later hardened it with silica and stained it with iron. Geologists know the layer as the Windalia Radiolarite.
   recognitionTips:
-    - Look for bold blocks of mustard, burgundy, mauve and cream in one stone.
+    - Bold blocks of mustard, burgundy, mauve and cream meet in a single stone.
     - It breaks like porcelain, with smooth faces and keen edges.
   localities: ["Mooka Creek, Western Australia", "Kennedy Range, Western Australia"]
   lookalikes:
@@ -327,7 +327,7 @@
   uvFluorescent: false
   summary: This "jasper" is really rhyolite, a silica-rich lava from Queensland. Round clusters of crystals grew as it cooled, the glass between them altered to mossy green, and agate filled the gaps.
   recognitionTips:
-    - Look for olive green with cream and rusty blotches.
+    - Cream and rusty blotches break up a ground of olive green.
     - Small star-shaped or ragged pockets hold translucent agate.
   localities: ["Mount Hay, Queensland, Australia"]
   lookalikes:
@@ -365,7 +365,7 @@
   hazards: [arsenic]
   summary: There is no jasper in it. This is soft, banded calcite from a volcanic area of Java, colored yellow and orange by arsenic sulfides and black by fine pyrite. Keep it away from children's mouths, drinking water and grinding wheels, and wash your hands after holding it.
   recognitionTips:
-    - Look for wavy stripes of egg-yolk yellow and orange against gray and black.
+    - Wavy stripes of egg-yolk yellow and orange alternate with gray and black.
     - Small pits follow the bands, often filled with resin. Identify it by eye alone.
   localities: ["Mount Papandayan area, West Java, Indonesia"]
   lookalikes:
@@ -438,7 +438,7 @@
   uvFluorescent: false
   summary: The spotted coat belongs to a fine-grained igneous rock of feldspar and quartz, so "Dalmatian stone" is the better name. Its black spots are often advertised as tourmaline, but analysis shows they are the amphibole arfvedsonite.
   recognitionTips:
-    - Look for peppercorn-size black spots scattered evenly over cream or beige.
+    - Black spots the size of peppercorns are scattered evenly over cream or beige.
     - Some spots have rusty brown companions. Any bright background color is dye.
   localities: ["Chihuahua, Mexico"]
   lookalikes:
@@ -475,7 +475,7 @@
   uvFluorescent: false
   summary: Though widely sold as fossil algae, this stone is volcanic. Thin sections show a rhyolite-like rock of quartz and feldspar, with green aegirine and dark whorls of tiny amphibole needles.
   recognitionTips:
-    - Look for black, eyelike swirls on a dull green ground, like crocodiles in a swamp.
+    - Black, eyelike swirls peer from a dull green ground, like crocodiles in a swamp.
     - The orbs have soft edges and often a green center.
   localities: ["Bongolava region, Madagascar"]
   lookalikes:
