@@ -23,7 +23,7 @@
   uvFluorescent: null
   summary: Opal is silica that set without forming true crystals, keeping several percent of water inside. Only a small share flashes with color. The rest, called common opal, comes in milky pastels and fills cracks in volcanic and sedimentary rocks worldwide.
   recognitionTips:
-    - Look for a smooth, resinous stone like hard candy that feels light for its size.
+    - It has the smooth, resinous look of hard candy and feels light for its size.
     - It chips in glossy curves, and dried-out pieces show a web of fine cracks.
   localities: ["Coober Pedy, South Australia", "Wollo, Ethiopia", "Querétaro, Mexico", "Virgin Valley, Nevada, USA"]
   lookalikes:
@@ -100,7 +100,7 @@
   uvFluorescent: null
   summary: The fire in the name is its body color, an orange or red that comes from traces of iron. It needs no rainbow flashes to qualify, though some stones have them. Unlike most opal, it is often clear enough to facet.
   recognitionTips:
-    - Look for a glowing orange, jellylike blob, often nested in pinkish rhyolite.
+    - In the rough it is a glowing orange, jellylike blob, often nested in pinkish rhyolite.
     - A loose stone feels surprisingly light.
   localities: ["Querétaro, Mexico", "Magdalena, Jalisco, Mexico", "Oregon, USA", "Piauí, Brazil"]
   lookalikes:
@@ -110,7 +110,7 @@
     properties: Associated with passion and spontaneity.
     symbolism: Ardor
     chakra: Sacral
-    folklore: The Aztecs are said to have called opal the hummingbird stone, and Mexico still regards it as a national gem.
+    folklore: The Aztecs are said to have called opal the hummingbird stone, after the shimmer of the bird's feathers.
 
 - name: Boulder opal
   aliases: [Queensland opal, Yowah nut, Koroit opal]
@@ -138,7 +138,7 @@
   uvFluorescent: null
   summary: In outback Queensland, precious opal seeped into the cracks of ironstone concretions. The seams are too thin to remove, so cutters leave the brown rock attached. Its dark backing makes the colors look brighter.
   recognitionTips:
-    - Look for veins or pools of flashing blue and green in chocolate-brown rock.
+    - Veins and pools of blue and green flash from chocolate-brown rock.
     - The boundary between opal and rock is wavy. A dead-flat one suggests a glued doublet.
   localities: ["Quilpie, Queensland, Australia", "Winton, Queensland, Australia", "Yowah, Queensland, Australia", "Koroit, Queensland, Australia"]
   lookalikes:
@@ -176,7 +176,7 @@
   uvFluorescent: true
   summary: It looks like water that splashed on a rock and never dried. Hyalite is a clear opal deposited from hot vapor in volcanic rocks and pegmatites. Minute traces of uranium make many pieces glow brilliant green under ultraviolet light.
   recognitionTips:
-    - Look for a crust of clear, glassy droplets with no crystal faces.
+    - Clear, glassy droplets with no crystal faces form a crust on the rock.
     - Try a UV flashlight and watch for vivid green.
   localities: ["Valeč, Czech Republic", "Zacatecas, Mexico", "Erongo Mountains, Namibia", "Spruce Pine, North Carolina, USA"]
   lookalikes:
@@ -209,7 +209,7 @@
   uvFluorescent: null
   summary: This common opal formed in old lake beds among volcanoes, mixed with the fibrous clay palygorskite. Traces of organic compounds called quinones are thought to supply the pink. The Australian stone sold under this name is an opal-bearing radiolarite, akin to mookaite.
   recognitionTips:
-    - Look for a creamy strawberry-milk pink with no flashes of color.
+    - The color is a creamy strawberry milk, with no rainbow flashes.
     - It feels light, and may have white swirls or black specks.
   localities: ["Acarí area, Peru", "Durango, Mexico"]
   lookalikes:
