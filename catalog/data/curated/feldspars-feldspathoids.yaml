@@ -61,7 +61,7 @@
   uvFluorescent: false
   summary: Its Greek name means "straight break," for two cleavages that meet at exactly 90 degrees. This potassium feldspar gives many granites their salmon color and defines hardness 6 on the Mohs scale. Crystals often grow as interlocked pairs called Carlsbad twins.
   recognitionTips:
-    - Look for blocky pink or cream crystals that break with square corners.
+    - Its blocky pink or cream crystals break with square corners.
     - The cleavage faces are plain, with no fine parallel grooves.
   localities: ["Baveno, Italy", "Karlovy Vary, Czech Republic", "Goodsprings, Nevada, USA", "Itrongay, Madagascar"]
   lookalikes:
@@ -98,7 +98,7 @@
   uvFluorescent: false
   summary: When potassium feldspar cools very slowly, its atoms settle into the orderly form called microcline. It is the main feldspar of pegmatites, where single crystals can be larger than a bus. The name means "small slope," since its cleavages miss a right angle by less than a degree.
   recognitionTips:
-    - Look for big, blocky cream or salmon crystals streaked with fine, wavy pale veinlets.
+    - Fine, wavy pale veinlets streak its big, blocky cream or salmon crystals.
     - It usually keeps company with gray quartz and books of mica.
   localities: ["Pikes Peak, Colorado, USA", "Black Hills, South Dakota, USA", "Ilmen Mountains, Russia", "Minas Gerais, Brazil"]
   lookalikes:
@@ -130,7 +130,7 @@
   uvFluorescent: false
   summary: An eruption chills this potassium feldspar before its atoms can fall into order, leaving it clear and glassy. Its potassium slowly decays to argon, which makes it one of the best clocks for dating volcanic ash.
   recognitionTips:
-    - Look for clear, rectangular tablets set in pale volcanic rock.
+    - Search pale volcanic rock for clear, rectangular tablets that wink in the sun.
     - The crystals are often crackled, and a few show a blue sheen.
   localities: ["Drachenfels, Germany", "Eifel, Germany", "Mount Vesuvius, Italy", "Black Range, New Mexico, USA"]
   lookalikes:
@@ -196,7 +196,7 @@
   uvFluorescent: false
   summary: Named from the Latin for white, albite is the sodium end of the plagioclase series. Many collectors own some without noticing, because its snowy blades form the base under fine tourmaline and aquamarine crystals.
   recognitionTips:
-    - Look for white, pearly plates stacked in fans or rosettes.
+    - White, pearly plates often stack into fans or rosettes.
     - Blockier crystals carry fine parallel twinning lines.
   localities: ["Amelia, Virginia, USA", "Minas Gerais, Brazil", "Gilgit-Baltistan, Pakistan", "Tyrol, Austria"]
   lookalikes:
@@ -299,7 +299,7 @@
   uvFluorescent: false
   summary: Traces of lead and water, locked in the crystal and acted on by natural radiation, turn microcline blue-green. It is named for the Amazon, although no deposit is known along that river. Colorado's clusters with smoky quartz are world famous.
   recognitionTips:
-    - Look for a blue-green stone shot through with fine white streaks.
+    - Fine white streaks run all through the blue-green, like threads in cloth.
     - Flat cleavage surfaces give off a soft shimmer as it turns.
   localities: ["Pikes Peak, Colorado, USA", "Kola Peninsula, Russia", "Amelia, Virginia, USA", Madagascar, "Konso, Ethiopia"]
   lookalikes:
@@ -377,7 +377,7 @@
   uvFluorescent: false
   summary: Despite the name, this is a white or clear labradorite. It has the same microscopic layering as its gray relative, so it flashes blue and sometimes orange or green. Specks of black tourmaline or mica often come with it.
   recognitionTips:
-    - Look for a crackled, icy white stone with patches of electric blue flash.
+    - As it turns, patches of electric blue flash from a crackled, icy white stone.
     - Fine parallel lines can often be seen inside the flash.
   localities: [Southern India, "Bihar, India", Madagascar]
   lookalikes:
@@ -452,7 +452,7 @@
   uvFluorescent: true
   summary: Named for its sodium, this navy blue mineral grows in magmas too poor in silica to make quartz. It comes in masses big enough for countertops. Gray sodalite is what makes Lake Superior's "Yooperlite" pebbles blaze orange under ultraviolet light.
   recognitionTips:
-    - Look for deep ink blue marbled with white veins and no gold specks.
+    - White veins marble the deep ink blue, and there are no gold specks.
     - It feels light, and parts of it often glow orange under a UV flashlight.
   localities: ["Bancroft, Ontario, Canada", "Bahia, Brazil", "Kunene, Namibia", "Ilímaussaq, Greenland", "Cerro Sapo, Bolivia"]
   lookalikes:
@@ -526,7 +526,7 @@
   uvFluorescent: false
   summary: The blue in lapis lazuli is lazurite, colored by trios of sulfur atoms caged in its framework. It forms where limestone has been baked to marble. Well-shaped crystals are rare, and nearly all come from one Afghan valley.
   recognitionTips:
-    - Look for intense ultramarine grains or twelve-sided crystals in white marble.
+    - Intense ultramarine grains or twelve-sided crystals sit in white marble.
     - Brassy specks of pyrite are usually close by.
   localities: ["Sar-e-Sang, Badakhshan, Afghanistan", "Lake Baikal, Russia", "Ovalle, Chile"]
   lookalikes:
@@ -596,7 +596,7 @@
   uvFluorescent: false
   summary: Nearly round, 24-sided crystals of leucite dot the potassium-rich lavas of Italy. They grow with cubic symmetry and distort slightly on cooling, while keeping their outward shape. Early mineralogists called them white garnets.
   recognitionTips:
-    - Look for dull white, many-faced balls frozen into dark lava.
+    - Dull white, many-faced balls lie frozen in dark lava.
     - Each face is shaped like a kite.
   localities: ["Mount Vesuvius, Italy", "Roccamonfina, Italy", "Alban Hills, Italy", "Leucite Hills, Wyoming, USA"]
   lookalikes:
@@ -659,7 +659,7 @@
   uvFluorescent: true
   summary: Chemically, scapolite is much like plagioclase with salt or limestone added. It is a series between marialite and meionite, found mostly in marble and skarn. Clear yellow and violet crystals are faceted, and drab Canadian pieces glow a brilliant yellow under UV.
   recognitionTips:
-    - Look for square or eight-sided columns whose broken surfaces look splintery, like wood.
+    - The columns are square or eight-sided, and broken surfaces look splintery, like wood.
     - Many pieces shine yellow or orange under a UV flashlight.
   localities: ["Grenville, Quebec, Canada", "Badakhshan, Afghanistan", "Dodoma region, Tanzania", "Mogok, Myanmar"]
   lookalikes:
@@ -696,7 +696,7 @@
   uvFluorescent: null
   summary: Lithium was discovered in this mineral in 1817, by the young Swedish chemist Johan August Arfwedson. Petalite forms large masses in pegmatites and goes into cookware that can stand sudden heat. Its name refers to its leaflike cleavage.
   recognitionTips:
-    - Look for a white or clear mass that splits in pearly leaves and feels light.
+    - This white or clear mass splits in pearly leaves and feels light in the hand.
     - It occurs with lepidolite, spodumene and colored tourmaline.
   localities: ["Utö, Sweden", "Bikita, Zimbabwe", "Minas Gerais, Brazil", "Elba, Italy"]
   lookalikes:
@@ -766,7 +766,7 @@
   uvFluorescent: false
   summary: The calcium end of the plagioclase series crystallizes at high temperature and weathers quickly, so it is uncommon at Earth's surface. On the Moon it is everywhere. The Genesis Rock brought home by Apollo 15 is almost pure anorthite.
   recognitionTips:
-    - Look for stubby white or glassy crystals in basalt, gabbro or baked limestone.
+    - Its stubby white or glassy crystals turn up in basalt, gabbro and baked limestone.
     - Crystals thrown out by volcanoes often wear a thin coat of black lava.
   localities: ["Miyake-jima, Japan", "Monte Somma, Italy", "Val di Fassa, Italy"]
   lookalikes:
