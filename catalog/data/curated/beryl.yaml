@@ -61,7 +61,7 @@
   uvFluorescent: false
   summary: Beryllium and chromium belong to very different rocks, and emerald forms only where geology brings them together. Vanadium can supply the green as well. Nearly every stone has a mossy "garden" of flaws, and most gems are oiled to hide them.
   recognitionTips:
-    - Look for a rich green, six-sided column in dark mica schist or white calcite.
+    - In the rough it is a rich green, six-sided column in dark mica schist or white calcite.
     - Expect veils and specks inside. A large, flawless, cheap stone is glass or lab-grown.
   localities: ["Muzo, Colombia", "Chivor, Colombia", "Kafubu, Zambia", "Bahia, Brazil", "Panjshir, Afghanistan"]
   lookalikes:
@@ -100,7 +100,7 @@
   uvFluorescent: false
   summary: A little iron gives beryl the color of shallow seawater. Unlike emerald, it often grows large and clean, and one Brazilian crystal found in 1910 weighed about 240 pounds. Greenish stones are routinely heated to a purer blue.
   recognitionTips:
-    - Look for a pale blue six-sided column with a flat top, often with silvery mica.
+    - Crystals are pale blue, six-sided and flat on top, often with silvery mica attached.
     - A lens may show fine hollow tubes running its length like rain.
   localities: ["Minas Gerais, Brazil", "Shigar Valley, Pakistan", "Erongo Mountains, Namibia", "Mount Antero, Colorado, USA"]
   lookalikes:
@@ -139,7 +139,7 @@
   uvFluorescent: false
   summary: Manganese tints this beryl pink or peach. It grows late in the life of a lithium-rich pegmatite, usually as squat tablets instead of long columns. Many gems are heated or irradiated to improve the color.
   recognitionTips:
-    - Look for a short, flat, six-sided crystal in delicate pink.
+    - A typical crystal is short, flat, six-sided and delicately pink.
     - White albite blades and colored tourmaline often grow with it.
   localities: ["Minas Gerais, Brazil", "Sahatany Valley, Madagascar", "Pala, California, USA", "Nuristan, Afghanistan"]
   lookalikes:
@@ -177,7 +177,7 @@
   uvFluorescent: false
   summary: The same iron that makes aquamarine blue turns beryl golden when it is more oxidized. Ukrainian crystals are famous for surfaces etched by the fluids in their pockets. Much bright yellow beryl on sale has been irradiated.
   recognitionTips:
-    - Look for a clear, six-sided column in golden or greenish yellow.
+    - Count the sides of the clear, golden column. There should be six, with no crosswise lines.
     - Faces may carry lengthwise lines or small rectangular pits.
   localities: ["Volyn, Ukraine", "Rössing, Namibia", "Minas Gerais, Brazil", Madagascar]
   lookalikes:
@@ -253,7 +253,7 @@
   uvFluorescent: false
   summary: One of the rarest gems on Earth grew from hot gases seeping through rhyolite in Utah. Manganese makes it raspberry red. Crystals are seldom longer than a fingernail, and only one mine has yielded many fit for cutting.
   recognitionTips:
-    - Look for a small, raspberry-red hexagonal crystal in chalky white rhyolite.
+    - Small raspberry-red hexagons stand out from chalky white rhyolite.
     - A large, clean stone is almost certainly lab-grown.
   localities: ["Wah Wah Mountains, Utah, USA", "Thomas Range, Utah, USA", "Black Range, New Mexico, USA"]
   lookalikes:
