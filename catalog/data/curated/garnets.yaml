@@ -22,7 +22,7 @@
   uvFluorescent: false
   summary: Garnets are a family of minerals that share one structure and swap ingredients freely, so they come in nearly every color. Most grow in rock that is being heated and squeezed under mountains. Hard and heavy, they collect as pink streaks in sand and end up on sandpaper.
   recognitionTips:
-    - Look for dark red, ball-like crystals with many flat faces, studding a glittery rock.
+    - Dark red, ball-like crystals with many flat faces stud the rock like raisins in a bun.
     - A loose crystal feels heavy and scratches glass.
   localities: ["Gore Mountain, New York, USA", "Wrangell, Alaska, USA", "Rajasthan, India", "Ötztal, Austria"]
   lookalikes:
@@ -99,7 +99,7 @@
   uvFluorescent: false
   summary: This magnesium garnet comes up from Earth's mantle, often in the same volcanic pipes as diamonds, so prospectors follow its trail. Chromium deepens it to blood red. In Arizona, ants haul the grains out of their nests and leave them on the mound.
   recognitionTips:
-    - Look for clear, fiery red, rounded grains with no crystal faces.
+    - The grains are clear, fiery red and rounded, seldom with any crystal faces.
     - It occurs with green olivine or serpentine, or loose in gravel.
   localities: ["Central Bohemian Uplands, Czech Republic", "Kimberley, South Africa", "Navajo Nation, Arizona, USA", "Dora Maira, Italy"]
   lookalikes:
@@ -137,7 +137,7 @@
   uvFluorescent: false
   summary: Manganese makes this garnet orange, and added iron pushes it toward red-brown. It favors granite and pegmatite. Chinese specimens, with bright little crystals sprinkled over smoky quartz, are a staple of mineral shows.
   recognitionTips:
-    - Look for glittering orange, many-faced crystals on feldspar or smoky quartz.
+    - Orange, many-faced crystals glitter on feldspar or smoky quartz.
     - A strong rare-earth magnet can drag a small loose crystal, though a fridge magnet cannot.
   localities: ["Tongbei, Fujian, China", "Loliondo, Tanzania", "Kunene, Namibia", "Ramona, California, USA", "Spessart, Germany"]
   lookalikes:
@@ -213,7 +213,7 @@
   uvFluorescent: false
   summary: The calcium and iron garnet has the brightest luster in its family. It is usually brown and abundant in skarn around ore deposits. Black melanite, yellow topazolite and green demantoid are its varieties.
   recognitionTips:
-    - Look for crusts of very shiny brown, olive or black twelve-sided crystals.
+    - Its brown, olive or black twelve-sided crystals form crusts so shiny that they look wet.
     - It often occurs with magnetite, epidote and calcite.
   localities: ["Stanley Butte, Arizona, USA", "Serifos, Greece", "Kayes, Mali", "Dalnegorsk, Russia"]
   lookalikes:
@@ -251,7 +251,7 @@
   uvFluorescent: false
   summary: Chromium is part of its formula, making uvarovite the one garnet that is always green. It coats cracks in chromite ore with crystals about the size of sugar grains. Jewelers set the whole glittering crust, since single crystals are too small to cut.
   recognitionTips:
-    - Look for a sparkling emerald-green crust on heavy, dark gray rock.
+    - A sparkling emerald-green crust coats heavy, dark gray rock.
     - A lens shows tiny, round crystals with diamond-shaped faces.
   localities: ["Saranovskoye mine, Ural Mountains, Russia", "Outokumpu, Finland"]
   lookalikes:
@@ -289,7 +289,7 @@
   uvFluorescent: false
   summary: A natural blend of about two parts pyrope to one part almandine gives this lighter, raspberry-colored garnet. It was first described from North Carolina in the 1890s. Most now comes from the gem gravels of East Africa.
   recognitionTips:
-    - Look for a clear purplish pink or raspberry stone with no brown in it.
+    - In daylight the stone is a clear purplish pink or raspberry, with little or no brown.
     - Its color stays the same from every direction.
   localities: ["Cowee Valley, North Carolina, USA", "Umba Valley, Tanzania", "Odisha, India", Sri Lanka]
   lookalikes:
@@ -327,7 +327,7 @@
   uvFluorescent: false
   summary: Vanadium, with a little chromium, turns grossular a green that rivals emerald. It grows as shattered nodules in graphite-bearing gneiss, so clean gems over a few carats are rare. It is almost never treated.
   recognitionTips:
-    - Look for a bright, clean green gem with more sparkle than emerald.
+    - A cut gem is bright, clean green, with more sparkle than an emerald.
     - Rough comes as angular fragments, often smudged with gray graphite.
   localities: ["Taita-Taveta, Kenya", "Merelani Hills, Tanzania", "Gogogogo, Madagascar"]
   lookalikes:
@@ -365,7 +365,7 @@
   uvFluorescent: false
   summary: Iron and manganese warm this grossular to the color of cinnamon. Its name comes from the Greek for "lesser," because it is softer than the zircon it was mistaken for. Sri Lanka's river gravels have supplied it for centuries.
   recognitionTips:
-    - Look for a honey-orange stone whose interior swirls like syrup stirred into water.
+    - Peer into the honey-orange stone. Its interior swirls like syrup stirred into water.
     - Crystals are twelve-sided and often sit with pale green diopside.
   localities: [Sri Lanka, "Jeffrey mine, Quebec, Canada", "Ala Valley, Piedmont, Italy", "Odisha, India"]
   lookalikes:
