@@ -22,7 +22,7 @@
   uvFluorescent: false
   summary: Dozens of boron silicates share the name tourmaline, and between them they cover every color. Most are black. A crystal's two ends are different, and a change in temperature gives them opposite electric charges, so specimens in lit cases gather dust.
   recognitionTips:
-    - Look for a long crystal with lengthwise grooves and a cross section like a bulging triangle.
+    - Sight down the long, grooved crystal. Its outline is a triangle with bulging sides.
     - It snaps across in uneven, glassy breaks with no flat cleavage.
   localities: ["Minas Gerais, Brazil", "Pala, California, USA", "Oxford County, Maine, USA", "Nuristan, Afghanistan", Madagascar]
   lookalikes:
@@ -61,7 +61,7 @@
   uvFluorescent: false
   summary: Iron makes schorl coal black, and it is far more common than all other tourmalines together. It grows in granite, pegmatite and quartz veins, in anything from hairs to crystals as thick as an arm.
   recognitionTips:
-    - Look for a shiny black column with deep grooves along its length.
+    - Run a fingernail across the shiny black column to feel its deep lengthwise grooves.
     - The end is a rounded triangle, and breaks look like pitch.
   localities: ["Erongo Mountains, Namibia", "Minas Gerais, Brazil", "Ore Mountains, Germany", "Gilgit-Baltistan, Pakistan"]
   lookalikes:
@@ -100,7 +100,7 @@
   uvFluorescent: false
   summary: Nearly all gem tourmaline is this lithium-bearing species, named for the island of Elba. The fluid in a pegmatite pocket changes as a crystal grows, and elbaite records each change as a new color. A trace of copper produces the neon blue of Paraíba stones.
   recognitionTips:
-    - Look for a clear, grooved, pencil-like crystal that changes color along its length.
+    - Its clear, grooved, pencil-like crystals often change color along their length.
     - Lilac lepidolite and white albite are typical companions.
   localities: ["Elba, Italy", "Minas Gerais, Brazil", "Pala, California, USA", "Paprok, Afghanistan", "Mount Mica, Maine, USA"]
   lookalikes:
@@ -138,7 +138,7 @@
   uvFluorescent: false
   summary: Magnesium tourmaline is typically the color of root beer. It prefers marble and schist to the pegmatites where its relatives grow. Western Australia has produced fat, fist-size crystals that are complete at both ends.
   recognitionTips:
-    - Look for a stubby brown crystal capped by a low, three-faced point.
+    - A low, three-faced point caps each stubby brown crystal.
     - Thin edges glow amber against a flashlight.
   localities: ["Yinnietharra, Western Australia", "Dobrova, Slovenia", "Gouverneur, New York, USA", Nepal]
   lookalikes:
@@ -176,7 +176,7 @@
   uvFluorescent: false
   summary: Manganese colors this tourmaline from candy pink to cranberry. Jewelers save the name for the deepest shades, while collectors use it more freely. Pale stones are often irradiated to strengthen the color.
   recognitionTips:
-    - Look for grooved pink or red rods, often in white quartz or lilac mica.
+    - Grooved pink or red rods often lie in white quartz or lilac mica.
     - The color is deeper when you look down the length of the crystal.
   localities: ["Jonas mine, Minas Gerais, Brazil", "Pala, California, USA", "Malkhan, Russia", Madagascar]
   lookalikes:
