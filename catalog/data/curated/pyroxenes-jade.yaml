@@ -22,7 +22,7 @@
   uvFluorescent: false
   summary: Much of the darkness in basalt and gabbro comes from pyroxenes, silicates built on single chains of silicon and oxygen. They make up a large part of the ocean floor and upper mantle, and turn up in meteorites. Jadeite and kunzite are the family's celebrities.
   recognitionTips:
-    - Look for stubby, dark green or black crystals with a square or eight-sided outline.
+    - The crystals are stubby and dark green or black, with a square or eight-sided outline.
     - Broken grains show two cleavages that meet at almost a right angle.
   localities: ["Bushveld, South Africa", "Stillwater, Montana, USA", "Mount Etna, Italy", "Eifel, Germany"]
   lookalikes:
@@ -87,7 +87,7 @@
   uvFluorescent: false
   summary: The commonest pyroxene is the black mineral in most basalt and gabbro. Some volcanoes toss out perfect crystals that can be picked from the ash. Its name comes from the Greek for brightness, which flatters all but its freshest surfaces.
   recognitionTips:
-    - Look for short, black, eight-sided crystals with rooflike ends in volcanic rock.
+    - Search volcanic rock for short, black, eight-sided crystals with rooflike ends.
     - Fresh breaks are shiny and stepped, with square corners.
   localities: ["Stromboli, Italy", "Mount Etna, Italy", "Eifel, Germany", "Central Bohemian Uplands, Czech Republic"]
   lookalikes:
@@ -158,7 +158,7 @@
   uvFluorescent: false
   summary: Chromium, the element that colors emerald, gives this diopside a deep forest green at a fraction of the price. Grains of it ride up from the mantle in kimberlite, so diamond prospectors watch for them. It is a little soft for an everyday ring.
   recognitionTips:
-    - Look for an intense green that turns nearly black in larger pieces.
+    - The green is so intense that larger pieces look nearly black.
     - Rough is blocky, with flat cleavage faces.
   localities: ["Inagli, Sakha, Russia", "Outokumpu, Finland", Northern Pakistan]
   lookalikes:
@@ -195,7 +195,7 @@
   uvFluorescent: false
   summary: Swap the magnesium in diopside for iron and the result is dark, dense hedenbergite. It forms in skarns alongside ores of iron, zinc and lead. Fine needles of it color the green quartz of Serifos.
   recognitionTips:
-    - Look for blackish green columns or radiating sheaves with garnet and metallic ores.
+    - Blackish green columns and radiating sheaves grow among garnet and metallic ores.
     - Weathered surfaces turn rusty brown.
   localities: ["Nordmark, Sweden", "Dalnegorsk, Russia", "Serifos, Greece", "Elba, Italy"]
   lookalikes:
@@ -228,7 +228,7 @@
   uvFluorescent: false
   summary: Most pyroxenes are stubby, but this sodium and iron species grows as long, glossy spears. It belongs to alkali-rich rocks such as nepheline syenite. Splinters that look black are dark green against a strong light.
   recognitionTips:
-    - Look for shiny black blades with steep, sharp points, often on pale feldspar.
+    - Shiny black blades with steep, sharp points often jut from pale feldspar.
     - The cross section is a flattened rectangle or octagon.
   localities: ["Mount Malosa, Malawi", "Mont Saint-Hilaire, Quebec, Canada", "Kola Peninsula, Russia", "Buskerud, Norway"]
   lookalikes:
@@ -373,7 +373,7 @@
   uvFluorescent: null
   summary: The lithium in your phone may have come from spodumene, its chief hard-rock ore. Most is ash gray, as its Greek name says, and one crystal in South Dakota measured over 40 feet. Clear pink and green kinds are the gems kunzite and hiddenite.
   recognitionTips:
-    - Look for flat, lengthwise-grooved crystals that split into splinters like old wood.
+    - Its flat, lengthwise-grooved crystals split into splinters like old wood.
     - It feels heavier than the feldspar around it.
   localities: ["Greenbushes, Western Australia", "Etta mine, South Dakota, USA", "Kings Mountain, North Carolina, USA", "Nuristan, Afghanistan"]
   lookalikes:
@@ -411,7 +411,7 @@
   uvFluorescent: true
   summary: Manganese gives spodumene this lilac pink. Strong sunlight can fade it, which earned it a reputation as an evening gem. Two perfect cleavages make it a nervous job for a cutter.
   recognitionTips:
-    - Look for a flat, grooved, glassy blade whose pink is strongest when seen from the end.
+    - Turn the flat, grooved, glassy blade. Its pink is strongest when seen from the end.
     - It often glows peach or orange under a UV flashlight.
   localities: ["Pala, California, USA", "Nuristan, Afghanistan", "Minas Gerais, Brazil", Madagascar]
   lookalikes:
@@ -485,7 +485,7 @@
   uvFluorescent: false
   summary: 'Two different stones share this name: nephrite, a felt of amphibole fibers, and jadeite, a mesh of pyroxene grains. Their interlocking crystals make both extraordinarily hard to break. Much cheap "jade" is serpentine, aventurine or dyed quartzite.'
   recognitionTips:
-    - Look for a dense, smooth stone with an oily glow that a steel nail cannot scratch.
+    - Real jade is dense and smooth with an oily glow, and it shows few scratches even after years of wear.
     - It feels heavier than quartz, and thin edges pass light.
   localities: ["Hpakant, Myanmar", "Hotan, Xinjiang, China", "Motagua Valley, Guatemala", "British Columbia, Canada", "Westland, New Zealand"]
   lookalikes:
@@ -524,7 +524,7 @@
   uvFluorescent: false
   summary: The rarer of the two jades forms at high pressure and low temperature, where one tectonic plate dives under another. Chromium makes the glowing green called imperial jade. Many pieces on sale have been bleached, filled with resin or dyed.
   recognitionTips:
-    - Look for patches of bright green or lavender in a whitish stone with a glassy polish.
+    - Patches of bright green or lavender drift through a whitish stone with a glassy polish.
     - Unpolished surfaces glint like fine sugar, and it feels heavy.
   localities: ["Hpakant, Myanmar", "Motagua Valley, Guatemala", "Itoigawa, Japan", "San Benito County, California, USA"]
   lookalikes:
@@ -562,12 +562,12 @@
   uvFluorescent: false
   summary: Microscopic fibers of tremolite or actinolite, matted like felt, make nephrite one of the toughest natural stones. People ground it into axes long before they had metal. Iron sets the color, from creamy white through spinach green to black.
   recognitionTips:
-    - Look for a deep green, greasy-looking stone, often with small black specks.
+    - Most is deep green and looks freshly oiled, often with small black specks.
     - River cobbles are very smooth and may hide under a brown or whitish rind.
   localities: ["Hotan, Xinjiang, China", "British Columbia, Canada", "Westland, New Zealand", "Wyoming, USA", "Big Sur, California, USA"]
   lookalikes:
     jadeite: Compare the polish. Jadeite is glassy with a sugary grain; nephrite is oily, felted and a little lighter.
-    serpentine: Measure the density. Serpentine is near 2.6, and nephrite is near 3.0.
+    serpentine: Heft equal pieces. Serpentine feels soapy and is about as light as quartz; nephrite is noticeably heavier.
   traditions:
     properties: Held to carry the standing and memory of those who wore it before.
     symbolism: Heritage
