@@ -23,7 +23,7 @@
   uvFluorescent: false
   summary: Fluorine-rich vapors escaping from granite and rhyolite build topaz, the standard for hardness 8. Hard as it is, one sharp knock can split it cleanly across. Most is colorless, and the sherry-brown crystals of Utah fade to clear in the sun.
   recognitionTips:
-    - Look for a heavy, glassy prism with lengthwise lines and a mirror-flat broken base.
+    - Turn over the heavy, glassy prism. Its base is usually a mirror-flat break.
     - Seen from the end, the crystal is diamond-shaped.
   localities: ["Minas Gerais, Brazil", "Thomas Range, Utah, USA", "Gilgit-Baltistan, Pakistan", "Schneckenstein, Germany"]
   lookalikes:
@@ -62,7 +62,7 @@
   uvFluorescent: false
   summary: The most valued topaz is golden orange with a blush of pink or red from chromium. Almost all of it is dug from weathered veins around one Brazilian town. Cheap "imperial" stones are often colorless topaz with a coating.
   recognitionTips:
-    - Look for a slim, grooved, orange-gold prism with a low pyramid at one end.
+    - Rough crystals are slim, grooved and orange-gold, with a low pyramid at one end.
     - The color often deepens toward pink at the ends of a cut gem.
   localities: ["Ouro Preto, Minas Gerais, Brazil", "Sanarka River, Ural Mountains, Russia"]
   lookalikes:
@@ -99,7 +99,7 @@
   uvFluorescent: true
   summary: The oldest known pieces of Earth are zircon grains from Australia, 4.4 billion years old. Traces of uranium inside decay at a steady rate, making each crystal a clock. Blue gems are heated brown ones, and none of it is the same as man-made cubic zirconia.
   recognitionTips:
-    - Look for a heavy, brilliant brown crystal, square in section, with a pyramid at each end.
+    - A typical crystal is brown, brilliant and heavy, square in section with a pyramid at each end.
     - Many glow yellow under UV, and cut stones show doubled back edges.
   localities: ["Ratanakiri, Cambodia", "Mud Tank, Northern Territory, Australia", Sri Lanka, "Seiland, Norway"]
   lookalikes:
@@ -136,7 +136,7 @@
   uvFluorescent: false
   summary: Earth's upper mantle is mostly olivine, so a great deal of the planet is green inside. Volcanoes bring it up as grains and sugary lumps in basalt. It weathers quickly at the surface, though in Hawaii there is enough to make a green beach.
   recognitionTips:
-    - Look for glassy, olive-green grains, like bits of bottle, in dark lava.
+    - Glassy, olive-green grains shine from dark lava like bits of a broken bottle.
     - Weathered grains turn rusty orange.
   localities: ["San Carlos, Arizona, USA", "Papakōlea Beach, Hawaii, USA", "Åheim, Norway", "Lanzarote, Spain", "Eifel, Germany"]
   lookalikes:
@@ -174,7 +174,7 @@
   uvFluorescent: false
   summary: Olivine clear enough to cut is called peridot. Its color comes from iron that is part of the mineral itself, so it is always some shade of yellow-green. A few gems have even been cut from meteorites.
   recognitionTips:
-    - Look for a clear lime or olive green with a slightly oily shine.
+    - It is a clear lime or olive green with a slightly oily shine.
     - A lens shows doubled back edges and sometimes round "lily pad" cracks.
   localities: ["San Carlos, Arizona, USA", "Zabargad Island, Egypt", "Sapat, Kohistan, Pakistan", "Mogok, Myanmar"]
   lookalikes:
@@ -287,7 +287,7 @@
   uvFluorescent: false
   summary: Manganese turns massive zoisite a cheerful rose pink, usually mottled with white quartz or calcite. It was discovered in Norway in 1820 and is still cut there for jewelry and carvings.
   recognitionTips:
-    - Look for a sugary, strawberry-pink stone flecked with white or gray.
+    - White or gray flecks dot a sugary, strawberry-pink stone.
     - It lacks the black veins that are typical of rhodonite.
   localities: ["Sauland, Telemark, Norway", "Leksvik, Norway", "Mitchell County, North Carolina, USA"]
   lookalikes:
@@ -324,7 +324,7 @@
   uvFluorescent: true
   summary: Real, opaque rubies sit in grass-green zoisite peppered with black amphibole. The rock was found in northern Tanzania in the mid-1900s. Carvers love the contrast but must work around rubies that, at hardness 9, are far harder than the rest.
   recognitionTips:
-    - Look for purplish red spots in a grainy green rock with black flecks.
+    - Purplish red spots sit in a grainy green rock flecked with black.
     - The ruby glows bright red under a UV flashlight.
   localities: ["Mundarara mine, Longido, Tanzania"]
   lookalikes:
@@ -361,7 +361,7 @@
   uvFluorescent: false
   summary: Hot water worked through a granite and turned its plagioclase into pistachio-green epidote, sparing the pink potassium feldspar and gray quartz. Glaciers left pebbles of it around Lake Superior. It is often sold as a jasper, which it is not.
   recognitionTips:
-    - Look for a coarse patchwork of moss green and salmon pink.
+    - Moss green and salmon pink make a coarse patchwork, brightest when wet.
     - The pink grains flash from flat faces, with glassy gray quartz between.
   localities: ["Unaka Range, North Carolina and Tennessee, USA", "Blue Ridge, Virginia, USA", "Lake Superior, USA", South Africa]
   lookalikes:
@@ -444,7 +444,7 @@
     folklore: It is nicknamed the Viking compass, from an unproven idea that Norse sailors used it to locate the sun through clouds.
 
 - name: Rhodonite
-  aliases: [Orlets, Fowlerite]
+  aliases: [Orlets]
   stoneType: mineral
   family: Silicates
   chemicalClass: silicate
@@ -468,7 +468,7 @@
   uvFluorescent: false
   summary: "Manganese gives rhodonite both of its colors: rose pink in the fresh silicate, and black where air and water have oxidized it along cracks. A sooty boulder can be bright pink inside. It is the state gem of Massachusetts."
   recognitionTips:
-    - Look for a dense, rose-pink stone crossed by black veins or branching patches.
+    - Black veins or branching patches cross a dense, rose-pink stone.
     - It is hard enough to resist a steel nail.
   localities: ["Ural Mountains, Russia", "Broken Hill, New South Wales, Australia", "Franklin, New Jersey, USA", "Plainfield, Massachusetts, USA"]
   lookalikes:
@@ -538,7 +538,7 @@
   uvFluorescent: null
   summary: Sky-blue pectolite is mined on just one mountainside in the Dominican Republic, where it fills cavities in altered basalt. Its color is usually credited to traces of copper. Pebbles washed down to the beach led searchers to the source.
   recognitionTips:
-    - Look for a white network over sea blue, like sunlight on the bottom of a pool.
+    - A white network plays over sea blue, like sunlight on the bottom of a pool.
     - A lens shows fine radiating fibers, sometimes with red-brown specks.
   localities: ["Los Chupaderos, Barahona, Dominican Republic"]
   lookalikes:
@@ -575,7 +575,7 @@
   uvFluorescent: null
   summary: Its swirls of violet look so unlikely that early buyers suspected a synthetic. Charoite is known from one remote area in Siberia, where potassium-rich syenite reacted with limestone. It was not formally described until 1978.
   recognitionTips:
-    - Look for curling purple fibers with a pearly shimmer, like stirred paint.
+    - Purple fibers curl through it with a pearly shimmer, like stirred paint.
     - Black aegirine needles and orange tinaksite often run through it.
   localities: ["Murun massif, Sakha, Russia"]
   lookalikes:
@@ -612,7 +612,7 @@
   uvFluorescent: false
   summary: The first sugilite, found in Japan in 1944, was a scatter of dull yellowish grains. Then in the 1970s a manganese mine in the Kalahari struck layers of it in royal purple. Translucent "gel" pieces are the most prized.
   recognitionTips:
-    - Look for dense grape or magenta purple, mottled or layered with black.
+    - The color is a dense grape or magenta purple, mottled or layered with black.
     - It has a waxy polish with no fibers or sparkle.
   localities: ["Wessels mine, Northern Cape, South Africa", "N'Chwaning mines, Northern Cape, South Africa", "Iwagi Island, Japan"]
   lookalikes:
@@ -649,7 +649,7 @@
   uvFluorescent: false
   summary: Glowing mounds like peeled green grapes line cavities in basalt. Each mound is a fan of tightly packed prehnite crystals, whose edges form small ridges on the surface. Pieces from Mali are often speared with dark needles of epidote.
   recognitionTips:
-    - Look for translucent, pale yellow-green balls or crusts with a finely ridged surface.
+    - Hold the pale yellow-green balls or crusts to a light and they glow right through.
     - A broken ball shows rays spreading from its center.
   localities: ["Kayes, Mali", "Paterson, New Jersey, USA", "Wave Hill, Northern Territory, Australia", "Brandberg, Namibia"]
   lookalikes:
@@ -686,7 +686,7 @@
   hazards: [copper]
   summary: Where copper ore weathers in dry country, chrysocolla paints the rocks a bright blue-green that prospectors can spot from afar. Pure material is soft and cracks as it dries. The pieces used in jewelry are hardened by natural quartz or by resin.
   recognitionTips:
-    - Look for vivid blue-green crusts with no crystals, mixed with green malachite and brown rock.
+    - Vivid blue-green crusts with no crystals mingle with green malachite and brown rock.
     - It feels light and often shows a web of shrinkage cracks.
   localities: ["Globe-Miami district, Arizona, USA", "Katanga, Democratic Republic of the Congo", "Ica, Peru", "Timna Valley, Israel"]
   lookalikes:
@@ -723,7 +723,7 @@
   uvFluorescent: false
   summary: "One crystal has two hardnesses: about 4.5 along the blade and nearly 7 across it. Kyanite forms when clay-rich rock is buried deep beneath mountains, so geologists read it as a sign of high pressure. Industry turns it into spark plug ceramics and kiln linings."
   recognitionTips:
-    - Look for long, flat blue blades, darkest along the middle, with a pearly sheen.
+    - The long, flat blue blades have a pearly sheen and are often darkest along the middle.
     - A steel needle scratches it lengthwise but not crosswise.
   localities: ["Minas Gerais, Brazil", "Pizzo Forno, Switzerland", Nepal, "Willis Mountain, Virginia, USA"]
   lookalikes:
@@ -796,7 +796,7 @@
   uvFluorescent: false
   summary: Euclase would be a famous gem if it did not split so readily. Its name is Greek for "breaks well." It often forms from the breakdown of beryl, and the best crystals from Zimbabwe are a deep sapphire blue.
   recognitionTips:
-    - Look for a flattened, grooved crystal with a slanted chisel tip.
+    - A slanted chisel tip ends each flattened, grooved crystal.
     - Blue often runs as a stripe through an otherwise colorless crystal.
   localities: ["Mwami, Zimbabwe", "Ouro Preto, Minas Gerais, Brazil", "Gachalá, Colombia"]
   lookalikes:
@@ -892,7 +892,7 @@
   uvFluorescent: false
   summary: Nature makes blue topaz only in pale shades. The sky, Swiss and London blues in jewelry stores are colorless topaz that has been irradiated and heated, then held until it is safe to wear. The color is permanent.
   recognitionTips:
-    - Look for a very clean, evenly blue gem that feels heavy and slick.
+    - A cut stone is very clean and evenly blue, and feels heavy and slick.
     - Natural crystals are icy pale, with a flat cleaved base.
   localities: ["Minas Gerais, Brazil", "Murzinka, Ural Mountains, Russia", "Mason County, Texas, USA", "St. Anne's mine, Zimbabwe"]
   lookalikes:
