@@ -22,7 +22,7 @@
   uvFluorescent: false
   summary: Zeolites are a large family of silicates riddled with channels just wide enough for water molecules. That makes them natural sieves, used in water softeners and cat litter. Showy crystals line gas cavities in basalt, and their shape and cleavage vary by species.
   recognitionTips:
-    - Look for lightweight white or peach sprays, sheaves and blades in holes in dark lava.
+    - Check holes in dark lava for lightweight white or peach sprays, sheaves and blades.
     - Most can be scratched with a steel knife, and none fizzes in vinegar.
   localities: ["Maharashtra, India", "Teigarhorn, Iceland", "Bay of Fundy, Nova Scotia, Canada", "Paterson, New Jersey, USA"]
   lookalikes:
@@ -60,7 +60,7 @@
   uvFluorescent: false
   summary: Thin blades of stilbite splay apart as they grow, making bundles like wheat sheaves or bow ties. Well diggers and quarry workers in India's basalt country uncover it by the ton, often with apophyllite.
   recognitionTips:
-    - Look for peach or cream bundles pinched in the middle and flared at the ends.
+    - The peach or cream bundles are pinched in the middle and flared at the ends.
     - The broad side of each blade has a pearly shine.
   localities: ["Pune, Maharashtra, India", "Jalgaon, Maharashtra, India", "Teigarhorn, Iceland", "Bay of Fundy, Nova Scotia, Canada"]
   lookalikes:
@@ -135,7 +135,7 @@
   hazards: [sharp]
   summary: This sodium zeolite bristles from cavity walls like a glass pincushion. It was first described from yellow, banded veins in a German volcano. In the alkaline rocks of Russia and Quebec, its crystals can be thicker than a finger.
   recognitionTips:
-    - Look for sprays of stiff, glassy needles, each square with a low pyramid on top.
+    - Each stiff, glassy needle in the spray is square, with a low pyramid on top.
     - Hold it by the base, because the needles snap and prick.
   localities: ["Hohentwiel, Germany", "Mont Saint-Hilaire, Quebec, Canada", "Kola Peninsula, Russia", "Ústí nad Labem, Czech Republic"]
   lookalikes:
@@ -174,7 +174,7 @@
   hazards: [sharp]
   summary: Scolecite bursts from Indian basalt in sprays that can be longer than a hand, like frozen fireworks. Compact masses are polished into silky white palm stones. The name comes from the Greek for worm, because early chemists saw its needles curl in a flame.
   recognitionTips:
-    - Look for long, flattened white needles fanning out from a single point.
+    - Long, flattened white needles fan out from a single point.
     - Polished pieces show feathery rays in snowy white.
   localities: ["Nashik, Maharashtra, India", "Pune, Maharashtra, India", "Teigarhorn, Iceland", "Rio Grande do Sul, Brazil"]
   lookalikes:
@@ -245,7 +245,7 @@
   uvFluorescent: false
   summary: Among the needles and blades of the zeolite family, analcime stands out as a ball with 24 kite-shaped faces. Its name means "weak," for the feeble static charge it takes when rubbed.
   recognitionTips:
-    - Look for white or clear crystals shaped like garnets, perched in a cavity in basalt.
+    - White or clear crystals shaped like garnets perch in cavities in basalt.
     - They feel light and show no flat cleavage when broken.
   localities: ["Cyclopean Islands, Sicily, Italy", "Mont Saint-Hilaire, Quebec, Canada", "Table Mountain, Colorado, USA", "Bay of Fundy, Nova Scotia, Canada"]
   lookalikes:
@@ -284,3 +284,36 @@
   lookalikes:
     calcite: Vinegar fizzes on scratched calcite and does nothing on chabazite.
     fluorite: Check the corners. Fluorite cubes are truly square and heavy; chabazite is slightly skewed and light.
+
+- name: Thomsonite
+  aliases: [Lintonite, Comptonite]
+  stoneType: mineral
+  parentId: zeolite
+  family: Zeolite family
+  chemicalClass: silicate
+  formula: NaCa₂Al₅Si₅O₂₀·6H₂O
+  formation: [hydrothermal]
+  mohs: [5, 5.5]
+  density: [2.23, 2.39]
+  streak: White
+  streakColors: [white]
+  colors: [white, pink, green, tan]
+  luster: [vitreous, pearly]
+  habit: [radiating, nodular, bladed, botryoidal]
+  textures: [fibrous, banded]
+  transparency: [translucent, opaque, transparent]
+  cleavage: perfect
+  crystalSystem: orthorhombic
+  rarity: uncommon
+  prevalence: 2
+  fizzesVinegar: false
+  magnetic: false
+  uvFluorescent: false
+  summary: In most places thomsonite forms plain white rosettes in basalt. On Minnesota's Lake Superior shore, waves free nodules of it patterned with pink and green eyes, often intergrown with other zeolites. It is named for the Scottish chemist Thomas Thomson.
+  recognitionTips:
+    - Pea-size beach pebbles stare back with ringed eyes of pink, cream and dark green.
+    - Under a lens, fine fibers radiate from the center of each eye.
+  localities: ["Grand Marais, Minnesota, USA", "Kilpatrick Hills, Scotland", Faroe Islands, "Table Mountain, Colorado, USA"]
+  lookalikes:
+    lake-superior-agate: A quartz point scratches silky, fibrous thomsonite and barely marks Lake Superior agate.
+    prehnite: Backlight it. Prehnite glows an even pale green; thomsonite is more opaque, ringed and lighter in weight.
