@@ -506,7 +506,7 @@
   chemicalClass: silicate
   formula: NaAlSi₂O₆
   formation: [metamorphic]
-  mohs: [6.5, 7]
+  mohs: [6, 7]
   density: [3.25, 3.4]
   streak: White
   streakColors: [white]

@@ -61,7 +61,7 @@
   uvFluorescent: false
   summary: When quartz grows slowly in an open crack, with nothing to tint it, the result is as clear as water. Crystals often start cloudy at the base and clear toward the tip. However lopsided they look, neighboring side faces always meet at 120 degrees.
   recognitionTips:
-    - Look for a see-through, six-sided column with a pointed tip and fine lines across its sides.
+    - A natural crystal is a see-through, six-sided column with a pointed tip and fine lines across its sides.
     - Wispy veils inside are natural. Perfectly round bubbles suggest glass.
   localities: ["Mount Ida, Arkansas, USA", "Corinto, Minas Gerais, Brazil", "Uri, Switzerland"]
   lookalikes:
@@ -100,7 +100,7 @@
   uvFluorescent: false
   summary: That hard white pebble from the creek is very likely milky quartz. Countless microscopic pockets of water and gas, trapped as it grew, scatter the light. Prospectors follow its veins because a few of them carry gold.
   recognitionTips:
-    - Look for a solid white stone with a slightly greasy shine, no separate grains, and often rusty cracks.
+    - It is solid white with a slightly greasy shine, no separate grains, and often rusty cracks.
     - Thin edges glow against a flashlight, and a corner scratches glass.
   localities: ["Mother Lode, California, USA", "Ouray, Colorado, USA", "Bendigo, Australia"]
   lookalikes:
@@ -138,7 +138,7 @@
   uvFluorescent: false
   summary: A trace of iron, altered by natural radiation, turns quartz purple. Most amethyst in shops lined gas cavities in the basalt of Brazil and Uruguay, where some geodes stand taller than a person. Long exposure to sunlight can fade it.
   recognitionTips:
-    - Look for crowded six-sided purple points, darkest at the tips and paling to white below.
+    - The six-sided purple points crowd together, darkest at the tips and paling to white below.
     - The color lies in uneven zones, and the stone scratches glass.
   localities: ["Artigas, Uruguay", "Rio Grande do Sul, Brazil", "Thunder Bay, Ontario, Canada", "Veracruz, Mexico", "Kariba, Zambia"]
   lookalikes:
@@ -176,7 +176,7 @@
   uvFluorescent: false
   summary: Purple and white quartz took turns growing over the same crystal tips until the vein was full. A slice through those buried points shows a stack of zigzags, each one the outline of the crystals at an earlier age.
   recognitionTips:
-    - Look for sharp, V-shaped white bands running through purple.
+    - Sharp white Vs zigzag through the purple.
     - The bands are coarse and glassy, without the fine waxy lines of agate.
   localities: [Zambia, Brazil, Morocco, Namibia]
   lookalikes:
@@ -252,7 +252,7 @@
   uvFluorescent: false
   summary: Naturally yellow quartz is scarce and usually pale, like white wine with a hint of smoke. Most citrine on sale is amethyst that has been heated until it turns golden or orange. Both are real quartz, and they wear equally well.
   recognitionTips:
-    - Look for glassy yellow to amber quartz, in six-sided points or curved broken pieces.
+    - Expect a glassy yellow to amber stone, in six-sided points or chunks with curved breaks.
     - Burnt-orange tips on a chalk-white base are the mark of heated amethyst.
   localities: ["Minas Gerais, Brazil", Zambia, Madagascar, "Ural Mountains, Russia"]
   lookalikes:
@@ -329,7 +329,7 @@
   uvFluorescent: false
   summary: The cloudy pink comes from mineral fibers, related to dumortierite, that are far thinner than a hair. Rose quartz fills the cores of pegmatites in solid masses without crystal faces, so the points sold in shops are cut. Some polished spheres show a six-rayed star.
   recognitionTips:
-    - Look for a hazy, evenly pink, glassy chunk crossed by pale internal cracks.
+    - A rough chunk is glassy, hazy and evenly pink, with pale cracks running through it.
     - Hot pink gathered in the cracks means the stone has been dyed.
   localities: ["Minas Gerais, Brazil", Madagascar, "Black Hills, South Dakota, USA", Namibia]
   lookalikes:
@@ -368,7 +368,7 @@
   uvFluorescent: false
   summary: Amethyst from a few deposits turns leek green instead of yellow when heated, and certain other quartz goes green under irradiation. Almost every prasiolite on the market was colored one of these ways. Natural examples are rare.
   recognitionTips:
-    - Look for clear quartz in a pale, even mint or sage green.
+    - Over white paper, the clear quartz shows a pale, even mint or sage green.
     - A strong emerald color suggests glass, dye or synthetic quartz.
   localities: ["Montezuma, Minas Gerais, Brazil", "Lower Silesia, Poland", "Thunder Bay, Ontario, Canada"]
   lookalikes:
@@ -406,7 +406,7 @@
   uvFluorescent: false
   summary: Jewelers use this name for quartz of a sharp, slightly greenish yellow. The crystal is natural, but the color is nearly always produced by irradiating and then gently heating pale quartz.
   recognitionTips:
-    - Look for a very clear stone in a cool yellow with no hint of orange.
+    - The stone is very clear, and its cool yellow has no hint of orange.
     - It is usually met as large, flawless faceted gems or beads.
   localities: ["Minas Gerais, Brazil", "Bahia, Brazil"]
   lookalikes:
@@ -477,7 +477,7 @@
   uvFluorescent: false
   summary: Needles of rutile, a titanium oxide, grew across an open cavity, and quartz then sealed them in. They can be as fine as blond hair or as thick as straw. In prized Brazilian pieces they spread from a plate of hematite in a six-rayed star.
   recognitionTips:
-    - Look inside clear or smoky quartz for straight golden or coppery needles.
+    - Straight golden or coppery needles shoot through clear or smoky quartz.
     - The needles flash like metal wire as you turn the stone.
   localities: ["Novo Horizonte, Bahia, Brazil", Madagascar, "Graubünden, Switzerland"]
   lookalikes:
@@ -515,7 +515,7 @@
   uvFluorescent: false
   summary: Black rods of schorl run through clear or milky quartz like spilled pencil leads. The tourmaline crystallized first and the quartz filled in around it. Much of what is sold as black rutilated quartz is really this stone.
   recognitionTips:
-    - Look for straight black needles crossing at random inside pale, glassy quartz.
+    - Black needles, straight as pins, cross at random inside pale, glassy quartz.
     - Where a thick rod meets the surface, its end is a rounded triangle.
   localities: ["Minas Gerais, Brazil", Madagascar, "Gilgit-Baltistan, Pakistan"]
   lookalikes:
@@ -553,7 +553,7 @@
   uvFluorescent: false
   summary: These are quartz, not diamond, but they come out of the ground looking already cut. They grew almost unattached in cavities in New York dolostone that is some 500 million years old, so both ends formed points. Several mines let visitors dig their own.
   recognitionTips:
-    - Look for a short, brilliantly clear crystal with a six-sided point at each end.
+    - Check both ends of the short, brilliantly clear crystal. Each should come to a natural point.
     - Black specks of ancient hydrocarbon are often trapped inside.
   localities: ["Middleville, New York, USA", "Little Falls, New York, USA", "Fonda, New York, USA"]
   lookalikes:
@@ -591,7 +591,7 @@
   uvFluorescent: false
   summary: A second generation of tiny crystals coats the sides of a larger one, leaving only its tip smooth. Most pieces are lilac amethyst, and some are stained yellow by iron oxide. The classic material comes from one small district northeast of Pretoria.
   recognitionTips:
-    - Look for one clean point rising from a sleeve of hundreds of sparkling little ones.
+    - One clean point rises from a sleeve of hundreds of sparkling little ones.
     - A rainbow metallic finish is an artificial coating.
   localities: ["Boekenhouthoek, Mpumalanga, South Africa", "Mkobola district, Mpumalanga, South Africa"]
   lookalikes:
@@ -666,7 +666,7 @@
   uvFluorescent: false
   summary: Rust is the artist here. Hematite caught inside the quartz or along healed cracks paints it red, while goethite adds yellow. Shops give each shade its own name, including fire quartz and tangerine quartz.
   recognitionTips:
-    - Look for rusty red or golden clouds and films with clear quartz between them.
+    - Rusty red or golden clouds hang inside, with clear quartz between them.
     - The color follows cracks and growth layers instead of tinting the whole stone.
   localities: [Madagascar, "Minas Gerais, Brazil", "Orange River, Namibia", "Tinejdad, Morocco"]
   lookalikes:
@@ -742,7 +742,7 @@
   uvFluorescent: false
   summary: The quartz in this stone is colorless. All the green comes from flakes of fuchsite, a chromium-bearing mica, lying between the grains. India supplies most of it for beads and carvings, sometimes under the misleading name Indian jade.
   recognitionTips:
-    - Look for a cloudy green stone with tiny silvery-green glints.
+    - Roll the cloudy green stone in sunlight to catch its tiny silvery glints.
     - Against a flashlight, darker green flecks float in a paler ground.
   localities: ["Karnataka, India", "Tamil Nadu, India", "Bahia, Brazil"]
   lookalikes:
@@ -858,7 +858,7 @@
   uvFluorescent: false
   summary: Think of it as tiger's eye that has not rusted. The crocidolite fibers sealed in the quartz keep their original slate blue, often with streaks of gold where weathering began. Crocidolite is a form of asbestos, so polished pieces are fine to handle but should not be sawed or ground at home.
   recognitionTips:
-    - Look for a dark blue-gray stone with a silky band of light that moves when tilted.
+    - A silky band of light slides over the dark blue-gray surface when you tilt it.
     - Natural color is stormy and subdued. Electric blue is dye.
   localities: ["Prieska, Northern Cape, South Africa", "Griquatown, Northern Cape, South Africa"]
   lookalikes:
@@ -896,7 +896,7 @@
   uvFluorescent: false
   summary: Bundles of blue and golden fibers point every which way in a cement of silica, so a polished piece looks like a storm sky. The fibers are crocidolite and its rusted remains, as in tiger's eye. They are sealed in, but the stone should not be sawed or ground at home.
   recognitionTips:
-    - Look for swirling silky patches of blue, gold and red that light up one at a time.
+    - Swirling patches of blue, gold and red light up one at a time as the stone turns.
     - No band runs straight across the whole stone.
   localities: ["Outjo, Namibia", "Xichuan, Henan, China"]
   lookalikes:
