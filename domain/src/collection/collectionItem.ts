@@ -37,14 +37,16 @@ export const collectionItemFieldsSchema = z.object({
 });
 export type CollectionItemFields = z.infer<typeof collectionItemFieldsSchema>;
 
+export const photoKeySchema = z.string().regex(/^[\w-]{1,64}$/);
+
 /** The request and the response of `PUT /collection/:id`. The server empties the fields of a tombstone. */
 export const collectionItemPayloadSchema = collectionItemFieldsSchema.extend({
   id: z.uuid().toLowerCase(),
-  photoKeys: z
-    .array(z.string().regex(/^[\w-]{1,64}$/))
-    .max(MAX_ITEM_PHOTOS, `Keep it to ${MAX_ITEM_PHOTOS} photos or fewer.`),
+  photoKeys: z.array(photoKeySchema).max(MAX_ITEM_PHOTOS, `Keep it to ${MAX_ITEM_PHOTOS} photos or fewer.`),
   sourceScanId: z.uuid().toLowerCase().nullable(),
-  updatedAt: z.iso.datetime({ offset: true }),
+  updatedAt: z.iso
+    .datetime({ offset: true })
+    .refine((time) => Date.parse(time) >= 0, 'updatedAt must not precede 1970.'),
   deleted: z.boolean(),
 });
 export type CollectionItemPayload = z.infer<typeof collectionItemPayloadSchema>;

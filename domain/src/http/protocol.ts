@@ -1,4 +1,4 @@
-/** A UUID. Every endpoint except health, catalog and auth requires it. */
+/** A UUID. The scan and entitlement endpoints require it, and sign-in uses it to find a guest's purchase. */
 export const INSTALLATION_ID_HEADER = 'X-Installation-Id';
 /** The scan's UUID. `POST /scan` replays the stored result of a repeated key. */
 export const IDEMPOTENCY_KEY_HEADER = 'Idempotency-Key';

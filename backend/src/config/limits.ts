@@ -1,0 +1,30 @@
+import { MAX_COLLECTION_ITEMS, MAX_MEDIA_BYTES_PER_USER, REQUEST_TIMEOUT_MS } from '@lapidex/domain';
+import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants';
+
+export const MAX_BODY_BYTES = 64 * 1024;
+
+/** The part of the app's timeout that is reserved for storing and sending a scan's result. */
+const SCAN_RESPONSE_MARGIN_MS = 5000;
+
+/** The window of each rate limit. `DEFAULT_LIMITS` has the number of operations allowed in it. */
+export const RATE_LIMIT_WINDOW_SECONDS = {
+  freeScansPerAddress: secondsInDay,
+  authRequestsPerAddress: 15 * secondsInMinute,
+  passwordFailuresPerAccountAndAddress: 15 * secondsInMinute,
+  passwordFailuresPerAccount: secondsInHour,
+  receiptsPerAddress: secondsInMinute,
+};
+export type RateLimitName = keyof typeof RATE_LIMIT_WINDOW_SECONDS;
+
+export const DEFAULT_LIMITS = {
+  freeScansPerAddress: 100,
+  authRequestsPerAddress: 150,
+  passwordFailuresPerAccountAndAddress: 10,
+  passwordFailuresPerAccount: 100,
+  receiptsPerAddress: 120,
+  scanDeadlineMs: REQUEST_TIMEOUT_MS - SCAN_RESPONSE_MARGIN_MS,
+  collectionPageSize: 1000,
+  collectionItemsPerUser: MAX_COLLECTION_ITEMS,
+  mediaBytesPerUser: MAX_MEDIA_BYTES_PER_USER,
+};
+export type Limits = Record<keyof typeof DEFAULT_LIMITS, number>;

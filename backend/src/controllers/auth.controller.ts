@@ -1,0 +1,80 @@
+import {
+  changePasswordRequestSchema,
+  platformSignInRequestSchema,
+  resetPasswordRequestSchema,
+  signInRequestSchema,
+  signUpRequestSchema,
+} from '@lapidex/domain';
+import type { Request, Response } from 'express';
+import { z } from 'zod';
+import { readOptionalInstallationId, requireSession } from '../requests/caller.ts';
+import { getClientAddress } from '../requests/clientAddress.ts';
+import { parseInput } from '../requests/input.ts';
+import * as accountService from '../services/account.service.ts';
+import * as platformAccountService from '../services/platformAccount.service.ts';
+import * as sessionService from '../services/session.service.ts';
+import { APP_RETURN_URL } from '../verifiers/identityVerifier.ts';
+
+const appleResponseSchema = z.union([
+  z.object({ state: z.string(), id_token: z.string() }),
+  z.object({ state: z.string().default(''), error: z.string() }),
+]);
+
+export async function signUp(request: Request, response: Response): Promise<void> {
+  const installationId = readOptionalInstallationId(request);
+  const body = parseInput(signUpRequestSchema, request.body);
+  const { user, recoveryCode } = await accountService.createAccount(request.dependencies, body);
+  const session = await sessionService.startSession(request.dependencies, user, installationId);
+  response.json({ ...session, recoveryCode });
+}
+
+export async function signIn(request: Request, response: Response): Promise<void> {
+  const installationId = readOptionalInstallationId(request);
+  const body = parseInput(signInRequestSchema, request.body);
+  const user = await accountService.verifyCredentials(request.dependencies, body, getClientAddress(request));
+  response.json(await sessionService.startSession(request.dependencies, user, installationId));
+}
+
+export async function signOut(request: Request, response: Response): Promise<void> {
+  await sessionService.endSession(request.dependencies, await requireSession(request));
+  response.sendStatus(204);
+}
+
+export async function changePassword(request: Request, response: Response): Promise<void> {
+  const session = await requireSession(request);
+  const body = parseInput(changePasswordRequestSchema, request.body);
+  await accountService.changePassword(request.dependencies, session, body, getClientAddress(request));
+  response.sendStatus(204);
+}
+
+export async function resetPassword(request: Request, response: Response): Promise<void> {
+  const installationId = readOptionalInstallationId(request);
+  const body = parseInput(resetPasswordRequestSchema, request.body);
+  const { user, recoveryCode } = await accountService.resetPassword(request.dependencies, body);
+  const session = await sessionService.startSession(request.dependencies, user, installationId);
+  response.json({ ...session, recoveryCode });
+}
+
+export function listProviders(request: Request, response: Response): void {
+  const verifiers = Object.values(request.dependencies.identityVerifiers);
+  response.json({ providers: verifiers.map((verifier) => verifier.publicConfig) });
+}
+
+export async function signInWithPlatform(request: Request, response: Response): Promise<void> {
+  const installationId = readOptionalInstallationId(request);
+  const body = parseInput(platformSignInRequestSchema, request.body);
+  const user = await platformAccountService.findOrCreateAccount(request.dependencies, body);
+  response.json(await sessionService.startSession(request.dependencies, user, installationId));
+}
+
+/** Apple posts its response only to an HTTPS address, so the backend forwards it to the app's URL scheme. */
+export function redirectAppleResponse(request: Request, response: Response): void {
+  const parameters = new URLSearchParams(parseInput(appleResponseSchema, request.body));
+  response.redirect(303, `${APP_RETURN_URL}?${parameters}`);
+}
+
+export async function deleteAccount(request: Request, response: Response): Promise<void> {
+  const { userId } = await requireSession(request);
+  await accountService.deleteAccount(request.dependencies, userId);
+  response.sendStatus(204);
+}

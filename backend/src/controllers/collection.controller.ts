@@ -1,0 +1,25 @@
+import { collectionItemPayloadSchema, collectionQuerySchema } from '@lapidex/domain';
+import type { Request, Response } from 'express';
+import { requireSession } from '../requests/caller.ts';
+import { parseInput } from '../requests/input.ts';
+import * as collectionService from '../services/collection.service.ts';
+import { ApiError } from '../utils/apiError.ts';
+
+export async function listChanges(request: Request, response: Response): Promise<void> {
+  const { userId } = await requireSession(request);
+  const { since } = parseInput(collectionQuerySchema, request.query);
+  response.json(
+    await collectionService.listChanges(request.dependencies, userId, since ? new Date(since) : null),
+  );
+}
+
+export async function putItem(request: Request<{ id: string }>, response: Response): Promise<void> {
+  const { userId } = await requireSession(request);
+  const item = parseInput(collectionItemPayloadSchema, request.body);
+  if (item.id !== request.params.id.toLowerCase()) {
+    throw new ApiError('invalid_request', 'The id in the body differs from the id in the path.', {
+      field: 'id',
+    });
+  }
+  response.json(await collectionService.putItem(request.dependencies, userId, item));
+}

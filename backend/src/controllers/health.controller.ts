@@ -1,0 +1,6 @@
+import type { Request, Response } from 'express';
+
+export async function checkHealth(request: Request, response: Response): Promise<void> {
+  await request.dependencies.database.checkConnection();
+  response.sendStatus(204);
+}

@@ -1,0 +1,23 @@
+import type { IdentityProvider, Store } from '@lapidex/domain';
+import type { CatalogBundle } from './catalog/catalogBundle.ts';
+import type { Limits } from './config/limits.ts';
+import type { Database } from './database/database.ts';
+import type { AnalysisQueue } from './services/analysisQueue.ts';
+import type { Logger } from './utils/logger.ts';
+import type { IdentityVerifier } from './verifiers/identityVerifier.ts';
+import type { ReceiptVerifier } from './verifiers/receiptVerifier.ts';
+
+/** Everything that an entry point passes to `createApp`. */
+export interface Dependencies {
+  database: Database;
+  analysisQueue: AnalysisQueue;
+  catalog: CatalogBundle;
+  /** A provider or a store without a verifier answers 503. */
+  identityVerifiers: Partial<Record<IdentityProvider, IdentityVerifier>>;
+  receiptVerifiers: Partial<Record<Store, ReceiptVerifier>>;
+  limits: Limits;
+  /** The addresses and subnets of the proxies whose `X-Forwarded-For` header is trusted. */
+  trustedProxies: readonly string[];
+  logger: Logger;
+  getCurrentTime: () => Date;
+}

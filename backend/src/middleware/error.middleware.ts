@@ -1,0 +1,46 @@
+import { ERROR_STATUSES, type ErrorResponse } from '@lapidex/domain';
+import type { NextFunction, Request, Response } from 'express';
+import { z } from 'zod';
+import { MAX_BODY_BYTES } from '../config/limits.ts';
+import { isConnectionError, isDeletedUserError } from '../database/postgresErrors.ts';
+import { ApiError, createInvalidSessionError } from '../utils/apiError.ts';
+import { logError } from '../utils/logger.ts';
+
+/** A 4xx error from Express or its body parsers. Its message is discarded, because it can quote the body. */
+const httpClientErrorSchema = z.object({ status: z.int().min(400).max(499), type: z.string().optional() });
+
+function convertHttpClientError({ status, type }: z.infer<typeof httpClientErrorSchema>): ApiError {
+  if (status === ERROR_STATUSES.payload_too_large) {
+    return new ApiError('payload_too_large', `The request body exceeds ${MAX_BODY_BYTES} bytes.`);
+  }
+  if (type === 'entity.parse.failed')
+    return new ApiError('invalid_request', 'The request body is not a valid JSON object.');
+  return new ApiError('invalid_request', 'The request has a malformed URL, header or body encoding.');
+}
+
+function convertError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  const httpClientError = httpClientErrorSchema.safeParse(error);
+  if (httpClientError.success) return convertHttpClientError(httpClientError.data);
+  if (isDeletedUserError(error)) return createInvalidSessionError();
+  if (isConnectionError(error))
+    return new ApiError('service_unavailable', 'The database is unreachable.', { cause: error });
+  return new ApiError('internal_error', 'The server failed to handle the request.', { cause: error });
+}
+
+export function rejectUnknownRoute(request: Request): never {
+  throw new ApiError('not_found', `No route matches ${request.method} ${request.path}.`);
+}
+
+export function handleError(error: unknown, request: Request, response: Response, next: NextFunction): void {
+  if (response.headersSent) return next(error);
+
+  const { code, message, details } = convertError(error);
+  if (details.cause)
+    logError(request.dependencies.logger, `${request.method} ${request.path} failed`, details.cause);
+  if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
+  const body: ErrorResponse = {
+    error: { code, message, field: details.field, photoKeys: details.photoKeys },
+  };
+  response.status(ERROR_STATUSES[code]).type('json').json(body);
+}

@@ -1,0 +1,15 @@
+import { Migrator, type Migration } from 'kysely';
+import type { QueryBuilder } from '../database/tables.ts';
+import { initialSchema } from './001-initial-schema.ts';
+
+/** Applied in the order of their names. A released migration never changes: add another. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-initial-schema': initialSchema,
+};
+
+/** Kysely holds a database lock while it migrates, so replicas can start concurrently. */
+export async function migrateToLatest(queryBuilder: QueryBuilder): Promise<void> {
+  const migrator = new Migrator({ db: queryBuilder, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

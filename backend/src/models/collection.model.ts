@@ -1,0 +1,88 @@
+import type { CollectionItemPayload } from '@lapidex/domain';
+import type { QueryBuilder } from '../database/tables.ts';
+
+export interface ItemRecord extends Omit<CollectionItemPayload, 'updatedAt'> {
+  userId: string;
+  /** The time of the edit on the phone, which decides conflicts. */
+  updatedAt: Date;
+  /** The time of the write on the server, which `since` filters on. It increases strictly per user. */
+  syncedAt: Date;
+}
+
+export interface CollectionRecord {
+  userId: string;
+  /** Excludes tombstones. */
+  itemCount: number;
+  lastSyncedAt: Date;
+  /** The `syncedAt` of the newest purged tombstone. */
+  purgedThrough: Date | null;
+}
+
+export interface CollectionModel {
+  findCollection(userId: string): Promise<CollectionRecord | undefined>;
+  saveCollection(collection: CollectionRecord): Promise<void>;
+  findItem(userId: string, id: string): Promise<ItemRecord | undefined>;
+  saveItem(item: ItemRecord): Promise<void>;
+  /** Orders by `syncedAt`. A null `limit` returns every match. */
+  listItemsSyncedAfter(userId: string, since: Date, limit: number | null): Promise<ItemRecord[]>;
+  listUserIdsWithTombstonesBefore(cutoff: Date): Promise<string[]>;
+  /** Returns the `syncedAt` of each deleted tombstone. */
+  deleteTombstonesBefore(userId: string, cutoff: Date): Promise<Date[]>;
+}
+
+export function createCollectionModel(queryBuilder: QueryBuilder): CollectionModel {
+  const items = queryBuilder.selectFrom('collectionItems');
+  return {
+    findCollection: (userId) =>
+      queryBuilder.selectFrom('collections').selectAll().where('userId', '=', userId).executeTakeFirst(),
+
+    async saveCollection(collection) {
+      await queryBuilder
+        .insertInto('collections')
+        .values(collection)
+        .onConflict((conflict) => conflict.column('userId').doUpdateSet(collection))
+        .execute();
+    },
+
+    findItem: (userId, id) =>
+      items.selectAll().where('userId', '=', userId).where('id', '=', id).executeTakeFirst(),
+
+    async saveItem(item) {
+      await queryBuilder
+        .insertInto('collectionItems')
+        .values(item)
+        .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(item))
+        .execute();
+    },
+
+    listItemsSyncedAfter: (userId, since, limit) =>
+      items
+        .selectAll()
+        .where('userId', '=', userId)
+        .where('syncedAt', '>', since)
+        .orderBy('syncedAt')
+        .limit(limit)
+        .execute(),
+
+    async listUserIdsWithTombstonesBefore(cutoff) {
+      const rows = await items
+        .select('userId')
+        .distinct()
+        .where('deleted', '=', true)
+        .where('syncedAt', '<', cutoff)
+        .execute();
+      return rows.map((row) => row.userId);
+    },
+
+    async deleteTombstonesBefore(userId, cutoff) {
+      const rows = await queryBuilder
+        .deleteFrom('collectionItems')
+        .where('userId', '=', userId)
+        .where('deleted', '=', true)
+        .where('syncedAt', '<', cutoff)
+        .returning('syncedAt')
+        .execute();
+      return rows.map((row) => row.syncedAt);
+    },
+  };
+}

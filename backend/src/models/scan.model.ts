@@ -1,0 +1,48 @@
+import type { ObservedTraits, Tier } from '@lapidex/domain';
+import type { QueryBuilder } from '../database/tables.ts';
+
+/** An answered scan, kept for the quota and for replays. Its photos are never stored. */
+export interface ScanRecord {
+  installationId: string;
+  id: string;
+  userId: string | null;
+  tier: Tier;
+  observed: ObservedTraits;
+  createdAt: Date;
+}
+
+export interface ScanModel {
+  findScan(installationId: string, id: string): Promise<ScanRecord | undefined>;
+  countFreeScans(ownerField: 'installationId' | 'userId', ownerId: string, since: Date): Promise<number>;
+  insertScan(scan: ScanRecord): Promise<void>;
+  deleteCreatedBefore(cutoff: Date): Promise<void>;
+}
+
+export function createScanModel(queryBuilder: QueryBuilder): ScanModel {
+  const scans = queryBuilder.selectFrom('scans');
+  return {
+    findScan: (installationId, id) =>
+      scans.selectAll().where('installationId', '=', installationId).where('id', '=', id).executeTakeFirst(),
+
+    async countFreeScans(ownerField, ownerId, since) {
+      const { scanCount } = await scans
+        .select(queryBuilder.fn.countAll().as('scanCount'))
+        .where(ownerField, '=', ownerId)
+        .where('tier', '=', 'free')
+        .where('createdAt', '>=', since)
+        .executeTakeFirstOrThrow();
+      return Number(scanCount);
+    },
+
+    async insertScan(scan) {
+      await queryBuilder
+        .insertInto('scans')
+        .values({ ...scan, observed: JSON.stringify(scan.observed) })
+        .execute();
+    },
+
+    async deleteCreatedBefore(cutoff) {
+      await queryBuilder.deleteFrom('scans').where('createdAt', '<', cutoff).execute();
+    },
+  };
+}

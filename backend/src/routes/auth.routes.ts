@@ -1,0 +1,20 @@
+import { Router, urlencoded } from 'express';
+import { MAX_BODY_BYTES } from '../config/limits.ts';
+import * as authController from '../controllers/auth.controller.ts';
+import { limitByAddress } from '../middleware/rateLimit.middleware.ts';
+import { APPLE_CALLBACK_PATH } from '../verifiers/identityVerifier.ts';
+
+const limitAuthRequests = limitByAddress('authRequestsPerAddress');
+const parseForm = urlencoded({ limit: MAX_BODY_BYTES });
+
+export const authRoutes = Router();
+
+authRoutes.post('/auth/signup', limitAuthRequests, authController.signUp);
+authRoutes.post('/auth/login', limitAuthRequests, authController.signIn);
+authRoutes.post('/auth/logout', authController.signOut);
+authRoutes.post('/auth/password', limitAuthRequests, authController.changePassword);
+authRoutes.post('/auth/password-reset', limitAuthRequests, authController.resetPassword);
+authRoutes.get('/auth/providers', authController.listProviders);
+authRoutes.post('/auth/platform', limitAuthRequests, authController.signInWithPlatform);
+authRoutes.post(APPLE_CALLBACK_PATH, parseForm, authController.redirectAppleResponse);
+authRoutes.delete('/account', authController.deleteAccount);

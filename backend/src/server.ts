@@ -1,0 +1,47 @@
+import dotenv from 'dotenv';
+import { createPhotoAnalyzer } from './analysis/photoAnalyzer.ts';
+import { createApp } from './app.ts';
+import { loadCatalogBundle } from './catalog/loadCatalogBundle.ts';
+import { parseEnvironment } from './config/environment.ts';
+import { DEFAULT_LIMITS } from './config/limits.ts';
+import { createIdentityVerifiers, createReceiptVerifiers } from './config/verifiers.ts';
+import { openPostgresDatabase } from './database/postgresDatabase.ts';
+import type { Dependencies } from './dependencies.ts';
+import { createAnalysisQueue } from './services/analysisQueue.ts';
+import { schedulePurge } from './services/purge.service.ts';
+import { startHttpServer } from './utils/httpServer.ts';
+
+async function startBackend(): Promise<void> {
+  dotenv.config({ quiet: true });
+  const environment = parseEnvironment(process.env);
+  const receiptVerifiers = createReceiptVerifiers(environment);
+  const database = await openPostgresDatabase(environment.DATABASE_URL, console);
+  const analyzer = await createPhotoAnalyzer();
+  const dependencies: Dependencies = {
+    database,
+    analysisQueue: createAnalysisQueue(analyzer),
+    catalog: await loadCatalogBundle(analyzer, environment.CATALOG_PHOTO_DIRECTORY),
+    identityVerifiers: createIdentityVerifiers(environment),
+    receiptVerifiers,
+    limits: { ...DEFAULT_LIMITS, freeScansPerAddress: environment.FREE_SCANS_PER_ADDRESS },
+    trustedProxies: environment.TRUSTED_PROXIES,
+    logger: console,
+    getCurrentTime: () => new Date(),
+  };
+  const server = await startHttpServer(createApp(dependencies), environment.PORT, environment.HOST);
+  const stopPurge = schedulePurge(dependencies);
+
+  const shutdownSignal = new Promise((resolve) => process.once('SIGTERM', resolve).once('SIGINT', resolve));
+  console.info(`Listening on port ${server.port}.`);
+  console.info(`Received ${await shutdownSignal}. Draining requests.`);
+  await server.drainRequests();
+  await stopPurge();
+  await database.close();
+}
+
+try {
+  await startBackend();
+} catch (error) {
+  console.error(`The backend failed. ${error instanceof Error ? error.message : error}`);
+  process.exit(1);
+}

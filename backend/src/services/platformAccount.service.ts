@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import type { PlatformSignInRequest, User } from '@lapidex/domain';
+import { secondsInWeek } from 'date-fns/constants';
+import type { Dependencies } from '../dependencies.ts';
+import { ApiError } from '../utils/apiError.ts';
+import { computeSha256 } from '../utils/sha256.ts';
+import { createInvalidIdentityError } from '../verifiers/identityVerifier.ts';
+
+/** The window is longer than the lifetime of either provider's identity tokens. */
+const NONCE_LIMIT = { keyPrefix: 'nonce', points: 1, duration: secondsInWeek };
+
+/** Accounts are keyed by provider and subject. An equal email address never links two accounts. */
+export async function findOrCreateAccount(
+  { database, identityVerifiers }: Dependencies,
+  { provider, identityToken, nonce }: PlatformSignInRequest,
+): Promise<User> {
+  const verifier = identityVerifiers[provider];
+  if (!verifier)
+    throw new ApiError('not_configured', `The identity provider "${provider}" is not configured.`);
+
+  const nonceHash = computeSha256(nonce);
+  const { subject, email } = await verifier.verifyToken(identityToken, nonceHash);
+  const { consumedPoints } = await database.getRateLimiter(NONCE_LIMIT).penalty(nonceHash);
+  if (consumedPoints > NONCE_LIMIT.points) throw createInvalidIdentityError();
+
+  return database.runExclusive([subject], async ({ users }) => {
+    const existingUser = await users.findBySubject(provider, subject);
+    if (existingUser) return existingUser;
+    const user: User = { id: randomUUID(), email, provider };
+    await users.insertUser({ ...user, subject, passwordHash: null, recoveryCodeHash: null });
+    return user;
+  });
+}

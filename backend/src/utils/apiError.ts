@@ -1,0 +1,26 @@
+import type { ErrorCode } from '@lapidex/domain';
+
+interface ApiErrorDetails {
+  field?: string;
+  photoKeys?: string[];
+  retryAfterSeconds?: number;
+  /** Logged, and never sent to the client. */
+  cause?: unknown;
+}
+
+/** An error whose `code` and `message` are sent to the client. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly details: ApiErrorDetails;
+
+  constructor(code: ErrorCode, message: string, details: ApiErrorDetails = {}) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.details = details;
+  }
+}
+
+export function createInvalidSessionError(): ApiError {
+  return new ApiError('invalid_session', 'You were signed out. Sign in again to continue.');
+}

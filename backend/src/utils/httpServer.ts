@@ -1,0 +1,47 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { REQUEST_TIMEOUT_MS } from '@lapidex/domain';
+
+/** Longer than a load balancer's usual 60 s, so that the balancer closes an idle connection first. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+export interface HttpServer {
+  port: number;
+  /** Stops accepting connections, and resolves when the active requests have finished or timed out. */
+  drainRequests(): Promise<void>;
+  /** Closes every connection immediately. */
+  close(): Promise<void>;
+}
+
+/** Listens on `port`, or on an ephemeral port when it is 0. Without `host`, listens on every interface. */
+export async function startHttpServer(
+  listener: RequestListener,
+  port: number,
+  host?: string,
+): Promise<HttpServer> {
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: UPLOAD_TIMEOUT_MS },
+    listener,
+  );
+  await once(server.listen(port, host), 'listening');
+
+  return {
+    port: (server.address() as AddressInfo).port,
+
+    async drainRequests() {
+      const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      const drainTimeout = setTimeout(() => server.closeAllConnections(), REQUEST_TIMEOUT_MS);
+      await once(server.close(), 'close');
+      clearInterval(idleCheck);
+      clearTimeout(drainTimeout);
+    },
+
+    async close() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
