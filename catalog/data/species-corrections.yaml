@@ -1,4 +1,4 @@
-# Values that replace or add to the imported facts of a further species, by id.
+# Model-written values that replace or add to the imported facts of a further species, by id.
 
 # Disagreements without a majority, each settled on a value that one of the sources gives.
 aeschynite-y: { density: [4.82, 4.93] }
@@ -26,9 +26,6 @@ magnesio-hornblende: { parentId: hornblende }
 fluorapophyllite-k: { parentId: apophyllite, family: Apophyllite family }
 fluorapophyllite-na: { parentId: apophyllite, family: Apophyllite family }
 hydroxyapophyllite-k: { parentId: apophyllite, family: Apophyllite family }
-glauconite: { strunzCode: 9.EC.15 }
-illite: { strunzCode: 9.EC.60 }
-zinnwaldite: { strunzCode: 9.EC.20 }
 pezzottaite-cs: { family: Beryl family }
 
 # Species that share the Nickel-Strunz code of a group without belonging to it. The shorter code names no group.
@@ -66,3 +63,24 @@ schreibersite: { environments: [meteorite], magnetic: true }
 taenite: { environments: [meteorite], magnetic: true }
 tetrataenite: { environments: [meteorite], magnetic: true }
 troilite: { environments: [meteorite, mafic-rock], magnetic: false }
+
+# The typical setting, where the order of the environments would name a minor one.
+celadonite: { environments: [lava-cavity] }
+pigeonite: { environments: [mafic-rock, meteorite] }
+
+# Usually hold enough thorium or uranium to be radioactive, although the ideal formula has neither.
+allanite-ce: { hazards: [radioactive] }
+allanite-la: { hazards: [radioactive] }
+allanite-y: { hazards: [radioactive] }
+gadolinite-y: { hazards: [radioactive] }
+steenstrupine-ce: { hazards: [radioactive] }
+xenotime-y: { hazards: [radioactive] }
+zirconolite: { hazards: [radioactive] }
+
+# The textbook formulas of the series, which are absent from the IMA list.
+anorthoclase: { formula: '(Na,K)AlSi₃O₈' }
+glauconite: { formula: '(K,Na)(Fe,Al,Mg)₂(Si,Al)₄O₁₀(OH)₂', strunzCode: 9.EC.15, environments: [sediment] }
+illite: { formula: '(K,H₃O)(Al,Mg,Fe)₂(Si,Al)₄O₁₀(OH)₂', environments: [sediment, weathering] }
+pyrochlore: { formula: '(Na,Ca)₂Nb₂O₆(OH,F)', environments: [alkaline-rock, carbonatite], hazards: [radioactive] }
+tennantite: { formula: '(Cu,Fe,Zn)₁₂As₄S₁₃', environments: [ore-vein] }
+zinnwaldite: { formula: 'KLiFeAl(AlSi₃)O₁₀(F,OH)₂', strunzCode: 9.EC.20, environments: [pegmatite, hydrothermal-alteration] }

@@ -5,7 +5,7 @@
   formula: Ca₂(Mg,Fe,Al)₅(Al,Si)₈O₂₂(OH)₂
   formation: [igneous, metamorphic]
   mohs: [5, 6]
-  density: [3, 3.4]
+  density: [2.9, 3.4]
   streak: Pale gray to gray-green
   streakColors: [gray, white, green]
   colors: [black, green, brown]
@@ -162,7 +162,7 @@
     - Red garnet, green epidote and silvery mica often sit among the needles.
   localities: ['Syros, Greece', 'Groix, France', 'Sonoma County, California, USA', 'Aosta Valley, Italy']
   lookalikes:
-    kyanite: Kyanite forms broad, sky-blue blades with a white streak; glaucophane forms dusky needles with a gray-blue one.
+    kyanite: Kyanite forms broad, flat, sky-blue blades; glaucophane forms slender needles of a dusky gray-blue.
     riebeckite: Look at the host rock. Glaucophane lies in blueschist, while nearly black riebeckite is typical of pale granite or ironstone.
 
 - name: Riebeckite
@@ -172,7 +172,7 @@
   chemicalClass: silicate
   formula: Na₂(Fe²⁺₃Fe³⁺₂)Si₈O₂₂(OH)₂
   formation: [igneous, metamorphic]
-  mohs: [5, 5.5]
+  mohs: [5, 6]
   density: [3.28, 3.44]
   streak: Bluish gray
   streakColors: [gray, blue]

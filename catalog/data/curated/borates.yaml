@@ -1,7 +1,7 @@
 - name: Borax
   aliases: [Tincal]
   stoneType: mineral
-  family: Borates
+  family: Sodium borates
   chemicalClass: borate
   formula: Na₂B₄O₅(OH)₄·8H₂O
   formation: [sedimentary]
@@ -25,7 +25,7 @@
   summary: Borax crystallizes in the mud of drying desert lakes and was famously hauled out of Death Valley by twenty-mule teams. Its clear crystals lose water in open air and turn into chalky white tincalconite.
   recognitionTips:
     - Look for stubby, very lightweight crystals with a powdery white surface.
-    - A crumb dissolves in water and makes it feel slippery.
+    - It is very light for its size, and soft enough to mark with a fingernail.
   localities: ['Boron, California, USA', 'Searles Lake, California, USA', 'Kırka, Turkey', Tibet]
   lookalikes:
     halite: Halite stays clear and breaks into cubes, while borax forms slanted prisms that turn chalky.
@@ -34,7 +34,7 @@
 - name: Ulexite
   aliases: [TV rock, Television stone]
   stoneType: mineral
-  family: Borates
+  family: Calcium borates
   chemicalClass: borate
   formula: NaCaB₅O₆(OH)₆·5H₂O
   formation: [sedimentary]
@@ -71,7 +71,7 @@
 
 - name: Colemanite
   stoneType: mineral
-  family: Borates
+  family: Calcium borates
   chemicalClass: borate
   formula: CaB₃O₄(OH)₃·H₂O
   formation: [sedimentary]
@@ -103,7 +103,7 @@
 - name: Howlite
   aliases: [White howlite]
   stoneType: mineral
-  family: Borates
+  family: Calcium borates
   chemicalClass: borate
   formula: Ca₂B₅SiO₉(OH)₅
   formation: [sedimentary]

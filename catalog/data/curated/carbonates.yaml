@@ -1,7 +1,7 @@
 - name: Calcite
   aliases: [Calcspar, Dogtooth spar, Nailhead spar]
   stoneType: mineral
-  family: Carbonates
+  family: Calcium carbonates
   chemicalClass: carbonate
   formula: CaCO₃
   formation: [sedimentary, hydrothermal, metamorphic, igneous]
@@ -42,7 +42,7 @@
   aliases: [Optical calcite, Clear calcite]
   stoneType: variety
   parentId: calcite
-  family: Carbonates
+  family: Calcium carbonates
   chemicalClass: carbonate
   formula: CaCO₃
   formation: [hydrothermal, sedimentary]
@@ -80,7 +80,7 @@
 - name: Orange calcite
   stoneType: variety
   parentId: calcite
-  family: Carbonates
+  family: Calcium carbonates
   chemicalClass: carbonate
   formula: CaCO₃
   formation: [sedimentary, hydrothermal]
@@ -117,7 +117,7 @@
 - name: Blue calcite
   stoneType: variety
   parentId: calcite
-  family: Carbonates
+  family: Calcium carbonates
   chemicalClass: carbonate
   formula: CaCO₃
   formation: [metamorphic, sedimentary]
@@ -156,7 +156,7 @@
   aliases: [Manganoan calcite, Manganocalcite, Pink calcite]
   stoneType: variety
   parentId: calcite
-  family: Carbonates
+  family: Calcium carbonates
   chemicalClass: carbonate
   formula: (Ca,Mn)CO₃
   formation: [hydrothermal]
@@ -194,7 +194,7 @@
   aliases: [Cobalto calcite, Cobalt calcite]
   stoneType: variety
   parentId: calcite
-  family: Carbonates
+  family: Calcium carbonates
   chemicalClass: carbonate
   formula: (Ca,Co)CO₃
   formation: [hydrothermal, sedimentary]
@@ -232,7 +232,7 @@
   aliases: [Onyx marble, Mexican onyx, Calcite onyx, Egyptian alabaster]
   stoneType: variety
   parentId: calcite
-  family: Carbonates
+  family: Calcium carbonates
   chemicalClass: carbonate
   formula: CaCO₃
   formation: [sedimentary, hydrothermal]
@@ -270,7 +270,7 @@
 - name: Aragonite
   aliases: [Flos ferri, Sputnik aragonite]
   stoneType: mineral
-  family: Carbonates
+  family: Calcium carbonates
   chemicalClass: carbonate
   formula: CaCO₃
   formation: [sedimentary, hydrothermal, metamorphic]
@@ -308,7 +308,7 @@
 - name: Dolomite
   aliases: [Pearl spar]
   stoneType: mineral
-  family: Carbonates
+  family: Calcium carbonates
   chemicalClass: carbonate
   formula: CaMg(CO₃)₂
   formation: [sedimentary, hydrothermal, metamorphic]
@@ -345,7 +345,7 @@
 
 - name: Magnesite
   stoneType: mineral
-  family: Carbonates
+  family: Magnesium carbonates
   chemicalClass: carbonate
   formula: MgCO₃
   formation: [metamorphic, sedimentary, hydrothermal]
@@ -382,7 +382,7 @@
 - name: Siderite
   aliases: [Chalybite, Spathic iron]
   stoneType: mineral
-  family: Carbonates
+  family: Iron carbonates
   chemicalClass: carbonate
   formula: FeCO₃
   formation: [sedimentary, hydrothermal]
@@ -414,7 +414,7 @@
 
 - name: Ankerite
   stoneType: mineral
-  family: Carbonates
+  family: Calcium carbonates
   chemicalClass: carbonate
   formula: Ca(Fe,Mg,Mn)(CO₃)₂
   formation: [hydrothermal, sedimentary, metamorphic]
@@ -446,7 +446,7 @@
 - name: Rhodochrosite
   aliases: [Inca rose, Manganese spar, Raspberry spar]
   stoneType: mineral
-  family: Carbonates
+  family: Manganese carbonates
   chemicalClass: carbonate
   formula: MnCO₃
   formation: [hydrothermal, sedimentary]
@@ -484,7 +484,7 @@
 - name: Smithsonite
   aliases: [Zinc spar, Dry bone ore, Bonamite]
   stoneType: mineral
-  family: Carbonates
+  family: Zinc carbonates
   chemicalClass: carbonate
   formula: ZnCO₃
   formation: [sedimentary, hydrothermal]
@@ -521,7 +521,7 @@
 - name: Cerussite
   aliases: [White lead ore]
   stoneType: mineral
-  family: Carbonates
+  family: Lead carbonates
   chemicalClass: carbonate
   formula: PbCO₃
   formation: [sedimentary, hydrothermal]
@@ -558,7 +558,7 @@
 
 - name: Strontianite
   stoneType: mineral
-  family: Carbonates
+  family: Strontium carbonates
   chemicalClass: carbonate
   formula: SrCO₃
   formation: [hydrothermal, sedimentary]
@@ -589,7 +589,7 @@
 
 - name: Witherite
   stoneType: mineral
-  family: Carbonates
+  family: Barium carbonates
   chemicalClass: carbonate
   formula: BaCO₃
   formation: [hydrothermal]
@@ -621,7 +621,7 @@
 - name: Malachite
   aliases: [Green copper carbonate]
   stoneType: mineral
-  family: Carbonates
+  family: Copper carbonates
   chemicalClass: carbonate
   formula: Cu₂CO₃(OH)₂
   formation: [sedimentary, hydrothermal]
@@ -660,7 +660,7 @@
 - name: Azurite
   aliases: [Chessylite, Blue copper carbonate]
   stoneType: mineral
-  family: Carbonates
+  family: Copper carbonates
   chemicalClass: carbonate
   formula: Cu₃(CO₃)₂(OH)₂
   formation: [sedimentary, hydrothermal]
@@ -700,7 +700,7 @@
   aliases: [Azurite-malachite, Azure malachite]
   stoneType: variety
   parentId: azurite
-  family: Carbonates
+  family: Copper carbonates
   chemicalClass: carbonate
   formation: [sedimentary, hydrothermal]
   mohs: [3.5, 4]
@@ -736,7 +736,7 @@
 
 - name: Aurichalcite
   stoneType: mineral
-  family: Carbonates
+  family: Zinc carbonates
   chemicalClass: carbonate
   formula: (Zn,Cu)₅(CO₃)₂(OH)₆
   formation: [sedimentary, hydrothermal]
@@ -768,7 +768,7 @@
 
 - name: Rosasite
   stoneType: mineral
-  family: Carbonates
+  family: Copper carbonates
   chemicalClass: carbonate
   formula: (Cu,Zn)₂CO₃(OH)₂
   formation: [sedimentary, hydrothermal]
@@ -801,7 +801,7 @@
 - name: Bastnäsite
   aliases: [Bastnaesite, Bastnäsite-(Ce)]
   stoneType: mineral
-  family: Carbonates
+  family: Cerium carbonates
   chemicalClass: carbonate
   formula: (Ce,La)CO₃F
   formation: [igneous, hydrothermal, metamorphic]
@@ -833,7 +833,7 @@
 - name: Trona
   aliases: [Urao]
   stoneType: mineral
-  family: Carbonates
+  family: Sodium carbonates
   chemicalClass: carbonate
   formula: Na₃(CO₃)(HCO₃)·2H₂O
   formation: [sedimentary]
@@ -857,11 +857,11 @@
   summary: Baking soda and window glass often begin as trona, a salt of evaporating soda lakes. The largest known beds lie beneath Wyoming, left by a lake that dried about 50 million years ago.
   recognitionTips:
     - Look for lightweight fans of glassy, tan or white blades.
-    - A crumb foams briskly in vinegar and dissolves in water.
+    - It is light in the hand and soft enough for a copper coin to scratch.
   localities: ['Green River, Wyoming, USA', 'Searles Lake, California, USA', 'Lake Magadi, Kenya', 'Beypazarı, Turkey']
   lookalikes:
-    gypsum: Trona foams in vinegar; gypsum does nothing.
-    halite: Halite breaks into cubes and does not fizz, while trona splits into blades that do.
+    gypsum: A fingernail digs easily into gypsum, whose thin sheets bend; trona is slightly harder and snaps into splinters.
+    halite: Halite breaks into cubes, while trona splits into long blades.
   traditions:
     properties: Ancient Egyptians regarded natural soda as ritually purifying.
     symbolism: Purity and preservation
@@ -870,7 +870,7 @@
 
 - name: Stichtite
   stoneType: mineral
-  family: Carbonates
+  family: Magnesium carbonates
   chemicalClass: carbonate
   formula: Mg₆Cr₂CO₃(OH)₁₆·4H₂O
   formation: [metamorphic]

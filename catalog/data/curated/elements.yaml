@@ -149,7 +149,7 @@
   aliases: [Argentian gold]
   stoneType: variety
   parentId: gold
-  family: Native elements
+  family: Natural alloys
   chemicalClass: native-element
   formula: (Au,Ag)
   formation: [hydrothermal, sedimentary]

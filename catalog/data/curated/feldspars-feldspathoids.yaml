@@ -637,7 +637,7 @@
 - name: Scapolite
   aliases: [Wernerite]
   stoneType: mineral
-  family: Silicates
+  family: Scapolite family
   chemicalClass: silicate
   formula: (Na,Ca)₄(Al,Si)₁₂O₂₄(Cl,CO₃,SO₄)
   formation: [metamorphic]
@@ -674,7 +674,7 @@
 - name: Petalite
   aliases: [Castorite]
   stoneType: mineral
-  family: Silicates
+  family: Lithium silicates
   chemicalClass: silicate
   formula: LiAlSi₄O₁₀
   formation: [igneous]

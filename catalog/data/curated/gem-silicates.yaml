@@ -1,7 +1,7 @@
 - name: Topaz
   aliases: [White topaz, Sherry topaz]
   stoneType: mineral
-  family: Silicates
+  family: Aluminum silicates
   chemicalClass: silicate
   formula: Al₂SiO₄(F,OH)₂
   formation: [igneous, hydrothermal]
@@ -40,7 +40,7 @@
   aliases: [Precious topaz, Golden topaz]
   stoneType: variety
   parentId: topaz
-  family: Silicates
+  family: Aluminum silicates
   chemicalClass: silicate
   formula: Al₂SiO₄(F,OH)₂
   formation: [hydrothermal]
@@ -77,7 +77,7 @@
 - name: Zircon
   aliases: [Jacinth, Hyacinth, Jargoon, Starlite, Blue zircon]
   stoneType: mineral
-  family: Silicates
+  family: Zirconium silicates
   chemicalClass: silicate
   formula: ZrSiO₄
   formation: [igneous, metamorphic, sedimentary]
@@ -189,7 +189,7 @@
 - name: Zoisite
   aliases: [Saualpite]
   stoneType: mineral
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: Ca₂Al₃(Si₂O₇)(SiO₄)O(OH)
   formation: [metamorphic, hydrothermal]
@@ -227,7 +227,7 @@
   aliases: [Blue zoisite]
   stoneType: variety
   parentId: zoisite
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: Ca₂Al₃(Si₂O₇)(SiO₄)O(OH)
   formation: [metamorphic, hydrothermal]
@@ -265,7 +265,7 @@
   aliases: [Pink zoisite, Rosaline]
   stoneType: variety
   parentId: zoisite
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: Ca₂Al₃(Si₂O₇)(SiO₄)O(OH)
   formation: [metamorphic, hydrothermal]
@@ -376,7 +376,7 @@
 - name: Cordierite
   aliases: [Dichroite]
   stoneType: mineral
-  family: Silicates
+  family: Magnesium silicates
   chemicalClass: silicate
   formula: (Mg,Fe)₂Al₄Si₅O₁₈
   formation: [metamorphic, igneous]
@@ -409,7 +409,7 @@
   aliases: [Water sapphire]
   stoneType: variety
   parentId: cordierite
-  family: Silicates
+  family: Magnesium silicates
   chemicalClass: silicate
   formula: (Mg,Fe)₂Al₄Si₅O₁₈
   formation: [metamorphic, igneous]
@@ -446,7 +446,7 @@
 - name: Rhodonite
   aliases: [Orlets]
   stoneType: mineral
-  family: Silicates
+  family: Manganese silicates
   chemicalClass: silicate
   formula: CaMn₄Si₅O₁₅
   formation: [metamorphic, hydrothermal]
@@ -482,7 +482,7 @@
 
 - name: Pectolite
   stoneType: mineral
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: NaCa₂Si₃O₈(OH)
   formation: [hydrothermal, igneous]
@@ -516,7 +516,7 @@
   aliases: [Blue pectolite, Dolphin stone, Atlantis stone]
   stoneType: variety
   parentId: pectolite
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: NaCa₂Si₃O₈(OH)
   formation: [hydrothermal]
@@ -553,7 +553,7 @@
 
 - name: Charoite
   stoneType: mineral
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: (K,Sr,Ba)(Ca,Na)₂Si₄O₁₀(OH,F)·H₂O
   formation: [metamorphic]
@@ -590,7 +590,7 @@
 - name: Sugilite
   aliases: [Luvulite, Lavulite, Royal azel]
   stoneType: mineral
-  family: Silicates
+  family: Lithium silicates
   chemicalClass: silicate
   formula: KNa₂(Fe,Mn,Al)₂Li₃Si₁₂O₃₀
   formation: [metamorphic, hydrothermal, igneous]
@@ -627,7 +627,7 @@
 - name: Prehnite
   aliases: [Cape emerald]
   stoneType: mineral
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: Ca₂Al₂Si₃O₁₀(OH)₂
   formation: [hydrothermal, metamorphic]
@@ -663,7 +663,7 @@
 
 - name: Chrysocolla
   stoneType: mineral
-  family: Silicates
+  family: Copper silicates
   chemicalClass: silicate
   formula: (Cu,Al)₂H₂Si₂O₅(OH)₄·nH₂O
   formation: [sedimentary, hydrothermal]
@@ -701,7 +701,7 @@
 - name: Kyanite
   aliases: [Disthene, Cyanite, Blue kyanite]
   stoneType: mineral
-  family: Silicates
+  family: Aluminum silicates
   chemicalClass: silicate
   formula: Al₂SiO₅
   formation: [metamorphic]
@@ -738,7 +738,7 @@
 - name: Phenakite
   aliases: [Phenacite]
   stoneType: mineral
-  family: Silicates
+  family: Beryllium silicates
   chemicalClass: silicate
   formula: Be₂SiO₄
   formation: [igneous, hydrothermal, metamorphic]
@@ -774,7 +774,7 @@
 
 - name: Euclase
   stoneType: mineral
-  family: Silicates
+  family: Beryllium silicates
   chemicalClass: silicate
   formula: BeAlSiO₄(OH)
   formation: [hydrothermal, igneous]
@@ -805,7 +805,7 @@
 
 - name: Kornerupine
   stoneType: mineral
-  family: Silicates
+  family: Magnesium silicates
   chemicalClass: silicate
   formula: (Mg,Fe)₄Al₆(Si,Al,B)₅O₂₁(OH)
   formation: [metamorphic]
@@ -870,7 +870,7 @@
   aliases: [London blue topaz, Swiss blue topaz, Sky blue topaz]
   stoneType: variety
   parentId: topaz
-  family: Silicates
+  family: Aluminum silicates
   chemicalClass: silicate
   formula: Al₂SiO₄(F,OH)₂
   formation: [igneous, hydrothermal]
@@ -906,7 +906,7 @@
 
 - name: Bustamite
   stoneType: mineral
-  family: Silicates
+  family: Manganese silicates
   chemicalClass: silicate
   formula: CaMnSi₂O₆
   formation: [metamorphic]

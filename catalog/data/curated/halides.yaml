@@ -1,7 +1,7 @@
 - name: Fluorite
   aliases: [Fluorspar, Rainbow fluorite]
   stoneType: mineral
-  family: Halides
+  family: Calcium fluorides
   chemicalClass: halide
   formula: CaF₂
   formation: [hydrothermal, sedimentary, igneous]
@@ -41,7 +41,7 @@
   aliases: [Derbyshire spar]
   stoneType: variety
   parentId: fluorite
-  family: Halides
+  family: Calcium fluorides
   chemicalClass: halide
   formula: CaF₂
   formation: [hydrothermal]
@@ -78,7 +78,7 @@
 - name: Halite
   aliases: [Salt crystal, Sodium chloride]
   stoneType: mineral
-  family: Halides
+  family: Sodium chlorides
   chemicalClass: halide
   formula: NaCl
   formation: [sedimentary]
@@ -117,7 +117,7 @@
 - name: Sylvite
   aliases: [Sylvine]
   stoneType: mineral
-  family: Halides
+  family: Potassium chlorides
   chemicalClass: halide
   formula: KCl
   formation: [sedimentary]
@@ -149,7 +149,7 @@
 
 - name: Carnallite
   stoneType: mineral
-  family: Halides
+  family: Magnesium chlorides
   chemicalClass: halide
   formula: KMgCl₃·6H₂O
   formation: [sedimentary]
@@ -181,7 +181,7 @@
 
 - name: Atacamite
   stoneType: mineral
-  family: Halides
+  family: Copper chlorides
   chemicalClass: halide
   formula: Cu₂Cl(OH)₃
   formation: [sedimentary, hydrothermal]
@@ -219,7 +219,7 @@
 - name: Cryolite
   aliases: [Greenland spar]
   stoneType: mineral
-  family: Halides
+  family: Aluminum fluorides
   chemicalClass: halide
   formula: Na₃AlF₆
   formation: [igneous]

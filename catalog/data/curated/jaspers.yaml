@@ -343,7 +343,7 @@
   aliases: [Bumblebee stone, Bumble bee jasper, Eclipse stone]
   stoneType: variety
   parentId: calcite
-  family: Carbonates
+  family: Calcium carbonates
   chemicalClass: carbonate
   formation: [hydrothermal]
   mohs: [3, 4]

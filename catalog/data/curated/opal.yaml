@@ -1,5 +1,5 @@
 - name: Opal
-  aliases: [Common opal, Potch]
+  aliases: [Common opal, Potch, Lussatite, Menilite]
   stoneType: mineral
   family: Opal family
   chemicalClass: silicate
@@ -184,7 +184,7 @@
     hemimorphite: Under a lens, hemimorphite crusts are made of tiny blades; hyalite is perfectly smooth.
 
 - name: Pink opal
-  aliases: [Andean pink opal, Peruvian pink opal]
+  aliases: [Andean pink opal, Peruvian pink opal, Quincyte]
   stoneType: variety
   parentId: opal
   family: Opal family

@@ -1,7 +1,7 @@
 - name: Andalusite
   aliases: [Viridine]
   stoneType: mineral
-  family: Silicates
+  family: Aluminum silicates
   chemicalClass: silicate
   formula: Al₂SiO₅
   formation: [metamorphic]
@@ -40,7 +40,7 @@
   aliases: [Cross stone, Lapis crucifer]
   stoneType: variety
   parentId: andalusite
-  family: Silicates
+  family: Aluminum silicates
   chemicalClass: silicate
   formula: Al₂SiO₅
   formation: [metamorphic]
@@ -77,7 +77,7 @@
 - name: Sillimanite
   aliases: [Fibrolite]
   stoneType: mineral
-  family: Silicates
+  family: Aluminum silicates
   chemicalClass: silicate
   formula: Al₂SiO₅
   formation: [metamorphic]
@@ -109,7 +109,7 @@
 - name: Staurolite
   aliases: [Fairy cross, Fairy stone]
   stoneType: mineral
-  family: Silicates
+  family: Iron silicates
   chemicalClass: silicate
   formula: Fe₂Al₉Si₄O₂₃(OH)
   formation: [metamorphic]
@@ -146,7 +146,7 @@
 - name: Titanite
   aliases: [Sphene]
   stoneType: mineral
-  family: Silicates
+  family: Titanium silicates
   chemicalClass: silicate
   formula: CaTiSiO₅
   formation: [igneous, metamorphic, hydrothermal]
@@ -222,7 +222,7 @@
 - name: Vesuvianite
   aliases: [Idocrase, Californite, Vasonite]
   stoneType: mineral
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: Ca₁₉(Al,Mg,Fe)₁₃Si₁₈O₆₈(O,OH,F)₁₀
   formation: [metamorphic]
@@ -259,7 +259,7 @@
 - name: Wollastonite
   aliases: [Tabular spar]
   stoneType: mineral
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: CaSiO₃
   formation: [metamorphic]
@@ -290,7 +290,7 @@
 
 - name: Lawsonite
   stoneType: mineral
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: CaAl₂Si₂O₇(OH)₂·H₂O
   formation: [metamorphic]
@@ -321,7 +321,7 @@
 
 - name: Chloritoid
   stoneType: mineral
-  family: Silicates
+  family: Iron silicates
   chemicalClass: silicate
   formula: (Fe,Mg,Mn)Al₂O(SiO₄)(OH)₂
   formation: [metamorphic]
@@ -353,7 +353,7 @@
 - name: Dumortierite
   aliases: [Dumortierite quartz, Blue denim stone]
   stoneType: mineral
-  family: Silicates
+  family: Aluminum silicates
   chemicalClass: silicate
   formula: Al₇(BO₃)(SiO₄)₃O₃
   formation: [metamorphic, igneous]
@@ -389,7 +389,7 @@
 
 - name: Benitoite
   stoneType: mineral
-  family: Silicates
+  family: Barium silicates
   chemicalClass: silicate
   formula: BaTiSi₃O₉
   formation: [hydrothermal, metamorphic]
@@ -420,7 +420,7 @@
 
 - name: Danburite
   stoneType: mineral
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: CaB₂Si₂O₈
   formation: [metamorphic, hydrothermal]
@@ -457,7 +457,7 @@
 - name: Datolite
   aliases: [Datholite]
   stoneType: mineral
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: CaBSiO₄(OH)
   formation: [hydrothermal, metamorphic]
@@ -489,7 +489,7 @@
 - name: Eudialyte
   aliases: [Eudialite, Almandine spar]
   stoneType: mineral
-  family: Silicates
+  family: Zirconium silicates
   chemicalClass: silicate
   formula: Na₁₅Ca₆Fe₃Zr₃Si(Si₂₅O₇₃)(O,OH,H₂O)₃(Cl,OH)₂
   formation: [igneous]
@@ -527,7 +527,7 @@
 - name: Hemimorphite
   aliases: [Electric calamine]
   stoneType: mineral
-  family: Silicates
+  family: Zinc silicates
   chemicalClass: silicate
   formula: Zn₄Si₂O₇(OH)₂·H₂O
   formation: [sedimentary, hydrothermal]
@@ -565,7 +565,7 @@
 - name: Willemite
   aliases: [Troostite]
   stoneType: mineral
-  family: Silicates
+  family: Zinc silicates
   chemicalClass: silicate
   formula: Zn₂SiO₄
   formation: [metamorphic, hydrothermal]
@@ -597,7 +597,7 @@
 - name: Dioptase
   aliases: [Copper emerald, Achirite]
   stoneType: mineral
-  family: Silicates
+  family: Copper silicates
   chemicalClass: silicate
   formula: CuSiO₃·H₂O
   formation: [sedimentary, hydrothermal]
@@ -635,7 +635,7 @@
 
 - name: Shattuckite
   stoneType: mineral
-  family: Silicates
+  family: Copper silicates
   chemicalClass: silicate
   formula: Cu₅(SiO₃)₄(OH)₂
   formation: [sedimentary, hydrothermal]
@@ -673,7 +673,7 @@
 - name: Axinite
   aliases: [Ferroaxinite]
   stoneType: mineral
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: Ca₂(Fe,Mn,Mg)Al₂BSi₄O₁₅(OH)
   formation: [metamorphic, hydrothermal]
@@ -704,7 +704,7 @@
 
 - name: Astrophyllite
   stoneType: mineral
-  family: Silicates
+  family: Titanium silicates
   chemicalClass: silicate
   formula: K₂NaFe₇Ti₂Si₈O₂₆(OH)₄F
   formation: [igneous]

@@ -1,7 +1,7 @@
 - name: Hematite
   aliases: [Haematite, Kidney ore, Red ocher, Iron rose]
   stoneType: mineral
-  family: Oxides
+  family: Iron oxides
   chemicalClass: oxide
   formula: Fe₂O₃
   formation: [sedimentary, hydrothermal, metamorphic, igneous]
@@ -40,7 +40,7 @@
   aliases: [Specular hematite, Micaceous hematite]
   stoneType: variety
   parentId: hematite
-  family: Oxides
+  family: Iron oxides
   chemicalClass: oxide
   formula: Fe₂O₃
   formation: [metamorphic, hydrothermal]
@@ -77,7 +77,7 @@
 - name: Magnetite
   aliases: [Magnetic iron ore]
   stoneType: mineral
-  family: Oxides
+  family: Spinel family
   chemicalClass: oxide
   formula: Fe₃O₄
   formation: [igneous, metamorphic, sedimentary, hydrothermal]
@@ -116,7 +116,7 @@
   aliases: [Loadstone, Natural magnet]
   stoneType: variety
   parentId: magnetite
-  family: Oxides
+  family: Spinel family
   chemicalClass: oxide
   formula: Fe₃O₄
   formation: [igneous, metamorphic]
@@ -153,7 +153,7 @@
 - name: Goethite
   aliases: [Needle ironstone]
   stoneType: mineral
-  family: Hydroxides
+  family: Iron hydroxides
   chemicalClass: oxide
   formula: FeO(OH)
   formation: [sedimentary, hydrothermal]
@@ -192,7 +192,7 @@
   aliases: [Yellow ocher, Brown iron ore]
   stoneType: variety
   parentId: goethite
-  family: Hydroxides
+  family: Iron hydroxides
   chemicalClass: oxide
   formula: FeO(OH)·nH₂O
   formation: [sedimentary]
@@ -225,7 +225,7 @@
 - name: Ilmenite
   aliases: [Titanic iron ore, Menaccanite]
   stoneType: mineral
-  family: Oxides
+  family: Iron oxides
   chemicalClass: oxide
   formula: FeTiO₃
   formation: [igneous, sedimentary, metamorphic]
@@ -256,7 +256,7 @@
 
 - name: Rutile
   stoneType: mineral
-  family: Oxides
+  family: Titanium oxides
   chemicalClass: oxide
   formula: TiO₂
   formation: [metamorphic, igneous, hydrothermal, sedimentary]
@@ -292,7 +292,7 @@
 
 - name: Anatase
   stoneType: mineral
-  family: Oxides
+  family: Titanium oxides
   chemicalClass: oxide
   formula: TiO₂
   formation: [hydrothermal, metamorphic]
@@ -324,7 +324,7 @@
 - name: Cassiterite
   aliases: [Tinstone, Wood tin, Stream tin]
   stoneType: mineral
-  family: Oxides
+  family: Tin oxides
   chemicalClass: oxide
   formula: SnO₂
   formation: [hydrothermal, igneous, sedimentary]
@@ -427,7 +427,7 @@
 - name: Pyrolusite
   aliases: [Polianite]
   stoneType: mineral
-  family: Oxides
+  family: Manganese oxides
   chemicalClass: oxide
   formula: MnO₂
   formation: [sedimentary, hydrothermal]
@@ -460,7 +460,7 @@
 - name: Psilomelane
   aliases: [Black glass head]
   stoneType: mineral
-  family: Oxides
+  family: Manganese oxides
   chemicalClass: oxide
   formula: (Ba,H₂O)₂Mn₅O₁₀
   formation: [sedimentary, hydrothermal]
@@ -492,7 +492,7 @@
 
 - name: Manganite
   stoneType: mineral
-  family: Hydroxides
+  family: Manganese hydroxides
   chemicalClass: oxide
   formula: MnO(OH)
   formation: [hydrothermal, sedimentary]
@@ -524,7 +524,7 @@
 - name: Cuprite
   aliases: [Ruby copper, Red copper ore, Chalcotrichite]
   stoneType: mineral
-  family: Oxides
+  family: Copper oxides
   chemicalClass: oxide
   formula: Cu₂O
   formation: [sedimentary, hydrothermal]
@@ -562,7 +562,7 @@
 - name: Tenorite
   aliases: [Melaconite, Black copper ore]
   stoneType: mineral
-  family: Oxides
+  family: Copper oxides
   chemicalClass: oxide
   formula: CuO
   formation: [sedimentary, hydrothermal]
@@ -595,7 +595,7 @@
 - name: Zincite
   aliases: [Red zinc ore]
   stoneType: mineral
-  family: Oxides
+  family: Zinc oxides
   chemicalClass: oxide
   formula: ZnO
   formation: [metamorphic]
@@ -663,7 +663,7 @@
 - name: Uraninite
   aliases: [Pitchblende]
   stoneType: mineral
-  family: Oxides
+  family: Uranium oxides
   chemicalClass: oxide
   formula: UO₂
   formation: [hydrothermal, igneous, sedimentary]
@@ -696,7 +696,7 @@
 - name: Diaspore
   aliases: [Zultanite, Csarite]
   stoneType: mineral
-  family: Hydroxides
+  family: Aluminum hydroxides
   chemicalClass: oxide
   formula: AlO(OH)
   formation: [metamorphic, sedimentary, hydrothermal]
@@ -728,7 +728,7 @@
 - name: Gibbsite
   aliases: [Hydrargillite]
   stoneType: mineral
-  family: Hydroxides
+  family: Aluminum hydroxides
   chemicalClass: oxide
   formula: Al(OH)₃
   formation: [sedimentary, hydrothermal]
@@ -760,7 +760,7 @@
 - name: Brucite
   aliases: [Nemalite]
   stoneType: mineral
-  family: Hydroxides
+  family: Magnesium hydroxides
   chemicalClass: oxide
   formula: Mg(OH)₂
   formation: [metamorphic, hydrothermal]
@@ -791,9 +791,9 @@
     sulfur: Sulfur has resinous, curved fractures; yellow brucite has flat, pearly cleavage.
 
 - name: Columbite
-  aliases: [Niobite, Columbite-(Fe), Ferrocolumbite]
+  aliases: [Niobite, Columbite-(Fe), Ferrocolumbite, Columbite-tantalite, Coltan]
   stoneType: mineral
-  family: Oxides
+  family: Niobium oxides
   chemicalClass: oxide
   formula: (Fe,Mn)Nb₂O₆
   formation: [igneous, sedimentary]

@@ -39,7 +39,7 @@
 - name: Turquoise
   aliases: [Turquois, Firuzeh]
   stoneType: mineral
-  family: Phosphates
+  family: Turquoise family
   chemicalClass: phosphate
   formula: CuAl₆(PO₄)₄(OH)₈·4H₂O
   formation: [sedimentary, hydrothermal]
@@ -77,7 +77,7 @@
 - name: Variscite
   aliases: [Utahlite]
   stoneType: mineral
-  family: Phosphates
+  family: Aluminum phosphates
   chemicalClass: phosphate
   formula: AlPO₄·2H₂O
   formation: [sedimentary, hydrothermal]
@@ -217,7 +217,7 @@
 - name: Autunite
   aliases: [Lime uranite]
   stoneType: mineral
-  family: Phosphates
+  family: Uranium phosphates
   chemicalClass: phosphate
   formula: Ca(UO₂)₂(PO₄)₂·10–12H₂O
   formation: [sedimentary, hydrothermal]
@@ -250,7 +250,7 @@
 - name: Torbernite
   aliases: [Copper uranite, Chalcolite]
   stoneType: mineral
-  family: Phosphates
+  family: Uranium phosphates
   chemicalClass: phosphate
   formula: Cu(UO₂)₂(PO₄)₂·8–12H₂O
   formation: [sedimentary, hydrothermal]
@@ -282,7 +282,7 @@
 
 - name: Carnotite
   stoneType: mineral
-  family: Vanadates
+  family: Uranium vanadates
   chemicalClass: phosphate
   formula: K₂(UO₂)₂(VO₄)₂·3H₂O
   formation: [sedimentary]
@@ -315,7 +315,7 @@
 - name: Monazite
   aliases: [Monazite-(Ce)]
   stoneType: mineral
-  family: Phosphates
+  family: Cerium phosphates
   chemicalClass: phosphate
   formula: (Ce,La,Nd,Th)PO₄
   formation: [igneous, metamorphic, sedimentary]
@@ -348,7 +348,7 @@
 - name: Vivianite
   aliases: [Blue iron earth]
   stoneType: mineral
-  family: Phosphates
+  family: Iron phosphates
   chemicalClass: phosphate
   formula: Fe₃(PO₄)₂·8H₂O
   formation: [sedimentary, hydrothermal]
@@ -384,7 +384,7 @@
 
 - name: Wavellite
   stoneType: mineral
-  family: Phosphates
+  family: Aluminum phosphates
   chemicalClass: phosphate
   formula: Al₃(PO₄)₂(OH,F)₃·5H₂O
   formation: [sedimentary, hydrothermal, metamorphic]
@@ -421,7 +421,7 @@
 - name: Adamite
   aliases: [Adamine]
   stoneType: mineral
-  family: Arsenates
+  family: Zinc arsenates
   chemicalClass: phosphate
   formula: Zn₂AsO₄(OH)
   formation: [sedimentary, hydrothermal]
@@ -459,7 +459,7 @@
 - name: Erythrite
   aliases: [Cobalt bloom]
   stoneType: mineral
-  family: Arsenates
+  family: Cobalt arsenates
   chemicalClass: phosphate
   formula: Co₃(AsO₄)₂·8H₂O
   formation: [sedimentary, hydrothermal]
@@ -491,7 +491,7 @@
 
 - name: Lazulite
   stoneType: mineral
-  family: Phosphates
+  family: Magnesium phosphates
   chemicalClass: phosphate
   formula: MgAl₂(PO₄)₂(OH)₂
   formation: [metamorphic, hydrothermal, igneous]
@@ -527,7 +527,7 @@
 
 - name: Amblygonite
   stoneType: mineral
-  family: Phosphates
+  family: Lithium phosphates
   chemicalClass: phosphate
   formula: LiAlPO₄F
   formation: [igneous]
@@ -558,7 +558,7 @@
 
 - name: Brazilianite
   stoneType: mineral
-  family: Phosphates
+  family: Aluminum phosphates
   chemicalClass: phosphate
   formula: NaAl₃(PO₄)₂(OH)₄
   formation: [igneous, hydrothermal]
@@ -595,7 +595,7 @@
 - name: Phosphosiderite
   aliases: [Metastrengite]
   stoneType: mineral
-  family: Phosphates
+  family: Iron phosphates
   chemicalClass: phosphate
   formula: FePO₄·2H₂O
   formation: [sedimentary, hydrothermal]
@@ -631,7 +631,7 @@
 
 - name: Purpurite
   stoneType: mineral
-  family: Phosphates
+  family: Manganese phosphates
   chemicalClass: phosphate
   formula: MnPO₄
   formation: [igneous, hydrothermal]
@@ -668,7 +668,7 @@
 - name: Conichalcite
   aliases: [Higginsite]
   stoneType: mineral
-  family: Arsenates
+  family: Copper arsenates
   chemicalClass: phosphate
   formula: CaCuAsO₄(OH)
   formation: [sedimentary, hydrothermal]

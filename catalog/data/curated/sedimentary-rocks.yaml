@@ -851,12 +851,12 @@
   summary: When a sea dries up it leaves beds of halite, sometimes thousands of feet thick. Buried salt flows like a slow glacier and rises in great domes. The pink kind sold as Himalayan salt is mined in Pakistan's Salt Range and colored by iron oxide.
   recognitionTips:
     - Look for a translucent, coarsely crystalline mass whose grains break in square steps.
-    - It feels slick in humid air, and water rounds off its edges.
+    - It feels slick in humid air, and its edges slowly round off.
   localities: ['Khewra, Pakistan', 'Wieliczka, Poland', 'Goderich, Ontario, Canada', 'Winsford, Cheshire, England']
   lookalikes:
     rose-quartz: A copper coin scratches rock salt, while even steel cannot mark rose quartz.
     rock-gypsum: 'Check the grains with a lens: rock salt breaks into tiny cubes, and rock gypsum into flat flakes or fibers.'
-    orange-calcite: Orange calcite breaks into slanted blocks and fizzes in vinegar; rock salt breaks into cubes and does not.
+    orange-calcite: "Look at the broken corners: orange calcite splits into slanted blocks, and rock salt into square ones."
   traditions:
     properties: Widely believed to purify a place and keep evil away.
     symbolism: Hospitality and loyalty
@@ -892,7 +892,7 @@
     - Dark, wispy seams may form a chicken-wire pattern, and silky veins are common.
   localities: ['Fort Dodge, Iowa, USA', 'Gloss Mountains, Oklahoma, USA', 'Paris Basin, France', 'Sorbas, Spain', 'Nova Scotia, Canada']
   lookalikes:
-    limestone: A fingernail scratches rock gypsum but not limestone, and only limestone fizzes in vinegar.
+    limestone: "Try a fingernail: it cuts a groove in rock gypsum and cannot mark limestone."
     anhydrite: Anhydrite resists a fingernail and is over a quarter heavier than soft rock gypsum.
     alabaster: 'Backlight it: alabaster is the pure, fine kind that glows evenly, while ordinary rock gypsum is blotchy and dim.'
 

@@ -369,7 +369,7 @@
 - name: Talc
   aliases: [Talcum, French chalk]
   stoneType: mineral
-  family: Silicates
+  family: Magnesium silicates
   chemicalClass: silicate
   formula: Mg₃Si₄O₁₀(OH)₂
   formation: [metamorphic, hydrothermal]
@@ -401,7 +401,7 @@
 
 - name: Pyrophyllite
   stoneType: mineral
-  family: Silicates
+  family: Aluminum silicates
   chemicalClass: silicate
   formula: Al₂Si₄O₁₀(OH)₂
   formation: [metamorphic, hydrothermal]
@@ -576,7 +576,7 @@
 - name: Garnierite
   aliases: [Green moonstone, Noumeite]
   stoneType: variety
-  family: Silicates
+  family: Nickel silicates
   chemicalClass: silicate
   formation: [sedimentary]
   mohs: [2, 4]
@@ -612,7 +612,7 @@
 - name: Apophyllite
   aliases: [Fluorapophyllite, Green apophyllite, Fish-eye stone]
   stoneType: mineral
-  family: Silicates
+  family: Apophyllite family
   chemicalClass: silicate
   formula: KCa₄Si₈O₂₀(F,OH)·8H₂O
   formation: [hydrothermal, igneous]
@@ -649,7 +649,7 @@
 
 - name: Cavansite
   stoneType: mineral
-  family: Silicates
+  family: Vanadium silicates
   chemicalClass: silicate
   formula: Ca(VO)Si₄O₁₀·4H₂O
   formation: [hydrothermal]
@@ -685,7 +685,7 @@
 
 - name: Okenite
   stoneType: mineral
-  family: Silicates
+  family: Calcium silicates
   chemicalClass: silicate
   formula: Ca₁₀Si₁₈O₄₆·18H₂O
   formation: [hydrothermal]

@@ -28,7 +28,7 @@
     - It feels light and splits into flat, pearly sheets.
   localities: ['Naica, Chihuahua, Mexico', 'White Sands, New Mexico, USA', 'Montmartre, Paris, France', 'Sicily, Italy']
   lookalikes:
-    calcite: Calcite resists a fingernail and fizzes in vinegar; gypsum does neither.
+    calcite: A fingernail scratches gypsum easily but leaves no mark on calcite.
     talc: Rub it between your fingers. Talc feels soapy, gypsum dry.
     anhydrite: A fingernail marks gypsum but not the heavier anhydrite.
   traditions:
@@ -148,7 +148,7 @@
   localities: ['Chott el Djerid, Tunisia', 'El Oued, Algeria', 'Chihuahua, Mexico', Qatar]
   lookalikes:
     barite: A barite rose is much heavier with thick petals; a gypsum desert rose is light and yields to a fingernail.
-    aragonite: Aragonite clusters have six-sided columns and fizz in vinegar, unlike the flat petals of desert rose.
+    aragonite: Aragonite clusters have six-sided columns that resist a fingernail; the flat petals of desert rose are marked by one.
   traditions:
     properties: Said to build confidence and perseverance.
     symbolism: Beauty out of hardship
@@ -186,8 +186,8 @@
     - A fingernail leaves a mark on an unpolished spot.
   localities: ['Volterra, Italy', 'Aragon, Spain', 'Fauld, Staffordshire, England', 'Larimer County, Colorado, USA']
   lookalikes:
-    marble: Marble resists a fingernail and fizzes in vinegar; alabaster is scratched and stays quiet.
-    banded-calcite: Vinegar bubbles on banded calcite but not on alabaster.
+    marble: A fingernail marks alabaster but slides over marble, which also sparkles like sugar on a broken face.
+    banded-calcite: "Press a fingernail into a hidden spot: it marks alabaster and leaves banded calcite untouched."
     soapstone: Soapstone feels slick and blocks light, while alabaster feels dry and glows.
   traditions:
     properties: Associated with forgiveness and a quiet mind.
@@ -198,7 +198,7 @@
 - name: Anhydrite
   aliases: [Cube spar]
   stoneType: mineral
-  family: Sulfates
+  family: Calcium sulfates
   chemicalClass: sulfate
   formula: CaSO₄
   formation: [sedimentary, hydrothermal]
@@ -222,18 +222,18 @@
   summary: 'The name means without water, and anhydrite is just that: gypsum with its water driven off by burial. When groundwater reaches it again it changes back and swells, with enough force to lift streets.'
   recognitionTips:
     - Look for cleavage in three directions at right angles, making boxy fragments.
-    - It resists a fingernail and does not fizz in vinegar.
+    - Unlike gypsum, it resists a fingernail, and it feels noticeably heavier.
   localities: ['Naica, Chihuahua, Mexico', 'Simplon Tunnel, Switzerland', 'Hall in Tirol, Austria', 'Stassfurt, Germany']
   lookalikes:
     gypsum: A fingernail scratches gypsum but not anhydrite.
-    calcite: Calcite breaks at a slant and fizzes; anhydrite breaks square and does not.
+    calcite: "Check the corners of a broken piece: calcite breaks at a slant, and anhydrite breaks square."
     barite: 'Heft them: barite is half again as dense as anhydrite.'
 
 - name: Angelite
   aliases: [Blue anhydrite]
   stoneType: variety
   parentId: anhydrite
-  family: Sulfates
+  family: Calcium sulfates
   chemicalClass: sulfate
   formula: CaSO₄
   formation: [sedimentary]
@@ -261,7 +261,7 @@
   localities: [Peru, Mexico]
   lookalikes:
     celestine: Celestine forms clear, heavy crystals; angelite is an opaque, fine-grained mass.
-    blue-calcite: Vinegar bubbles on blue calcite and not on angelite.
+    blue-calcite: "Hold an edge to a lamp: blue calcite glows and flashes on slanted faces, while angelite stays nearly opaque and even."
     blue-chalcedony: A nail scratches angelite but skates over blue chalcedony.
   traditions:
     properties: Believers use it to feel closer to guardian angels.
@@ -272,7 +272,7 @@
 - name: Barite
   aliases: [Baryte, Barytes, Heavy spar]
   stoneType: mineral
-  family: Sulfates
+  family: Barium sulfates
   chemicalClass: sulfate
   formula: BaSO₄
   formation: [hydrothermal, sedimentary]
@@ -310,7 +310,7 @@
 - name: Celestine
   aliases: [Celestite]
   stoneType: mineral
-  family: Sulfates
+  family: Strontium sulfates
   chemicalClass: sulfate
   formula: SrSO₄
   formation: [sedimentary, hydrothermal]
@@ -348,7 +348,7 @@
 - name: Anglesite
   aliases: [Lead vitriol]
   stoneType: mineral
-  family: Sulfates
+  family: Lead sulfates
   chemicalClass: sulfate
   formula: PbSO₄
   formation: [sedimentary, hydrothermal]
@@ -381,7 +381,7 @@
 - name: Chalcanthite
   aliases: [Blue vitriol, Copper sulfate]
   stoneType: mineral
-  family: Sulfates
+  family: Copper sulfates
   chemicalClass: sulfate
   formula: CuSO₄·5H₂O
   formation: [sedimentary, hydrothermal]
@@ -418,7 +418,7 @@
 
 - name: Brochantite
   stoneType: mineral
-  family: Sulfates
+  family: Copper sulfates
   chemicalClass: sulfate
   formula: Cu₄SO₄(OH)₆
   formation: [sedimentary, hydrothermal]
@@ -450,7 +450,7 @@
 
 - name: Jarosite
   stoneType: mineral
-  family: Sulfates
+  family: Iron sulfates
   chemicalClass: sulfate
   formula: KFe₃(SO₄)₂(OH)₆
   formation: [sedimentary, hydrothermal]
@@ -482,7 +482,7 @@
 - name: Alunite
   aliases: [Alumstone]
   stoneType: mineral
-  family: Sulfates
+  family: Aluminum sulfates
   chemicalClass: sulfate
   formula: KAl₃(SO₄)₂(OH)₆
   formation: [hydrothermal]
@@ -513,7 +513,7 @@
 
 - name: Scheelite
   stoneType: mineral
-  family: Tungstates
+  family: Calcium tungstates
   chemicalClass: tungstate
   formula: CaWO₄
   formation: [metamorphic, hydrothermal, igneous]
@@ -545,7 +545,7 @@
 - name: Wolframite
   aliases: [Wolfram]
   stoneType: mineral
-  family: Tungstates
+  family: Wolframite family
   chemicalClass: tungstate
   formula: (Fe,Mn)WO₄
   formation: [hydrothermal, igneous]
@@ -582,7 +582,7 @@
 - name: Wulfenite
   aliases: [Yellow lead ore]
   stoneType: mineral
-  family: Molybdates
+  family: Lead molybdates
   chemicalClass: tungstate
   formula: PbMoO₄
   formation: [sedimentary, hydrothermal]
@@ -620,7 +620,7 @@
 - name: Crocoite
   aliases: [Red lead ore, Siberian red lead]
   stoneType: mineral
-  family: Chromates
+  family: Lead chromates
   chemicalClass: tungstate
   formula: PbCrO₄
   formation: [sedimentary, hydrothermal]

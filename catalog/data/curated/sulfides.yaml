@@ -1,7 +1,7 @@
 - name: Pyrite
   aliases: [Fool's gold, Iron pyrites, Pyrite sun]
   stoneType: mineral
-  family: Sulfides
+  family: Iron sulfides
   chemicalClass: sulfide
   formula: FeS₂
   formation: [hydrothermal, sedimentary, metamorphic, igneous]
@@ -39,7 +39,7 @@
 - name: Marcasite
   aliases: [White iron pyrites, Cockscomb pyrites]
   stoneType: mineral
-  family: Sulfides
+  family: Iron sulfides
   chemicalClass: sulfide
   formula: FeS₂
   formation: [sedimentary, hydrothermal]
@@ -71,7 +71,7 @@
 - name: Galena
   aliases: [Lead glance, Galenite]
   stoneType: mineral
-  family: Sulfides
+  family: Lead sulfides
   chemicalClass: sulfide
   formula: PbS
   formation: [hydrothermal, sedimentary]
@@ -110,7 +110,7 @@
 - name: Sphalerite
   aliases: [Zinc blende, Blende, Black jack, Marmatite, Cleiophane]
   stoneType: mineral
-  family: Sulfides
+  family: Zinc sulfides
   chemicalClass: sulfide
   formula: ZnS
   formation: [hydrothermal, sedimentary]
@@ -149,7 +149,7 @@
   aliases: [Shell blende]
   stoneType: variety
   parentId: sphalerite
-  family: Sulfides
+  family: Zinc sulfides
   chemicalClass: sulfide
   formula: ZnS
   formation: [hydrothermal]
@@ -182,7 +182,7 @@
 - name: Chalcopyrite
   aliases: [Copper pyrites, Yellow copper ore]
   stoneType: mineral
-  family: Sulfides
+  family: Copper sulfides
   chemicalClass: sulfide
   formula: CuFeS₂
   formation: [hydrothermal, igneous, metamorphic]
@@ -220,7 +220,7 @@
 - name: Bornite
   aliases: [Peacock ore, Purple copper ore]
   stoneType: mineral
-  family: Sulfides
+  family: Copper sulfides
   chemicalClass: sulfide
   formula: Cu₅FeS₄
   formation: [hydrothermal, igneous, sedimentary]
@@ -257,7 +257,7 @@
 - name: Covellite
   aliases: [Covelline]
   stoneType: mineral
-  family: Sulfides
+  family: Copper sulfides
   chemicalClass: sulfide
   formula: CuS
   formation: [hydrothermal]
@@ -294,7 +294,7 @@
 - name: Chalcocite
   aliases: [Copper glance, Chalcosine]
   stoneType: mineral
-  family: Sulfides
+  family: Copper sulfides
   chemicalClass: sulfide
   formula: Cu₂S
   formation: [hydrothermal, sedimentary]
@@ -325,7 +325,7 @@
 
 - name: Enargite
   stoneType: mineral
-  family: Sulfosalts
+  family: Copper sulfides
   chemicalClass: sulfide
   formula: Cu₃AsS₄
   formation: [hydrothermal]
@@ -358,7 +358,7 @@
 - name: Orpiment
   aliases: [Auripigment, Yellow arsenic]
   stoneType: mineral
-  family: Sulfides
+  family: Arsenic sulfides
   chemicalClass: sulfide
   formula: As₂S₃
   formation: [hydrothermal]
@@ -396,7 +396,7 @@
 - name: Realgar
   aliases: [Ruby sulfur, Ruby of arsenic]
   stoneType: mineral
-  family: Sulfides
+  family: Arsenic sulfides
   chemicalClass: sulfide
   formula: As₄S₄
   formation: [hydrothermal]
@@ -434,7 +434,7 @@
 - name: Cinnabar
   aliases: [Cinnabarite]
   stoneType: mineral
-  family: Sulfides
+  family: Mercury sulfides
   chemicalClass: sulfide
   formula: HgS
   formation: [hydrothermal]
@@ -473,7 +473,7 @@
 - name: Stibnite
   aliases: [Antimonite, Antimony glance]
   stoneType: mineral
-  family: Sulfides
+  family: Antimony sulfides
   chemicalClass: sulfide
   formula: Sb₂S₃
   formation: [hydrothermal]
@@ -511,7 +511,7 @@
 - name: Molybdenite
   aliases: [Molybdenum glance]
   stoneType: mineral
-  family: Sulfides
+  family: Molybdenum sulfides
   chemicalClass: sulfide
   formula: MoS₂
   formation: [hydrothermal, igneous]
@@ -543,7 +543,7 @@
 - name: Arsenopyrite
   aliases: [Mispickel, Arsenical pyrites]
   stoneType: mineral
-  family: Sulfides
+  family: Iron sulfides
   chemicalClass: sulfide
   formula: FeAsS
   formation: [hydrothermal, metamorphic]
@@ -576,7 +576,7 @@
 - name: Pyrrhotite
   aliases: [Magnetic pyrites, Pyrrhotine]
   stoneType: mineral
-  family: Sulfides
+  family: Iron sulfides
   chemicalClass: sulfide
   formula: Fe₁₋ₓS
   formation: [igneous, hydrothermal, metamorphic]
@@ -608,7 +608,7 @@
 
 - name: Pentlandite
   stoneType: mineral
-  family: Sulfides
+  family: Nickel sulfides
   chemicalClass: sulfide
   formula: (Fe,Ni)₉S₈
   formation: [igneous]
@@ -640,7 +640,7 @@
 - name: Bournonite
   aliases: [Cogwheel ore]
   stoneType: mineral
-  family: Sulfosalts
+  family: Lead sulfides
   chemicalClass: sulfide
   formula: PbCuSbS₃
   formation: [hydrothermal]
@@ -673,7 +673,7 @@
 - name: Acanthite
   aliases: [Argentite, Silver glance]
   stoneType: mineral
-  family: Sulfides
+  family: Silver sulfides
   chemicalClass: sulfide
   formula: Ag₂S
   formation: [hydrothermal]
@@ -705,7 +705,7 @@
 - name: Cobaltite
   aliases: [Cobalt glance]
   stoneType: mineral
-  family: Sulfides
+  family: Cobalt sulfides
   chemicalClass: sulfide
   formula: CoAsS
   formation: [hydrothermal, metamorphic]
@@ -738,7 +738,7 @@
 - name: Proustite
   aliases: [Light ruby silver]
   stoneType: mineral
-  family: Sulfosalts
+  family: Silver sulfides
   chemicalClass: sulfide
   formula: Ag₃AsS₃
   formation: [hydrothermal]
@@ -771,7 +771,7 @@
 - name: Pyrargyrite
   aliases: [Dark ruby silver]
   stoneType: mineral
-  family: Sulfosalts
+  family: Silver sulfides
   chemicalClass: sulfide
   formula: Ag₃SbS₃
   formation: [hydrothermal]
@@ -804,7 +804,7 @@
 - name: Tetrahedrite
   aliases: [Gray copper ore, Fahlore]
   stoneType: mineral
-  family: Sulfosalts
+  family: Copper sulfides
   chemicalClass: sulfide
   formula: (Cu,Fe,Zn)₁₂Sb₄S₁₃
   formation: [hydrothermal]
@@ -837,7 +837,7 @@
 - name: Nickeline
   aliases: [Niccolite, Kupfernickel]
   stoneType: mineral
-  family: Arsenides
+  family: Nickel arsenides
   chemicalClass: sulfide
   formula: NiAs
   formation: [hydrothermal, igneous]
@@ -875,7 +875,7 @@
 - name: Millerite
   aliases: [Hair pyrites, Capillary pyrites]
   stoneType: mineral
-  family: Sulfides
+  family: Nickel sulfides
   chemicalClass: sulfide
   formula: NiS
   formation: [hydrothermal, sedimentary, metamorphic]
@@ -907,7 +907,7 @@
 - name: Skutterudite
   aliases: [Smaltite]
   stoneType: mineral
-  family: Arsenides
+  family: Cobalt arsenides
   chemicalClass: sulfide
   formula: CoAs₃
   formation: [hydrothermal]

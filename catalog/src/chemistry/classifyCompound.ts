@@ -12,6 +12,7 @@ export interface Compound {
 
 type AnionRule = [kind: string, element: string, chemicalClass: ChemicalClass];
 
+const HYDROXIDE_STRUNZ_PREFIX = '4.F';
 const NONMETALS = ['O', 'H', 'C', 'N', 'F', 'Cl', 'Br', 'I', 'S', 'P', 'Si', 'B'];
 
 /** The anions of each Nickel-Strunz class. The first rule whose element occurs in the formula applies. */
@@ -45,7 +46,7 @@ export function classifyCompound(formula: string, strunzCode: string): Compound 
   const rule = ANION_RULES[strunzClass]?.find(([, element]) => elements.includes(element));
   if (rule) {
     const [kind, anionElement, chemicalClass] = rule;
-    const isHydroxide = kind === 'oxide' && formula.includes('OH') && !/(?<!H₂)O(?!H)/.test(formula);
+    const isHydroxide = strunzCode.startsWith(HYDROXIDE_STRUNZ_PREFIX) && formula.includes('OH');
     return { chemicalClass, kind: isHydroxide ? 'hydroxide' : kind, cations: without(cations, anionElement) };
   }
   if (strunzClass !== 1) return undefined;

@@ -5,6 +5,7 @@ import { listElements } from './elements.ts';
 type HazardInput = Pick<CatalogStone, 'formula' | 'chemicalClass' | 'family' | 'habit' | 'hazards'>;
 
 const SALT_CLASSES: ChemicalClass[] = ['carbonate', 'sulfate', 'halide', 'phosphate', 'borate', 'organic'];
+const RARE_EARTHS = ['Y', 'La', 'Ce', 'Nd', 'Yb', 'REE'];
 const ASBESTOS_FAMILIES = ['Amphibole family', 'Serpentine family'];
 /** These phosphates hold little copper, and do not release it. */
 const LOW_COPPER_FAMILY = 'Turquoise family';
@@ -12,6 +13,10 @@ const LOW_COPPER_FAMILY = 'Turquoise family';
 /** Returns the documented `stone.hazards` together with those that follow from the formula and the habit. */
 export function deriveHazards({ formula, chemicalClass, family, habit, hazards }: HazardInput): Hazard[] {
   const elements = listElements(formula ?? '');
+  const hasAnyElement = (symbols: string[]): boolean => intersection(elements, symbols).length > 0;
+  // Euxenite and its relatives nearly always hold uranium or thorium, which their ideal formulas omit.
+  const isRareEarthOxide =
+    chemicalClass === 'oxide' && hasAnyElement(RARE_EARTHS) && hasAnyElement(['Nb', 'Ta', 'Ti']);
   const isDerived: Partial<Record<Hazard, boolean>> = {
     lead: elements.includes('Pb'),
     mercury: elements.includes('Hg'),
@@ -21,7 +26,7 @@ export function deriveHazards({ formula, chemicalClass, family, habit, hazards }
     cadmium: elements.includes('Cd'),
     chromate: /CrO₄|Cr₂O₇|Cr⁶⁺/.test(formula ?? ''),
     copper: elements.includes('Cu') && SALT_CLASSES.includes(chemicalClass) && family !== LOW_COPPER_FAMILY,
-    radioactive: elements.includes('U') || elements.includes('Th'),
+    radioactive: hasAnyElement(['U', 'Th']) || isRareEarthOxide,
     asbestos: ASBESTOS_FAMILIES.includes(family) && intersection(habit, ['fibrous', 'acicular']).length > 0,
   };
   return HAZARDS.filter((hazard) => hazards.includes(hazard) || isDerived[hazard]);

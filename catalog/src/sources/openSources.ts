@@ -49,11 +49,12 @@ export function readWikipediaInfoboxes(directory: string): SourceEntry[] {
     }));
 }
 
+/** The formulas of both Wikipedia snapshots are not read, because many lost their subscripts or whole terms. */
 export function readWikipediaSummaries(directory: string): SourceEntry[] {
   return readCsvSource<'name'>(directory, 'open/wikipedia_infobox_summaries_2023.csv').map((row) => ({
     source: 'wikipedia',
     name: row.name,
-    formula: row['chemistry html'],
+
     strunzCode: row['Strunz class'],
     mohs: row.mohs,
     density: row.gravity,

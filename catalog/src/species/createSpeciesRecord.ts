@@ -65,7 +65,7 @@ export function createSpeciesRecord(species: Species): UnlinkedStone {
   const stone = deriveStoneFacts(species);
   return {
     ...stone,
-    summary: composeSummary(species, stone.family),
+    summary: composeSummary(species, stone),
     recognitionTips: composeRecognitionTips(stone),
     lookalikes: [],
     traditions: null,

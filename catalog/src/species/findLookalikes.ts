@@ -13,6 +13,7 @@ const WEIGHTS = {
   formation: 1,
   family: 1,
   chemicalClass: 0.5,
+  density: 2,
   occurrence: 1.5,
 };
 
@@ -23,8 +24,9 @@ function computeListSimilarity(first: string[], second: string[]): number {
   return (Number(first[0] === second[0]) + sharedCount / Math.max(first.length, second.length)) / 2;
 }
 
-/** Favors stones that look the same, occur in the same rocks and are likely to be known to the user. */
+/** Favors stones that look and feel the same, occur in the same rocks and are likely to be known to the user. */
 function computeSimilarity(stone: StoneFacts, candidate: StoneFacts): number {
+  const densities = [stone.densityGcc, candidate.densityGcc];
   return (
     WEIGHTS.colors * computeListSimilarity(stone.colors, candidate.colors) +
     WEIGHTS.habit * computeListSimilarity(stone.habit, candidate.habit) +
@@ -33,6 +35,7 @@ function computeSimilarity(stone: StoneFacts, candidate: StoneFacts): number {
     WEIGHTS.formation * computeListSimilarity(stone.formation, candidate.formation) +
     WEIGHTS.family * Number(stone.family === candidate.family) +
     WEIGHTS.chemicalClass * Number(stone.chemicalClass === candidate.chemicalClass) +
+    WEIGHTS.density * (Math.min(...densities) / Math.max(...densities)) +
     WEIGHTS.occurrence * candidate.occurrenceFrequency
   );
 }

@@ -1,4 +1,4 @@
-import type { HomeTest, StreakColor } from '@lapidex/domain';
+import type { Habit, HomeTest, StreakColor } from '@lapidex/domain';
 import { compact, intersection, lowerFirst, round } from 'es-toolkit';
 import { formatHardness, getVisibleCleavage, HABIT_NOUNS, isSafeToTest, type StoneFacts } from './wording.ts';
 
@@ -9,16 +9,27 @@ const MAXIMUM_SENTENCE_COUNT = 2;
 const MINIMUM_HARDNESS_GAP = 1;
 const MINIMUM_DENSITY_RATIO = 1.25;
 const STREAK_PLATE_HARDNESS = 7;
-/** Streaks within one of these sets are too alike to tell apart. */
+/** Values within one of these sets are too alike to tell apart. */
 const SIMILAR_STREAKS: StreakColor[][] = [
   ['white', 'gray'],
   ['gray', 'black'],
   ['brown', 'red-brown', 'red'],
   ['brown', 'orange', 'yellow'],
 ];
+const SIMILAR_HABITS: Habit[][] = [
+  ['tabular', 'bladed', 'micaceous'],
+  ['prismatic', 'bladed', 'acicular'],
+  ['acicular', 'fibrous', 'radiating'],
+  ['pyramidal', 'octahedral'],
+  ['massive', 'granular', 'nodular'],
+  ['botryoidal', 'nodular', 'encrusting'],
+];
 
-function hasOverlap<Value>(first: Value[], second: Value[]): boolean {
-  return intersection(first, second).length > 0;
+/** Whether `first` and `second` share a value, or have values in the same one of the `similarSets`. */
+function hasSimilarValues<Value>(first: Value[], second: Value[], similarSets: Value[][]): boolean {
+  return [first, ...similarSets].some(
+    (values) => intersection(values, first).length > 0 && intersection(values, second).length > 0,
+  );
 }
 
 function compareHardness(stone: StoneFacts, lookalike: StoneFacts): string | undefined {
@@ -35,9 +46,7 @@ function compareStreak(stone: StoneFacts, lookalike: StoneFacts): string | undef
   const leavesStreak = [stone, lookalike].every(
     ({ mohsMax, streakColors }) => mohsMax < STREAK_PLATE_HARDNESS && streakColors.length > 0,
   );
-  const isSimilar = [stone.streakColors, ...SIMILAR_STREAKS].some(
-    (colors) => hasOverlap(colors, stone.streakColors) && hasOverlap(colors, lookalike.streakColors),
-  );
+  const isSimilar = hasSimilarValues(stone.streakColors, lookalike.streakColors, SIMILAR_STREAKS);
   if (!leavesStreak || isSimilar) return undefined;
   return `On unglazed tile, ${lowerFirst(lookalike.name)} streaks ${lookalike.streakColors[0]} and ${lowerFirst(stone.name)} streaks ${lowerFirst(stone.streak)}.`;
 }
@@ -71,7 +80,8 @@ function compareCleavage(stone: StoneFacts, lookalike: StoneFacts): string | und
 function compareHabit(stone: StoneFacts, lookalike: StoneFacts): string | undefined {
   const [habit] = stone.habit;
   const [lookalikeHabit] = lookalike.habit;
-  if (!habit || !lookalikeHabit) return undefined;
+  if (!habit || !lookalikeHabit || hasSimilarValues([habit], [lookalikeHabit], SIMILAR_HABITS))
+    return undefined;
   if (lookalike.habit.includes(habit) || stone.habit.includes(lookalikeHabit)) return undefined;
   return `Compare the shapes: ${lowerFirst(lookalike.name)} usually forms ${HABIT_NOUNS[lookalikeHabit]}, while ${lowerFirst(stone.name)} forms ${HABIT_NOUNS[habit]}.`;
 }

@@ -1,20 +1,20 @@
+import type { Formation } from '@lapidex/domain';
 import { compact, lowerFirst } from 'es-toolkit';
 import { getElementName, listEssentialElements } from '../chemistry/elements.ts';
 import { ENVIRONMENTS } from '../facts/environments.ts';
 import type { Species } from '../species/species.ts';
-import { joinWithAnd } from './wording.ts';
+import { describeDistribution } from './describeDistribution.ts';
+import { joinWithAnd, type StoneFacts } from './wording.ts';
 
 const MAXIMUM_ENVIRONMENT_COUNT = 2;
-const MAXIMUM_COUNTRY_COUNT = 3;
-const FEW_LOCALITIES_COUNT = 10;
-/** Below this count, the order of the countries is mostly ties. */
-const RANKED_LOCALITIES_COUNT = 50;
-const COUNTRY_PHRASES: Partial<Record<string, string>> = {
-  USA: 'the United States',
-  UK: 'the United Kingdom',
-  'DR Congo': 'the Democratic Republic of the Congo',
+/** From this count on, naming two environments would misrepresent where the species usually forms. */
+const MANY_ENVIRONMENTS_COUNT = 5;
+const FORMATION_NOUNS: Record<Formation, string> = {
+  igneous: 'igneous rocks',
+  sedimentary: 'surface deposits',
+  metamorphic: 'metamorphic rocks',
+  hydrothermal: 'hot-water deposits',
 };
-const COUNTRY_WITH_ARTICLE_PATTERN = /Republic|Islands$|Emirates|Netherlands|Philippines|Bahamas|Seychelles/;
 /** The nonmetals worth naming beside the main anion, each with the kinds of compound that already imply it. */
 const NOTABLE_NONMETALS = {
   Si: /silic/,
@@ -55,40 +55,21 @@ function describeChemistry(species: Species, family: string): string {
   return `${subject} is ${describeCompound(species)}.`;
 }
 
-function describeFormation({ environments }: Species): string | undefined {
+function describeFormation({ environments }: Species, formation: Formation[]): string | undefined {
   if (!environments) return undefined;
+  if (environments.length >= MANY_ENVIRONMENTS_COUNT && formation.length > 1) {
+    return `It forms in many settings, including ${joinWithAnd(formation.map((type) => FORMATION_NOUNS[type]))}.`;
+  }
   const phrases = environments.slice(0, MAXIMUM_ENVIRONMENT_COUNT).map((id) => ENVIRONMENTS[id].phrase);
   const remainder = environments.length > phrases.length ? ', among other settings' : '';
   return `It forms ${phrases.join(' and ')}${remainder}.`;
 }
 
-function formatCountry(country: string): string {
-  return (
-    COUNTRY_PHRASES[country] ?? (COUNTRY_WITH_ARTICLE_PATTERN.test(country) ? `the ${country}` : country)
-  );
-}
-
-/** Rounds down to one significant digit, so that the statement stays true as localities are added. */
-function formatLowerBound(count: number): string {
-  const magnitude = 10 ** (String(count).length - 1);
-  return (Math.floor(count / magnitude) * magnitude).toLocaleString('en-US');
-}
-
-function describeDistribution({ localityCount, countries }: Species): string | undefined {
-  if (!localityCount || !countries) return undefined;
-  const countryNames = joinWithAnd(countries.slice(0, MAXIMUM_COUNTRY_COUNT).map(formatCountry));
-  if (localityCount < FEW_LOCALITIES_COUNT) {
-    return `It has been found in only a few places, with reports from ${countryNames}.`;
-  }
-  const preposition = localityCount < RANKED_LOCALITIES_COUNT ? 'including sites in' : 'most often in';
-  return `It has been reported from at least ${formatLowerBound(localityCount)} places, ${preposition} ${countryNames}.`;
-}
-
 /** States what the species is made of, how it forms and where it is reported. */
-export function composeSummary(species: Species, family: string): string {
+export function composeSummary(species: Species, { family, formation }: StoneFacts): string {
   const sentences = [
     describeChemistry(species, family),
-    describeFormation(species),
+    describeFormation(species, formation),
     describeDistribution(species),
   ];
   return compact(sentences).join(' ');
