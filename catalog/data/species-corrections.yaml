@@ -43,8 +43,9 @@ ferro-anthophyllite: { hazards: [asbestos] }
 fluoro-edenite: { hazards: [asbestos] }
 winchite: { hazards: [asbestos] }
 
-# Home tests and solubility where the rules leave a well-known result open, or a source overstates it.
+# Properties where the rules leave a well-known result open, or a source overstates it.
 cylindrite: { magnetic: false }
+forsterite: { cleavage: poor }
 laurionite: { isWaterSoluble: false }
 nantokite: { isWaterSoluble: false }
 

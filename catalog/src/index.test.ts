@@ -75,6 +75,10 @@ describe('the records', () => {
     ).toEqual([]);
   });
 
+  test('each have a look-alike', () => {
+    expect(findStoneIds(({ lookalikes }) => lookalikes.length === 0)).toEqual([]);
+  });
+
   test('include at least 200 with traditions', () => {
     expect(findStoneIds(({ traditions }) => traditions).length).toBeGreaterThanOrEqual(200);
   });

@@ -2,7 +2,8 @@ import { parseColors } from './parseColors.ts';
 
 const NO_FLUORESCENCE_PATTERN = /^(?:\w+ly )?(?:no\b|not\b|non|inert|does not|nil\b)/;
 /** Statements about exceptional specimens, associated minerals or other kinds of excitation. */
-const DOUBTFUL_FLUORESCENCE_PATTERN = /\b(?:not|non|rare|some|occasional|associated|inert)|cathodo|x-ray/;
+const DOUBTFUL_FLUORESCENCE_PATTERN =
+  /\b(?:not?\b|non|neither|rare|some|occasional|associated|inert)|cathodo|x-ray/;
 
 /** Returns undefined when `text` does not settle whether a typical specimen fluoresces. */
 export function parseFluorescence(text: string): boolean | undefined {

@@ -44,7 +44,8 @@ export function readWikipediaInfoboxes(directory: string): SourceEntry[] {
       transparency: infobox.Diaphaneity,
       cleavage: infobox.Cleavage,
       magnetic: infobox['Other characteristics'],
-      uvFluorescent: infobox.Ultraviolet,
+      uvFluorescent:
+        infobox.Ultraviolet ?? infobox['Other characteristics']?.match(/[^,;.]*fluoresc.*/i)?.[0],
       isWaterSoluble: infobox.Solubility,
     }));
 }

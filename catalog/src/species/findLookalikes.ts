@@ -6,6 +6,7 @@ import type { StoneFacts } from '../text/wording.ts';
 
 const LOOKALIKE_COUNT = 3;
 const WEIGHTS = {
+  metallic: 4,
   colors: 3,
   habit: 2,
   luster: 1.5,
@@ -28,6 +29,7 @@ function computeListSimilarity(first: string[], second: string[]): number {
 function computeSimilarity(stone: StoneFacts, candidate: StoneFacts): number {
   const densities = [stone.densityGcc, candidate.densityGcc];
   return (
+    WEIGHTS.metallic * Number(isMetallic(stone) === isMetallic(candidate)) +
     WEIGHTS.colors * computeListSimilarity(stone.colors, candidate.colors) +
     WEIGHTS.habit * computeListSimilarity(stone.habit, candidate.habit) +
     WEIGHTS.luster * computeListSimilarity(stone.luster, candidate.luster) +
@@ -48,7 +50,6 @@ function isMetallic(stone: StoneFacts): boolean {
 export function findLookalikes(stone: StoneFacts, candidates: StoneFacts[]): CatalogStone['lookalikes'] {
   const scoredCandidates = candidates
     .filter(({ id, colors }) => id !== stone.parentId && colors.some((color) => stone.colors.includes(color)))
-    .filter((candidate) => isMetallic(candidate) === isMetallic(stone))
     .map((candidate) => ({ candidate, similarity: computeSimilarity(stone, candidate) }));
 
   const lookalikes: CatalogStone['lookalikes'] = [];
