@@ -4,6 +4,8 @@ import { COLORS, LUSTERS, OBSERVED_HABITS, TEXTURES } from '../catalog/vocabular
 export const TRAITS = ['color', 'luster', 'habit', 'texture'] as const;
 export type Trait = (typeof TRAITS)[number];
 
+export const TRAIT_LABELS = { color: COLORS, luster: LUSTERS, habit: OBSERVED_HABITS, texture: TEXTURES };
+
 /** Builds a record that has the result of `getValue` for each trait. */
 export function mapTraits<Value>(getValue: (trait: Trait) => Value): Record<Trait, Value> {
   return {
@@ -20,7 +22,12 @@ export const LOW_CONFIDENCE_THRESHOLD = 0.4;
 const confidenceSchema = z.number().min(0).max(1);
 
 /** What the model measured for one trait. The trait's label is read from `descriptor`. */
-const traitMeasurementSchema = z.object({ confidence: confidenceSchema, descriptor: z.array(z.number()) });
+const traitMeasurementSchema = z.object({
+  confidence: confidenceSchema,
+  descriptor: z.array(z.number()),
+  /** One probability per label, in the order of `TRAIT_LABELS`. */
+  labelProbabilities: z.array(confidenceSchema).optional(),
+});
 
 /** A skipped trait is null, or an empty list for `color`. `POST /scan` never skips a trait. */
 export const observedTraitsSchema = z.object({

@@ -1,0 +1,62 @@
+import type { Region } from 'sharp';
+import { createPipeline, type RgbImage } from './rgbImage.ts';
+
+const SAMPLE_SIZE = 320;
+const HIGHLIGHT_QUANTILE = 0.99;
+const FINE_LAG_PIXELS = 1;
+const COARSE_LAG_PIXELS = 6;
+
+/** For each measure, the value at which a photo is unreadable and the one at which it is fully readable. */
+const QUALITY_RANGES = {
+  highlightLevel: [35, 80],
+  contrast: [6, 24],
+  sharpness: [0.05, 0.11],
+} as const;
+
+export type QualityMeasures = Record<keyof typeof QUALITY_RANGES, number>;
+
+/** Returns the 4-norm of the Laplacian at a distance of `lag` pixels. That norm follows edges, not noise. */
+function measureDetail(levels: Uint8Array, width: number, lag: number): number {
+  const height = levels.length / width;
+  let sum = 0;
+  for (let row = COARSE_LAG_PIXELS; row < height - COARSE_LAG_PIXELS; row++) {
+    for (let column = COARSE_LAG_PIXELS; column < width - COARSE_LAG_PIXELS; column++) {
+      const index = row * width + column;
+      const neighborSum =
+        levels[index - lag] + levels[index + lag] + levels[index - lag * width] + levels[index + lag * width];
+      const squaredLaplacian = (neighborSum - 4 * levels[index]) ** 2;
+      sum += squaredLaplacian * squaredLaplacian;
+    }
+  }
+  return sum ** (1 / 4);
+}
+
+export async function measureQuality(image: RgbImage, stoneRegion: Region): Promise<QualityMeasures> {
+  const { data: levels, info } = await createPipeline(image)
+    .extract(stoneRegion)
+    .resize(SAMPLE_SIZE, SAMPLE_SIZE, { fit: 'inside', withoutEnlargement: true })
+    .grayscale()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const sortedLevels = levels.toSorted();
+  const highlightIndex = Math.floor(HIGHLIGHT_QUANTILE * (levels.length - 1));
+  const coarseDetail = measureDetail(levels, info.width, COARSE_LAG_PIXELS);
+  return {
+    highlightLevel: sortedLevels[highlightIndex],
+    contrast: sortedLevels[highlightIndex] - sortedLevels[levels.length - 1 - highlightIndex],
+    sharpness: coarseDetail > 0 ? measureDetail(levels, info.width, FINE_LAG_PIXELS) / coarseDetail : 0,
+  };
+}
+
+function rateMeasure(value: number, [unreadableValue, readableValue]: readonly [number, number]): number {
+  return Math.min(1, Math.max(0, (value - unreadableValue) / (readableValue - unreadableValue)));
+}
+
+/** Returns 1 for a readable photo, falling to 0 for a dark, blank or blurred one. */
+export function rateQuality({ highlightLevel, contrast, sharpness }: QualityMeasures): number {
+  return Math.min(
+    rateMeasure(highlightLevel, QUALITY_RANGES.highlightLevel),
+    rateMeasure(contrast, QUALITY_RANGES.contrast),
+    rateMeasure(sharpness, QUALITY_RANGES.sharpness),
+  );
+}
