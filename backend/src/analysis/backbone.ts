@@ -1,7 +1,7 @@
 import './disableTelemetry.ts';
 import { availableParallelism } from 'node:os';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
-import { buildBackboneGraph, INPUT_NAME } from './backboneGraph.ts';
+import { buildBackboneGraph, INPUT_NAME, SHARD_DIRECTORY } from './backboneGraph.ts';
 import { CHANNEL_COUNT, type RgbImage } from './rgbImage.ts';
 
 /** The last activation of each of ResNet-50's four stages. */
@@ -36,6 +36,7 @@ function convertToBgrPlanes({ pixels, width, height }: RgbImage): Float32Array {
 export async function createBackbone(threadCount: number = DEFAULT_THREAD_COUNT): Promise<Backbone> {
   const session = await InferenceSession.create(await buildBackboneGraph(STAGE_LAYER_NAMES), {
     intraOpNumThreads: threadCount,
+    extra: { session: { model_external_initializers_file_folder_path: SHARD_DIRECTORY } },
   });
 
   return {
