@@ -23,6 +23,8 @@ export function deriveHazards({ formula, chemicalClass, family, habit, hazards }
     arsenic: elements.includes('As'),
     thallium: elements.includes('Tl'),
     antimony: elements.includes('Sb'),
+    // Only acid-soluble barium salts are toxic; barite and the barium silicates are not.
+    barium: elements.includes('Ba') && (chemicalClass === 'carbonate' || chemicalClass === 'halide'),
     cadmium: elements.includes('Cd'),
     chromate: /CrO₄|Cr₂O₇|Cr⁶⁺/.test(formula ?? ''),
     copper: elements.includes('Cu') && SALT_CLASSES.includes(chemicalClass) && family !== LOW_COPPER_FAMILY,

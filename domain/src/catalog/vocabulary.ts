@@ -150,6 +150,7 @@ export const HAZARDS = [
   'arsenic',
   'thallium',
   'antimony',
+  'barium',
   'cadmium',
   'chromate',
   'copper',
