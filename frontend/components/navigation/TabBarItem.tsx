@@ -1,0 +1,35 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText, TONE_COLORS } from '@/components/ui/AppText';
+
+interface TabBarItemProps {
+  label: string;
+  icon: LucideIcon;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TabBarItem({ label, icon: Icon, isSelected, onPress }: TabBarItemProps): ReactElement {
+  const tone = isSelected ? 'primary' : 'secondary';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      className="flex-1 items-center justify-center gap-0.5 self-stretch active:opacity-60"
+    >
+      <View
+        className={`h-8 w-12 items-center justify-center overflow-hidden rounded-full ${isSelected ? 'bg-accent-tint' : 'bg-surface'}`}
+      >
+        <Icon size={22} color={TONE_COLORS[tone]} strokeWidth={isSelected ? 2.3 : 1.9} />
+      </View>
+      <AppText variant="tab" tone={tone} numberOfLines={1} allowFontScaling={false}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

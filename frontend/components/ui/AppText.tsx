@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { colors } from '@/constants/theme';
+
+const VARIANT_CLASSES = {
+  title: 'font-bold text-[28px] leading-[34px] tracking-[-0.5px]',
+  heading: 'font-bold text-[21px] leading-[27px] tracking-[-0.3px]',
+  section: 'font-bold text-[17px] leading-[23px]',
+  strong: 'font-semibold text-[16px] leading-[22px]',
+  body: 'font-regular text-[15px] leading-[22px]',
+  smallStrong: 'font-semibold text-[13px] leading-[18px]',
+  small: 'font-regular text-[13px] leading-[18px]',
+  caption: 'font-regular text-[12px] leading-[16px]',
+  label: 'font-semibold text-[11px] uppercase leading-[15px] tracking-[0.8px]',
+  tab: 'font-medium text-[11px] leading-[14px]',
+} as const;
+
+/** The color of each text tone, which icons beside the text share. */
+export const TONE_COLORS = {
+  default: colors.content.DEFAULT,
+  secondary: colors.content.secondary,
+  primary: colors.primary.DEFAULT,
+  accent: colors.accent.text,
+  success: colors.success.DEFAULT,
+  danger: colors.danger.DEFAULT,
+  inverse: colors.content.inverse,
+  inverseSecondary: colors.content['inverse-secondary'],
+  inverseAccent: colors.accent.DEFAULT,
+} as const;
+export type TextTone = keyof typeof TONE_COLORS;
+
+interface AppTextProps extends Omit<TextProps, 'style'> {
+  variant?: keyof typeof VARIANT_CLASSES;
+  tone?: TextTone;
+}
+
+/** All text in the app. `className` is for layout only: `variant` sets the type and `tone` the color. */
+export function AppText({
+  variant = 'body',
+  tone = 'default',
+  className = '',
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      className={`${VARIANT_CLASSES[variant]} ${className}`}
+      style={{ color: TONE_COLORS[tone] }}
+      {...textProps}
+    />
+  );
+}

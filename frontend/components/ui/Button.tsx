@@ -1,0 +1,65 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+import { AppText, TONE_COLORS } from './AppText';
+
+const VARIANTS = {
+  primary: { containerClass: 'bg-primary', tone: 'inverse' },
+  accent: { containerClass: 'bg-accent', tone: 'primary' },
+  outline: { containerClass: 'border border-primary bg-surface', tone: 'primary' },
+  muted: { containerClass: 'bg-surface-muted', tone: 'default' },
+  danger: { containerClass: 'bg-danger', tone: 'inverse' },
+} as const;
+
+const SIZE_CLASSES = {
+  small: 'min-h-touch px-4',
+  medium: 'min-h-control px-4',
+  large: 'min-h-14 px-5',
+} as const;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof SIZE_CLASSES;
+  icon?: LucideIcon;
+  isLoading?: boolean;
+  disabled?: boolean;
+  /** Replaces `label` for screen readers where several buttons share one label. */
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'medium',
+  icon: Icon,
+  isLoading = false,
+  disabled = false,
+  accessibilityLabel = label,
+  className = '',
+}: ButtonProps): ReactElement {
+  const { containerClass, tone } = VARIANTS[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      onPress={() => onPress()}
+      className={`flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 ${containerClass} ${SIZE_CLASSES[size]} ${disabled ? 'opacity-40' : ''} ${className}`}
+    >
+      {isLoading && <ActivityIndicator size="small" color={TONE_COLORS[tone]} />}
+      {Icon && !isLoading && <Icon size={20} color={TONE_COLORS[tone]} />}
+      <AppText
+        variant={size === 'small' ? 'smallStrong' : 'strong'}
+        tone={tone}
+        className="shrink text-center"
+      >
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { AppText, TONE_COLORS } from './AppText';
+import { Button } from './Button';
+import { ModalOverlay } from './ModalOverlay';
+
+interface ConfirmDialogProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  /** Shown between the message and the buttons. */
+  children?: ReactNode;
+}
+
+/** A modal question, visible while it is mounted. */
+export function ConfirmDialog({
+  icon: Icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  onCancel,
+  isDestructive = false,
+  isLoading = false,
+  children,
+}: ConfirmDialogProps): ReactElement {
+  return (
+    <ModalOverlay onClose={onCancel}>
+      <View
+        onAccessibilityEscape={onCancel}
+        className="mx-6 my-auto max-h-[90%] overflow-hidden rounded-hero bg-surface"
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerClassName="gap-2 p-5">
+          <View
+            className={`mb-1 h-14 w-14 items-center justify-center self-center rounded-full ${isDestructive ? 'bg-danger-tint' : 'bg-accent-tint'}`}
+          >
+            <Icon size={26} color={TONE_COLORS[isDestructive ? 'danger' : 'accent']} />
+          </View>
+          <AppText role="heading" variant="heading" className="text-center">
+            {title}
+          </AppText>
+          <AppText tone="secondary" className="text-center">
+            {message}
+          </AppText>
+          {children}
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isLoading}
+            onPress={onConfirm}
+            className="mt-3"
+          />
+          <Button label={cancelLabel} variant="muted" disabled={isLoading} onPress={onCancel} />
+        </ScrollView>
+      </View>
+    </ModalOverlay>
+  );
+}

@@ -1,0 +1,28 @@
+import { type ReactElement, useId } from 'react';
+import { View } from 'react-native';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { colors } from '@/constants/theme';
+
+interface HeroBackgroundProps {
+  /** The center of the gradient, as a percentage of the parent's size. */
+  centerX?: string;
+  centerY?: string;
+}
+
+/** Fills its parent with the deep green gradient. */
+export function HeroBackground({ centerX = '50%', centerY = '50%' }: HeroBackgroundProps): ReactElement {
+  const gradientId = useId();
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-0 bg-primary">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <RadialGradient id={gradientId} cx={centerX} cy={centerY} fx={centerX} fy={centerY} r="65%">
+            <Stop offset="0" stopColor={colors.primary.light} />
+            <Stop offset="1" stopColor={colors.primary.DEFAULT} />
+          </RadialGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}

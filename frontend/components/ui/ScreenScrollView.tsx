@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '@/constants/theme';
+
+interface ScreenScrollViewProps extends ScrollViewProps {
+  /** The space under the content. The default clears the home indicator. */
+  bottomPadding?: number;
+}
+
+/** The scrolling body of a screen, with the screen margins and 12 points between its children. */
+export function ScreenScrollView({
+  bottomPadding,
+  children,
+  ...scrollViewProps
+}: ScreenScrollViewProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false} {...scrollViewProps}>
+      <View
+        className="gap-3 px-gutter pt-1"
+        style={{ paddingBottom: bottomPadding ?? insets.bottom + spacing.gutter }}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { AppText, type TextTone } from './AppText';
+
+interface TextButtonProps {
+  label: string;
+  onPress: () => void;
+  tone?: TextTone;
+  size?: 'small' | 'medium';
+  disabled?: boolean;
+  className?: string;
+}
+
+export function TextButton({
+  label,
+  onPress,
+  tone = 'accent',
+  size = 'medium',
+  disabled = false,
+  className = '',
+}: TextButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`min-h-touch min-w-touch items-center justify-center active:opacity-60 ${disabled ? 'opacity-40' : ''} ${className}`}
+    >
+      <AppText variant={size === 'small' ? 'smallStrong' : 'strong'} tone={tone} className="text-center">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

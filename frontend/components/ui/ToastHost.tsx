@@ -1,0 +1,39 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shadows } from '@/constants/theme';
+import { useAppStore } from '@/hooks/useApplication';
+import { AppText } from './AppText';
+import { StaggeredFadeIn } from './StaggeredFadeIn';
+
+const TOAST_DURATION_MS = 4500;
+
+/** Shows the toast store's message above every screen. */
+export function ToastHost(): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  const toast = useAppStore('toast', (state) => state.toast);
+  const hideToast = useAppStore('toast', (state) => state.hideToast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast, hideToast]);
+
+  if (!toast) return null;
+  return (
+    <View className="pointer-events-none absolute inset-x-gutter" style={{ top: insets.top + 8 }}>
+      <StaggeredFadeIn index={0} key={toast.message}>
+        <View
+          className={`rounded-card px-4 py-3.5 ${toast.tone === 'error' ? 'bg-danger' : 'bg-primary'}`}
+          style={shadows.floating}
+        >
+          <AppText variant="smallStrong" tone="inverse" className="text-center">
+            {toast.message}
+          </AppText>
+        </View>
+      </StaggeredFadeIn>
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Root } from './Root';
+import { createDeviceServices } from './services/device/createDeviceServices';
+
+// app.config.ts fails the build when the address is missing.
+const services = createDeviceServices(Constants.expoConfig?.extra?.backendUrl);
+
+registerRootComponent(() => <Root services={services} />);

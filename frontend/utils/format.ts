@@ -1,0 +1,34 @@
+import type { CatalogStone } from '@lapidex/domain';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns "1 stone" or "2,500 stones". `noun` must form its plural with "s". */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatPercentage(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
+export function formatMegabytes(bytes: number): string {
+  return `${Math.max(0.1, bytes / 1_000_000).toFixed(1)} MB`;
+}
+
+/** Returns "7" or "6.5–7". */
+export function formatHardness({ mohsMin, mohsMax }: Pick<CatalogStone, 'mohsMin' | 'mohsMax'>): string {
+  return mohsMin === mohsMax ? `${mohsMin}` : `${mohsMin}–${mohsMax}`;
+}
+
+/** Returns "Today", "Yesterday", "Jan 2" or, in another year than `now`, "Jan 2, 2026". */
+export function formatRelativeDay(timestamp: string, now: Date): string {
+  const date = new Date(timestamp);
+  const elapsedDays = differenceInCalendarDays(now, date);
+  if (elapsedDays === 0) return 'Today';
+  if (elapsedDays === 1) return 'Yesterday';
+  return format(date, date.getFullYear() === now.getFullYear() ? 'MMM d' : 'MMM d, yyyy');
+}
