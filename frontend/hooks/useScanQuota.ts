@@ -1,0 +1,27 @@
+import { FREE_SCANS_PER_MONTH, getAngleLimit, getRemainingScanCount } from '@lapidex/domain';
+import { isQueuedScan } from '@/services/scan/scan';
+import { useAppStore } from './useApplication';
+import { useCurrentTime } from './useCurrentTime';
+import { useUserScans } from './useUserScans';
+
+interface ScanQuota {
+  isPremium: boolean;
+  hasRemainingScans: boolean;
+  /** The free scans of this month that are counted or reserved by a pending scan. */
+  usedScanCount: number;
+  angleLimit: number;
+}
+
+export function useScanQuota(): ScanQuota {
+  const now = useCurrentTime();
+  const entitlement = useAppStore('entitlement', (state) => state.entitlement);
+  const tier = useAppStore('entitlement', (state) => state.tier);
+  const queuedScanCount = useUserScans().filter(isQueuedScan).length;
+  const remainingScanCount = getRemainingScanCount(entitlement, now, queuedScanCount);
+  return {
+    isPremium: tier === 'premium',
+    hasRemainingScans: remainingScanCount > 0,
+    usedScanCount: Math.max(0, FREE_SCANS_PER_MONTH - remainingScanCount),
+    angleLimit: getAngleLimit(tier),
+  };
+}

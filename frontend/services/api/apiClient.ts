@@ -1,0 +1,48 @@
+import { INSTALLATION_ID_HEADER, REQUEST_TIMEOUT_MS } from '@lapidex/domain';
+import axios, { type AxiosError, type AxiosInstance } from 'axios';
+import { ApiError } from './apiError';
+
+export type ApiClient = AxiosInstance;
+
+interface ApiClientOptions {
+  backendUrl: string;
+  installationId: string;
+  getToken: () => string | null;
+  /** Called when the backend refuses the token that `getToken` currently returns. */
+  onSessionExpired: () => void;
+  onUnreachable: () => void;
+}
+
+export function createRequestHeaders(installationId: string, token: string | null): Record<string, string> {
+  return { [INSTALLATION_ID_HEADER]: installationId, ...(token && { Authorization: `Bearer ${token}` }) };
+}
+
+export function createApiClient({
+  backendUrl,
+  installationId,
+  getToken,
+  onSessionExpired,
+  onUnreachable,
+}: ApiClientOptions): ApiClient {
+  const client = axios.create({
+    baseURL: backendUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  client.interceptors.request.use((config) => {
+    // A header that the request sets itself is kept.
+    config.headers.set(createRequestHeaders(installationId, getToken()), false);
+    return config;
+  });
+
+  client.interceptors.response.use(undefined, (axiosError: AxiosError) => {
+    const error = new ApiError(axiosError);
+    const usedCurrentToken = axiosError.config?.headers.Authorization === `Bearer ${getToken()}`;
+    if (error.details?.code === 'invalid_session' && usedCurrentToken) onSessionExpired();
+    if (error.kind === 'unreachable') onUnreachable();
+    throw error;
+  });
+
+  return client;
+}

@@ -1,0 +1,36 @@
+import { PHOTO_JPEG_QUALITY_PERCENT, PHOTO_LONG_EDGE_PIXELS } from '@lapidex/domain';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import type { PhotoService } from '../services';
+
+export const devicePhotoService: PhotoService = {
+  async pickPhotos(maximumCount) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: maximumCount > 1,
+      selectionLimit: maximumCount,
+    });
+    // Android's fallback picker ignores selectionLimit.
+    return (assets ?? []).slice(0, maximumCount).map((asset) => asset.uri);
+  },
+
+  async compressPhoto(uri) {
+    // The decoder applies the EXIF orientation, so width and height are those of the upright image.
+    const context = ImageManipulator.manipulate(uri);
+    const originalImage = await context.renderAsync();
+    const { width, height } = originalImage;
+    if (Math.max(width, height) > PHOTO_LONG_EDGE_PIXELS) {
+      context.resize(
+        width >= height ? { width: PHOTO_LONG_EDGE_PIXELS } : { height: PHOTO_LONG_EDGE_PIXELS },
+      );
+    }
+    const resizedImage = await context.renderAsync();
+    // The file is encoded from pixels, so it has none of the original's metadata, such as its location.
+    const result = await resizedImage.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: PHOTO_JPEG_QUALITY_PERCENT / 100,
+    });
+    for (const nativeObject of [originalImage, resizedImage, context]) nativeObject.release();
+    return result.uri;
+  },
+};

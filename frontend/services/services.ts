@@ -1,0 +1,64 @@
+import type { SqlDatabase } from './database/sqlDatabase';
+
+export type Unsubscribe = () => void;
+
+export interface DownloadOptions {
+  headers?: Record<string, string>;
+  signal?: AbortSignal;
+  onProgress?: (bytesWritten: number) => void;
+}
+
+/**
+ * The app's private files. Every `path` is relative to the app's directory, which iOS moves between launches,
+ * so store paths and never URIs. Writing creates the parent directories and replaces an existing file.
+ */
+export interface FileStore {
+  getUri(path: string): string;
+  hasFile(path: string): boolean;
+  readText(path: string): Promise<string>;
+  readBytes(path: string): Promise<Uint8Array>;
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  importFile(sourceUri: string, path: string): Promise<void>;
+  /** Rejects on a status other than 2xx. A failed download leaves no file at `path`. */
+  downloadFile(url: string, path: string, options: DownloadOptions): Promise<void>;
+  /** Deleting a file or a directory that does not exist succeeds. */
+  deleteFile(path: string): Promise<void>;
+  deleteDirectory(path: string): Promise<void>;
+  /** Returns the value to append to a `FormData` for the JPEG file at `path`. */
+  createUploadPart(path: string): Blob;
+}
+
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** `isOnline` means that the backend is reachable. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+  /** Checks reachability now, instead of at the next poll. */
+  refreshReachability(): void;
+}
+
+export interface PhotoService {
+  /** Resolves to the URIs of the photos picked from the library, or to an empty list on cancel. */
+  pickPhotos(maximumCount: number): Promise<string[]>;
+  /** Resolves to the URI of a temporary, upright JPEG copy that is ready to upload. */
+  compressPhoto(uri: string): Promise<string>;
+}
+
+/** Everything that the app needs from its device. An entry point creates it and passes it to `Root`. */
+export interface Services {
+  backendUrl: string;
+  openDatabase(name: string): Promise<SqlDatabase>;
+  deleteDatabase(name: string): Promise<void>;
+  files: FileStore;
+  secureStore: SecureStore;
+  network: NetworkMonitor;
+  photos: PhotoService;
+  subscribeToForeground(listener: () => void): Unsubscribe;
+  openSystemSettings(): Promise<void>;
+  createUuid(): string;
+  getCurrentTime(): Date;
+}

@@ -1,0 +1,57 @@
+import type { Unsubscribe } from '@/services/services';
+import type { Application } from './application';
+import { selectUserId } from './sessionStore';
+
+/**
+ * Runs everything that waits for the backend: at launch, on reconnect, on return to the foreground and after
+ * sign-in. A step that fails keeps its local state and runs again next time.
+ */
+export async function synchronizeWithBackend({ stores, scanQueue }: Application): Promise<void> {
+  await Promise.allSettled([
+    stores.entitlement.getState().refreshEntitlement(),
+    stores.catalog.getState().checkForUpdate(),
+    scanQueue.processPendingScans(),
+  ]);
+}
+
+/** Loads what the first screen does not wait for, and then synchronizes. */
+export async function loadApplicationData(application: Application): Promise<void> {
+  const { history, catalog, toast } = application.stores;
+  await Promise.all([
+    history.getState().loadScans().catch(toast.getState().showError),
+    catalog.getState().loadInstalledCatalog(),
+  ]);
+  await synchronizeWithBackend(application);
+}
+
+async function switchUser(application: Application): Promise<void> {
+  await application.stores.entitlement.getState().loadCachedEntitlement();
+  await synchronizeWithBackend(application);
+}
+
+/** Subscribes each store to the changes of the others, and to the device's events. */
+export function connectStores(application: Application): Unsubscribe {
+  const { services, stores, scanQueue } = application;
+  const { showError } = stores.toast.getState();
+  const unsubscribeFunctions = [
+    services.network.subscribe((isOnline) => stores.network.setState({ isOnline })),
+    services.subscribeToForeground(() => {
+      services.network.refreshReachability();
+      void synchronizeWithBackend(application);
+    }),
+    stores.network.subscribe((state, previous) => {
+      if (state.isOnline && !previous.isOnline) void synchronizeWithBackend(application);
+    }),
+    stores.session.subscribe((state, previous) => {
+      if (selectUserId(state) !== selectUserId(previous)) switchUser(application).catch(showError);
+      else if (state.token && !previous.token) void synchronizeWithBackend(application);
+    }),
+    stores.catalog.subscribe((state, previous) => {
+      if (state.catalog && !previous.catalog) void scanQueue.processPendingScans();
+    }),
+    stores.entitlement.subscribe((state, previous) => {
+      if (state.tier === 'premium' && previous.tier === 'free') void scanQueue.retryPremiumScans();
+    }),
+  ];
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}

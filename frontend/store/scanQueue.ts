@@ -1,0 +1,82 @@
+import { createPendingScan } from '@/services/scan/createPendingScan';
+import { rankScan } from '@/services/scan/rankScan';
+import { requiresPremium, type Scan } from '@/services/scan/scan';
+import { getScanFailure, postScan } from '@/services/scan/scanApi';
+import type { Catalog } from '@/services/catalog/catalog';
+import { selectScan, selectUserScans } from './historyStore';
+import { selectUserId } from './sessionStore';
+import type { StoreContext } from './storeContext';
+import type { Stores } from './stores';
+
+export interface ScanQueue {
+  /** Saves a pending scan, starts its analysis and resolves to its id without waiting for the result. */
+  enqueueScan: (photoUris: readonly string[]) => Promise<string>;
+  /** Analyzes the current user's pending scans, when the backend is reachable and the catalog is installed. */
+  processPendingScans: () => Promise<void>;
+  retryScan: (scanId: string) => Promise<void>;
+  /** Retries the scans that the backend refused with a 402. */
+  retryPremiumScans: () => Promise<void>;
+}
+
+export function createScanQueue({ services, api }: StoreContext, stores: Stores): ScanQueue {
+  const { addScan, updateScan } = stores.history.getState();
+  const { showError } = stores.toast.getState();
+
+  function getUserScans(): Scan[] {
+    return selectUserScans(stores.history.getState(), selectUserId(stores.session.getState()));
+  }
+
+  function getPendingScans(): Scan[] {
+    return getUserScans().filter(({ status }) => status === 'pending');
+  }
+
+  async function analyzeScan(scan: Scan, catalog: Catalog): Promise<void> {
+    const { token } = stores.session.getState();
+    try {
+      await updateScan(scan.id, { status: 'analyzing' });
+      const { observed, quotaUsage } = await postScan(api, services.files, scan);
+      await Promise.all([
+        updateScan(scan.id, { ...rankScan(catalog, observed, []), analyzed: observed }),
+        stores.entitlement.getState().recordQuotaUsage(quotaUsage),
+      ]);
+    } catch (error) {
+      const failure = getScanFailure(error);
+      await updateScan(scan.id, { status: failure ? 'failed' : 'pending', failure }).catch(showError);
+      // A request that an expired token failed runs again without the token.
+      if (token !== stores.session.getState().token) await processPendingScans();
+    }
+  }
+
+  async function processPendingScans(): Promise<void> {
+    if (getPendingScans().length === 0 || !stores.network.getState().isOnline) return;
+    const { catalog, downloadCatalog } = stores.catalog.getState();
+    // `connectStores` calls this function again when the catalog is installed.
+    if (!catalog) return downloadCatalog();
+    await Promise.all(getPendingScans().map((scan) => analyzeScan(scan, catalog)));
+  }
+
+  async function retryScan(scanId: string): Promise<void> {
+    await updateScan(scanId, { status: 'pending', failure: null }).catch(showError);
+    await processPendingScans();
+  }
+
+  return {
+    processPendingScans,
+    retryScan,
+
+    async enqueueScan(photoUris) {
+      const scan = await createPendingScan(services, selectUserId(stores.session.getState()), photoUris);
+      await addScan(scan);
+      void processPendingScans();
+      return scan.id;
+    },
+
+    async retryPremiumScans() {
+      await Promise.all(
+        getUserScans()
+          .filter(requiresPremium)
+          .map(({ id }) => retryScan(id)),
+      );
+    },
+  };
+}
