@@ -1,0 +1,1 @@
+export { DescribeScreen as default } from '@/components/traits/DescribeScreen';

@@ -1,0 +1,1 @@
+export { MoreMatchesScreen as default } from '@/components/scan/MoreMatchesScreen';

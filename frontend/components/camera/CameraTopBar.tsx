@@ -1,0 +1,47 @@
+import { MAX_ANGLES } from '@lapidex/domain';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
+import type { CameraControls } from './useCameraControls';
+
+interface CameraTopBarProps {
+  photoCount: number;
+  controls: CameraControls;
+}
+
+export function CameraTopBar({ photoCount, controls }: CameraTopBarProps): ReactElement {
+  const { isTorchOn, toggleTorch, status } = controls;
+  const counter = `${photoCount} of ${MAX_ANGLES}`;
+  return (
+    <View
+      className="flex-row items-center justify-between px-gutter py-2"
+      style={{ marginTop: useSafeAreaInsets().top }}
+    >
+      <IconButton icon={X} variant="overlay" accessibilityLabel="Close camera" onPress={navigateBack} />
+      <View className="rounded-full bg-overlay px-3.5 py-2">
+        <AppText
+          aria-label={`${counter} angles taken`}
+          aria-live="polite"
+          variant="smallStrong"
+          tone="inverse"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {counter}
+        </AppText>
+      </View>
+      <IconButton
+        icon={Flashlight}
+        variant={isTorchOn ? 'accent' : 'overlay'}
+        accessibilityLabel={isTorchOn ? 'Turn flashlight off' : 'Turn flashlight on'}
+        disabled={status !== 'ready'}
+        onPress={toggleTorch}
+      />
+    </View>
+  );
+}

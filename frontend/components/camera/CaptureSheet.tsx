@@ -1,0 +1,87 @@
+import { MAX_ANGLES } from '@lapidex/domain';
+import ImageUp from 'lucide-react-native/icons/image-up';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { colors, COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
+import { useApplication } from '@/hooks/useApplication';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { AngleStrip } from './AngleStrip';
+import type { CameraControls } from './useCameraControls';
+import type { ScanDraft } from './useScanDraft';
+
+function getInstruction({ photoUris, angleLimit }: ScanDraft, hasCamera: boolean): string {
+  if (photoUris.length === 0)
+    return hasCamera ? 'Fill the frame with one stone' : 'Choose a photo of one stone';
+  return photoUris.length < angleLimit ? 'Turn the stone and take another side' : 'Ready to identify';
+}
+
+interface CaptureSheetProps {
+  draft: ScanDraft;
+  controls: CameraControls;
+  hasCamera: boolean;
+}
+
+export function CaptureSheet({ draft, controls, hasCamera }: CaptureSheetProps): ReactElement {
+  const { services } = useApplication();
+  const isFull = draft.photoUris.length >= MAX_ANGLES;
+  const canCapture = controls.status === 'ready' && !isFull;
+
+  function capturePhoto(): void {
+    void draft.addPhotos(controls.capturePhoto);
+  }
+
+  function importPhotos(): void {
+    void draft.addPhotos(services.photos.pickPhotos);
+  }
+
+  return (
+    <View
+      className="gap-3.5 rounded-t-sheet bg-surface px-4 pt-4"
+      style={{ paddingBottom: useBottomInset() }}
+    >
+      <AppText
+        aria-live="polite"
+        variant="strong"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        className="text-center"
+      >
+        {getInstruction(draft, hasCamera)}
+      </AppText>
+      <AngleStrip draft={draft} onAddAngle={canCapture ? capturePhoto : importPhotos} />
+      <View className="flex-row items-center gap-3">
+        <Pressable
+          role="button"
+          disabled={isFull}
+          onPress={importPhotos}
+          className={`min-h-touch flex-1 items-center gap-1 active:opacity-60 ${isFull ? 'opacity-40' : ''}`}
+        >
+          <ImageUp size={24} color={colors.primary.DEFAULT} />
+          <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+            Library
+          </AppText>
+        </Pressable>
+        <Pressable
+          role="button"
+          aria-label="Take photo"
+          disabled={!canCapture || draft.isBusy}
+          onPress={capturePhoto}
+          className={`h-[76px] w-[76px] rounded-full border-[5px] border-accent p-[5px] active:opacity-70 ${canCapture ? '' : 'opacity-40'}`}
+        >
+          <View className="flex-1 items-center justify-center rounded-full bg-primary">
+            {draft.isBusy && <ActivityIndicator color={colors.accent.DEFAULT} />}
+          </View>
+        </Pressable>
+        <View className="flex-1 items-center">
+          <Button
+            label="Continue"
+            size="small"
+            disabled={draft.photoUris.length === 0 || draft.isBusy}
+            onPress={draft.submitDraft}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/ui/Banner';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useCatalogDownloadPrompt } from './useCatalogDownloadPrompt';
+
+/** Offers the download or an update, and shows its progress or failure. Renders nothing when up to date. */
+export function CatalogDownloadBanner(): ReactElement | null {
+  const prompt = useCatalogDownloadPrompt();
+  if (!prompt) return null;
+  const { hasFailed, progressFraction, ...bannerProps } = prompt;
+  return (
+    <Banner
+      icon={hasFailed ? CloudAlert : CloudDownload}
+      tone={hasFailed ? 'danger' : 'accent'}
+      {...bannerProps}
+    >
+      {progressFraction !== undefined && (
+        <ProgressBar fraction={progressFraction} accessibilityLabel="Catalog download" />
+      )}
+    </Banner>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ButtonProps } from '@/components/ui/Button';
+import { useAppStore } from '@/hooks/useApplication';
+import { STORAGE_FULL_MESSAGE } from '@/services/errorMessages';
+import { type CatalogFailure, selectHasUpdate } from '@/store/catalogStore';
+import { formatCount, formatMegabytes } from '@/utils/format';
+
+const FAILURE_TEXTS: Record<CatalogFailure, { title: string; message: string }> = {
+  download: { title: "The download didn't finish", message: 'Check your connection and try again.' },
+  storageFull: { title: 'Not enough space', message: STORAGE_FULL_MESSAGE },
+  corrupt: {
+    title: 'The catalog is damaged',
+    message: 'Download it again. Your scans and your collection are safe.',
+  },
+};
+
+interface CatalogDownloadPrompt {
+  title: string;
+  message: string;
+  action?: ButtonProps;
+  /** Set while the download runs. */
+  progressFraction?: number;
+  hasFailed?: boolean;
+}
+
+/** Describes the catalog's download state. Returns null while it loads at launch and when it is up to date. */
+export function useCatalogDownloadPrompt(): CatalogDownloadPrompt | null {
+  const state = useAppStore('catalog', (catalogState) => catalogState);
+  const { status, failure, latestVersion, downloadPercentage, downloadCatalog: onPress } = state;
+  const size = latestVersion && formatMegabytes(latestVersion.bytes);
+
+  if (failure) return { ...FAILURE_TEXTS[failure], action: { label: 'Retry', onPress }, hasFailed: true };
+  if (status === 'downloading') {
+    const transferMessage = size ? `${downloadPercentage}% of ${size}` : 'Connecting…';
+    return {
+      title: 'Downloading the catalog',
+      message: downloadPercentage < 100 ? transferMessage : 'Saving it to your phone…',
+      progressFraction: downloadPercentage / 100,
+    };
+  }
+  if (status === 'absent') {
+    const contents = latestVersion ? `${formatCount(latestVersion.stoneCount, 'stone')}, ${size}. ` : '';
+    return {
+      title: 'Get the field guide',
+      message: `${contents}Download it once and it works without a signal.`,
+      action: { label: 'Download catalog', onPress },
+    };
+  }
+  if (selectHasUpdate(state)) {
+    return {
+      title: 'Catalog update',
+      message: `A newer edition is ready, ${size}.`,
+      action: { label: 'Update', onPress },
+    };
+  }
+  return null;
+}

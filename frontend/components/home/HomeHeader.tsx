@@ -1,0 +1,44 @@
+import { FREE_SCANS_PER_MONTH } from '@lapidex/domain';
+import { router } from 'expo-router';
+import Gem from 'lucide-react-native/icons/gem';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { openPaywall } from '@/components/paywall/openPaywall';
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { colors } from '@/constants/theme';
+import { useScanQuota } from '@/hooks/useScanQuota';
+
+function openSettings(): void {
+  router.navigate('/settings');
+}
+
+function QuotaChip(): ReactElement {
+  const { isPremium, usedScanCount, hasRemainingScans } = useScanQuota();
+  if (isPremium) return <Chip label="Premium" isSelected onPress={openSettings} />;
+  const usage = `${usedScanCount} of ${FREE_SCANS_PER_MONTH}`;
+  return (
+    <Chip
+      label={`${usage} used`}
+      accessibilityLabel={`${usage} free scans used this month`}
+      onPress={() => openPaywall(hasRemainingScans ? 'upgrade' : 'quota')}
+    />
+  );
+}
+
+export function HomeHeader(): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2 px-gutter py-2">
+      <Gem size={24} color={colors.primary.DEFAULT} />
+      <AppText role="heading" variant="heading" tone="primary" allowFontScaling={false}>
+        Lapidex
+      </AppText>
+      <View className="flex-1 items-end">
+        <QuotaChip />
+      </View>
+      <IconButton icon={Settings} accessibilityLabel="Settings" onPress={openSettings} />
+    </View>
+  );
+}

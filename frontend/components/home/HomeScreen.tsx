@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { ReactElement } from 'react';
+import { useTabBarClearance } from '@/components/navigation/useTabBarClearance';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { useAppStore } from '@/hooks/useApplication';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useUserScans } from '@/hooks/useUserScans';
+import { CatalogStatusBanner } from './CatalogStatusBanner';
+import { HomeHeader } from './HomeHeader';
+import { HomeHero } from './HomeHero';
+import { HomeSearchButton } from './HomeSearchButton';
+import { PhotoTips } from './PhotoTips';
+import { RecentScans } from './RecentScans';
+
+export function HomeScreen(): ReactElement {
+  const scans = useUserScans();
+  const isHistoryLoaded = useAppStore('history', (state) => state.isLoaded);
+  return (
+    <Screen hasMotif>
+      <HomeHeader />
+      <ScreenScrollView bottomPadding={useTabBarClearance()} refreshControl={useRefreshControl()}>
+        <HomeSearchButton />
+        <HomeHero />
+        <Button
+          label="Scan a stone"
+          icon={ScanLine}
+          variant="accent"
+          size="large"
+          onPress={() => router.navigate('/camera')}
+        />
+        <Button
+          label="Identify without a photo"
+          icon={ListChecks}
+          variant="muted"
+          size="small"
+          className="-mt-1"
+          onPress={() => router.navigate('/describe')}
+        />
+        {scans.length > 0 && <RecentScans scans={scans} />}
+        {isHistoryLoaded && scans.length === 0 && <PhotoTips />}
+        <CatalogStatusBanner />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

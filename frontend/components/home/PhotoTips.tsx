@@ -1,0 +1,32 @@
+import Focus from 'lucide-react-native/icons/focus';
+import Square from 'lucide-react-native/icons/square';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { colors } from '@/constants/theme';
+
+const TIPS = [
+  { Icon: Sun, text: 'Use soft daylight' },
+  { Icon: Square, text: 'Lay it on a plain surface' },
+  { Icon: Focus, text: 'Fill the frame with it' },
+];
+
+/** Takes the place of the recent scans until the first scan. */
+export function PhotoTips(): ReactElement {
+  return (
+    <View className="mt-2 gap-2.5">
+      <AppText role="heading" variant="section">
+        For a good first scan
+      </AppText>
+      <View className="flex-row gap-2.5">
+        {TIPS.map(({ Icon, text }) => (
+          <View key={text} className="flex-1 gap-2.5 rounded-card bg-surface-specimen p-3">
+            <Icon size={22} color={colors.accent.text} />
+            <AppText variant="smallStrong">{text}</AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { openScan } from '@/components/scan/scanRoutes';
+import { ScanThumbnail } from '@/components/scan/ScanThumbnail';
+import { useScanTitle } from '@/components/scan/useScanTitle';
+import { AppText } from '@/components/ui/AppText';
+import { TextButton } from '@/components/ui/TextButton';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import type { Scan } from '@/services/scan/scan';
+import { formatRelativeDay } from '@/utils/format';
+
+const RECENT_SCAN_COUNT = 3;
+
+function RecentScanTile({ scan, now }: { scan: Scan; now: Date }): ReactElement {
+  return (
+    <Pressable role="button" onPress={() => openScan(scan.id)} className="w-1/3 px-[5px] active:opacity-70">
+      <ScanThumbnail scan={scan} className="aspect-square w-full rounded-card" />
+      <AppText variant="smallStrong" numberOfLines={1} className="mt-1.5">
+        {useScanTitle(scan)}
+      </AppText>
+      <AppText variant="caption" tone="secondary">
+        {formatRelativeDay(scan.createdAt, now)}
+      </AppText>
+    </Pressable>
+  );
+}
+
+export function RecentScans({ scans }: { scans: readonly Scan[] }): ReactElement {
+  const now = useCurrentTime();
+  return (
+    <View>
+      <View className="flex-row items-center justify-between">
+        <AppText role="heading" variant="section" className="flex-1">
+          Recent scans
+        </AppText>
+        <TextButton label="See all" size="small" onPress={() => router.navigate('/history')} />
+      </View>
+      <View className="-mx-[5px] flex-row">
+        {scans.slice(0, RECENT_SCAN_COUNT).map((scan) => (
+          <RecentScanTile key={scan.id} scan={scan} now={now} />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import type { AnswerValue, CatalogStone, Question } from '@lapidex/domain';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { hasSeriousHazard, HazardWarning } from '@/components/stone/HazardWarning';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
+import { TestDrawing } from './TestDrawing';
+import { TEST_INSTRUCTIONS } from './testInstructions';
+
+interface QuestionCardProps {
+  question: Question;
+  /** The listed candidates, best first. */
+  stones: readonly CatalogStone[];
+  onAnswer: (value: AnswerValue) => void;
+}
+
+export function QuestionCard({ question, stones, onAnswer }: QuestionCardProps): ReactElement {
+  const { method, caution } = TEST_INSTRUCTIONS[question.trait];
+  const isUnsafe = caution !== undefined && stones.some(hasSeriousHazard);
+  return (
+    <View className="gap-3">
+      {caution !== undefined && <HazardWarning stones={stones} />}
+      <TestDrawing question={question} stone={stones[0]} />
+      <View className="gap-1">
+        <AppText role="heading" aria-live="polite" variant={useIsCompactHeight() ? 'heading' : 'title'}>
+          {question.text}
+        </AppText>
+        <AppText tone="secondary">{method}</AppText>
+        {caution !== undefined && (
+          <AppText variant="smallStrong" tone={isUnsafe ? 'danger' : 'accent'}>
+            {isUnsafe ? "To stay safe, skip this test and tap I don't know." : caution}
+          </AppText>
+        )}
+      </View>
+      <View className="flex-row gap-3">
+        <Button
+          label="Yes"
+          icon={Check}
+          variant="outline"
+          className="flex-1"
+          onPress={() => onAnswer('yes')}
+        />
+        <Button label="No" icon={X} variant="outline" className="flex-1" onPress={() => onAnswer('no')} />
+      </View>
+      <Button
+        label="I don't know"
+        variant={isUnsafe ? 'primary' : 'muted'}
+        onPress={() => onAnswer('unknown')}
+      />
+    </View>
+  );
+}

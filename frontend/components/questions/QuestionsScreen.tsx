@@ -1,0 +1,50 @@
+import { MAX_QUESTION_COUNT } from '@lapidex/domain';
+import type { ReactElement } from 'react';
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { CompletedScanGate } from '@/components/scan/CompletedScanGate';
+import { type CompletedScanProps, useScanResult } from '@/components/scan/useScanResult';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { TextButton } from '@/components/ui/TextButton';
+import { LiveRanking } from './LiveRanking';
+import { QuestionCard } from './QuestionCard';
+import { QuestionsSummary } from './QuestionsSummary';
+
+function QuestionsContent({ scan, catalog }: CompletedScanProps): ReactElement {
+  const { matches, nextQuestion, setAnswers } = useScanResult({ scan, catalog });
+  const { answers } = scan;
+  const questionNumber = answers.length + 1;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={nextQuestion ? `Question ${questionNumber}` : 'Your answers'}
+        onBack={answers.length > 0 ? () => setAnswers(answers.slice(0, -1)) : undefined}
+        trailing={<TextButton label="Finish" onPress={navigateBack} />}
+      />
+      <ScreenScrollView>
+        <ProgressBar
+          tone="accent"
+          fraction={nextQuestion ? questionNumber / (MAX_QUESTION_COUNT + 1) : 1}
+          accessibilityLabel="Questions"
+        />
+        {nextQuestion ? (
+          <QuestionCard
+            question={nextQuestion}
+            stones={matches.map(({ stone }) => stone)}
+            onAnswer={(value) => setAnswers([...answers, { questionId: nextQuestion.id, value }])}
+          />
+        ) : (
+          <QuestionsSummary answers={answers} />
+        )}
+        <LiveRanking matches={matches} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+export function QuestionsScreen(): ReactElement {
+  return <CompletedScanGate Content={QuestionsContent} />;
+}

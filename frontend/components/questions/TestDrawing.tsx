@@ -1,0 +1,132 @@
+import type { CatalogStone, Question, QuestionTrait } from '@lapidex/domain';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
+import { COLOR_SWATCHES } from '@/constants/colorSwatches';
+import { colors } from '@/constants/theme';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
+import { useThumbnailUri } from '@/hooks/useThumbnailUri';
+
+/** All coordinates are in a view box of this size. */
+const WIDTH = 300;
+const HEIGHT = 160;
+const STONE_SIZE = 96;
+
+const GLASS_COLOR = COLOR_SWATCHES.colorless;
+const PLATE_PATH = 'M82 92H262L218 142H38Z';
+const ARROW = <Path d="M218 62l38-8m-12-7 12 7-8 11" stroke={colors.accent.text} />;
+
+interface Scene {
+  stoneLeft: number;
+  stoneTop: number;
+  renderEquipment: (question: Question) => ReactElement;
+}
+
+const SCENES: Record<QuestionTrait, Scene> = {
+  'hardnessAbove5.5': {
+    stoneLeft: 118,
+    stoneTop: 24,
+    renderEquipment: () => (
+      <>
+        <Path d={PLATE_PATH} fill={GLASS_COLOR} />
+        <Path d="M232 102l-14 16m4-16-7 8" stroke={colors.surface.DEFAULT} />
+        <Path d="M78 128l74-19" strokeDasharray="2 6" />
+        {ARROW}
+      </>
+    ),
+  },
+  streakColor: {
+    stoneLeft: 118,
+    stoneTop: 24,
+    renderEquipment: ({ streakColor = 'white' }) => (
+      <>
+        <Path d={PLATE_PATH} fill={streakColor === 'white' ? colors.border.strong : colors.surface.DEFAULT} />
+        <Path d="M78 128q36-4 78-21" stroke={COLOR_SWATCHES[streakColor]} strokeWidth={10} />
+        {ARROW}
+      </>
+    ),
+  },
+  fizzesVinegar: {
+    stoneLeft: 88,
+    stoneTop: 56,
+    renderEquipment: () => (
+      <>
+        <Ellipse cx={136} cy={134} rx={78} ry={15} fill={colors.surface.DEFAULT} />
+        <Path d="M172 44l10-9 40-15 5 12-41 14z" fill={GLASS_COLOR} />
+        <Path d="M220 17l20-7a9 9 0 0 1 7 18l-20 7z" fill={colors.primary.DEFAULT} />
+        <Path d="M167 50q-9 13 0 14 9-1 0-14z" fill={colors.accent.DEFAULT} stroke={colors.accent.text} />
+        <G fill={colors.surface.DEFAULT} strokeWidth={1.5}>
+          <Circle cx={122} cy={48} r={6} />
+          <Circle cx={138} cy={34} r={4} />
+          <Circle cx={114} cy={26} r={3} />
+          <Circle cx={100} cy={56} r={3.5} />
+        </G>
+      </>
+    ),
+  },
+  magnetic: {
+    stoneLeft: 168,
+    stoneTop: 34,
+    renderEquipment: () => (
+      <>
+        <Path d="M102 38H80a42 42 0 0 0 0 84h22V98H80a18 18 0 0 1 0-36h22z" fill={COLOR_SWATCHES.red} />
+        <Path d="M102 38h20v24h-20zm0 60h20v24h-20z" fill={COLOR_SWATCHES.silver} />
+        <Path d="M136 62q7 18 0 36m14-44q11 26 0 52" stroke={colors.accent.text} />
+      </>
+    ),
+  },
+  heavy: {
+    stoneLeft: 32,
+    stoneTop: 42,
+    renderEquipment: () => (
+      <>
+        <Path d="M150 112l20 34h-40z" fill={colors.accent.DEFAULT} />
+        <Path
+          d="M180 76c-3-22 16-42 42-43 22 0 38 12 38 28 0 20-20 31-44 34-20 2-34-4-36-19z"
+          fill={COLOR_SWATCHES.silver}
+        />
+        <Path d="M34 134 266 90" strokeWidth={5} />
+      </>
+    ),
+  },
+};
+
+interface TestDrawingProps {
+  question: Question;
+  stone: CatalogStone | undefined;
+}
+
+/** Draws the home test of `question`, with the illustration of `stone` as the specimen. */
+export function TestDrawing({ question, stone }: TestDrawingProps): ReactElement {
+  const scale = useIsCompactHeight() ? 0.65 : 1;
+  const { stoneLeft, stoneTop, renderEquipment } = SCENES[question.trait];
+  return (
+    <View aria-hidden className="items-center overflow-hidden rounded-hero bg-surface-specimen">
+      <View>
+        <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+          <G
+            fill="none"
+            stroke={colors.primary.DEFAULT}
+            strokeWidth={2}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          >
+            {renderEquipment(question)}
+          </G>
+        </Svg>
+        <Image
+          source={{ uri: useThumbnailUri(stone) }}
+          contentFit="contain"
+          style={{
+            position: 'absolute',
+            left: stoneLeft * scale,
+            top: stoneTop * scale,
+            width: STONE_SIZE * scale,
+            height: STONE_SIZE * scale,
+          }}
+        />
+      </View>
+    </View>
+  );
+}

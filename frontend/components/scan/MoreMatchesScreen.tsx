@@ -1,0 +1,69 @@
+import { CANDIDATE_COUNT, rankCandidates } from '@lapidex/domain';
+import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TextButton } from '@/components/ui/TextButton';
+import { getStoneMatches } from '@/services/scan/rankScan';
+import { CompletedScanGate } from './CompletedScanGate';
+import { MatchCard } from './MatchCard';
+import { type CompletedScanProps, resolveMatches, useScanResult } from './useScanResult';
+
+const FURTHER_MATCH_COUNT = 20;
+
+function MoreMatchesContent({ scan, catalog }: CompletedScanProps): ReactElement {
+  const { chooseStone, markUnidentified } = useScanResult({ scan, catalog });
+  const [isSearching, setIsSearching] = useState(false);
+  const furtherMatches = useMemo(() => {
+    const candidates = rankCandidates(
+      getStoneMatches(catalog, scan.observed),
+      scan.answers,
+      CANDIDATE_COUNT + FURTHER_MATCH_COUNT,
+    );
+    return resolveMatches(catalog, candidates.slice(CANDIDATE_COUNT));
+  }, [catalog, scan.observed, scan.answers]);
+
+  function saveChoice(stoneId: string): void {
+    setIsSearching(false);
+    chooseStone(stoneId);
+    navigateBack();
+  }
+
+  function saveAsUnknown(): void {
+    markUnidentified();
+    navigateBack();
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="More matches" />
+      <FlashList
+        data={furtherMatches}
+        keyExtractor={(match) => match.stoneId}
+        renderItem={({ item: match }) => (
+          <View className="px-gutter pb-3">
+            <MatchCard
+              match={match}
+              isChosen={match.stoneId === scan.chosenStoneId}
+              onChoose={() => saveChoice(match.stoneId)}
+            />
+          </View>
+        )}
+      />
+      <ScreenFooter>
+        <Button label="Search the catalog" icon={Search} onPress={() => setIsSearching(true)} />
+        <TextButton label="Save as unknown" size="small" className="-my-1" onPress={saveAsUnknown} />
+      </ScreenFooter>
+      {isSearching && null}
+    </Screen>
+  );
+}
+
+export function MoreMatchesScreen(): ReactElement {
+  return <CompletedScanGate Content={MoreMatchesContent} />;
+}

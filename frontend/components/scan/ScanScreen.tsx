@@ -1,0 +1,77 @@
+import { FREE_SCANS_PER_MONTH, getCertainty, LOW_CONFIDENCE_THRESHOLD } from '@lapidex/domain';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import SunDim from 'lucide-react-native/icons/sun-dim';
+import type { ReactElement } from 'react';
+import { HazardWarning } from '@/components/stone/HazardWarning';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { useScanQuota } from '@/hooks/useScanQuota';
+import { ChoiceBanner } from './ChoiceBanner';
+import { CompletedScanGate } from './CompletedScanGate';
+import { MatchList } from './MatchList';
+import { ObservedPanel } from './ObservedPanel';
+import { QuestionsBanner } from './QuestionsBanner';
+import { openScan } from './scanRoutes';
+import { type CompletedScanProps, useScanResult } from './useScanResult';
+
+function startNewScan(): void {
+  router.replace('/camera');
+}
+
+function ScanResultContent({ scan, catalog }: CompletedScanProps): ReactElement {
+  const result = useScanResult({ scan, catalog });
+  const { isPremium, usedScanCount } = useScanQuota();
+  const certainty = getCertainty(scan.candidates, scan.observed);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Scan result"
+        trailing={<IconButton icon={RotateCcw} accessibilityLabel="Scan again" onPress={startNewScan} />}
+      />
+      <ScreenScrollView bottomPadding={16}>
+        <ObservedPanel scan={scan} onChange={result.setObserved} />
+        {scan.observed.confidence < LOW_CONFIDENCE_THRESHOLD && (
+          <Banner
+            icon={SunDim}
+            tone="danger"
+            message="Could not read this stone well; try more light or macro"
+            action={{ label: 'Retake', onPress: startNewScan }}
+          />
+        )}
+        <ChoiceBanner scan={scan} onUndo={() => result.chooseStone(null)} />
+        <HazardWarning stones={result.matches.map(({ stone }) => stone)} />
+        <QuestionsBanner scan={scan} result={result} certainty={certainty} />
+        <MatchList result={result} chosenStoneId={scan.chosenStoneId} certainty={certainty} />
+        <Button label="None of these" variant="muted" onPress={() => openScan(scan.id, 'more')} />
+        <AppText variant="small" tone="secondary">
+          Looks alone give a lead, not a verdict. Take valuable stones to a certified gemologist.
+        </AppText>
+        {!isPremium && (
+          <AppText variant="small" tone="secondary">
+            Free scans this month: {usedScanCount} of {FREE_SCANS_PER_MONTH} used.
+          </AppText>
+        )}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label="Add to collection"
+          icon={Plus}
+          onPress={() => router.push({ pathname: '/item/new', params: { scanId: scan.id } })}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+export function ScanScreen(): ReactElement {
+  return <CompletedScanGate Content={ScanResultContent} />;
+}

@@ -1,0 +1,36 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { ApplicationContext } from '@/hooks/useApplication';
+import { useApplicationStartup } from '@/hooks/useApplicationStartup';
+import type { Services } from '@/services/services';
+import { FatalErrorScreen } from './FatalErrorScreen';
+
+interface ApplicationProviderProps {
+  services: Services;
+  children: ReactNode;
+}
+
+/** Keeps the splash screen up until the fonts and the application are ready, then provides the application. */
+export function ApplicationProvider({ services, children }: ApplicationProviderProps): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts({
+    Inter_400Regular,
+    Inter_500Medium,
+    Inter_600SemiBold,
+    Inter_700Bold,
+  });
+  const { application, error, retryStartup } = useApplicationStartup(services);
+  const isSettled = Boolean((areFontsLoaded || fontError) && (application || error));
+
+  useEffect(() => {
+    if (isSettled) hideSplashScreen();
+  }, [isSettled]);
+
+  if (!isSettled) return null;
+  if (!application) return <FatalErrorScreen error={error} retry={retryStartup} />;
+  return <ApplicationContext value={application}>{children}</ApplicationContext>;
+}

@@ -1,0 +1,34 @@
+import type { CatalogStone } from '@lapidex/domain';
+import { Image } from 'expo-image';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { colors, radii } from '@/constants/theme';
+import { useApplication } from '@/hooks/useApplication';
+import { getCatalogImageUrl } from '@/services/catalog/catalog';
+
+interface StonePhotoProps {
+  stone: CatalogStone;
+  height: number;
+}
+
+/** The deployment's photograph of `stone`, with its credit. Renders nothing without one, or when it cannot load. */
+export function StonePhoto({ stone: { name, photo }, height }: StonePhotoProps): ReactElement | null {
+  const { services } = useApplication();
+  const [failedImageKey, setFailedImageKey] = useState<string | null>(null);
+  if (!photo || photo.imageKey === failedImageKey) return null;
+  return (
+    <View className="gap-1">
+      <Image
+        accessibilityLabel={`Photo of ${name}`}
+        source={{ uri: getCatalogImageUrl(services.backendUrl, photo.imageKey) }}
+        onError={() => setFailedImageKey(photo.imageKey)}
+        cachePolicy="memory-disk"
+        style={{ height, borderRadius: radii.tile, backgroundColor: colors.surface.specimen }}
+      />
+      <AppText variant="caption" tone="secondary">
+        Photo: {photo.author} · {photo.license}
+      </AppText>
+    </View>
+  );
+}

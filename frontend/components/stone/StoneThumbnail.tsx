@@ -1,0 +1,39 @@
+import type { CatalogStone } from '@lapidex/domain';
+import { Image } from 'expo-image';
+import Gem from 'lucide-react-native/icons/gem';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { colors } from '@/constants/theme';
+import { useThumbnailUri } from '@/hooks/useThumbnailUri';
+
+interface StoneThumbnailProps {
+  /** Undefined shows a generic icon. */
+  stone: CatalogStone | undefined;
+  /** The tile's size and radius. */
+  className?: string;
+}
+
+export function StoneThumbnail({
+  stone,
+  className = 'h-[60px] w-[60px] rounded-tile',
+}: StoneThumbnailProps): ReactElement {
+  const uri = useThumbnailUri(stone);
+  return (
+    <View
+      aria-hidden
+      className={`items-center justify-center overflow-hidden bg-surface-specimen ${className}`}
+    >
+      {uri ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          cachePolicy="memory"
+          contentFit="contain"
+          style={{ position: 'absolute', inset: '4%' }}
+        />
+      ) : (
+        <Gem size={26} color={colors.accent.text} strokeWidth={1.5} />
+      )}
+    </View>
+  );
+}

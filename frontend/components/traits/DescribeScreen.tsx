@@ -1,0 +1,84 @@
+import { TRAITS, type TraitSelection } from '@lapidex/domain';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { CatalogGate } from '@/components/catalogDownload/CatalogGate';
+import { getScanHref } from '@/components/scan/scanRoutes';
+import { useRouteScan } from '@/components/scan/useRouteScan';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { useApplication, useAppStore } from '@/hooks/useApplication';
+import type { Catalog } from '@/services/catalog/catalog';
+import { describeStone } from '@/store/describeStone';
+import { formatTraitValue, TRAIT_PROMPTS } from './traitOptions';
+import { TraitPicker } from './TraitPicker';
+
+/** Identification without a photo: one step per trait. The `scanId` parameter names a scan whose photos to keep. */
+export function DescribeScreen(): ReactElement {
+  const application = useApplication();
+  const showError = useAppStore('toast', (state) => state.showError);
+  const sourceScan = useRouteScan();
+  const [stepIndex, setStepIndex] = useState(0);
+  const [selection, setSelection] = useState<TraitSelection>({});
+  const [isSaving, setIsSaving] = useState(false);
+
+  const trait = TRAITS[stepIndex];
+  const hasValue = formatTraitValue(selection, trait) !== null;
+  const stepTitle = `Step ${stepIndex + 1} of ${TRAITS.length}`;
+
+  async function showMatches(catalog: Catalog): Promise<void> {
+    setIsSaving(true);
+    try {
+      router.replace(
+        getScanHref(await describeStone(application, catalog, selection, sourceScan?.photoPaths ?? [])),
+      );
+    } catch (error) {
+      showError(error);
+      setIsSaving(false);
+    }
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Describe your stone"
+        onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
+      />
+      <CatalogGate>
+        {(catalog) => (
+          <>
+            <ScreenScrollView key={trait} bottomPadding={16}>
+              <ProgressBar
+                tone="accent"
+                fraction={(stepIndex + 1) / TRAITS.length}
+                accessibilityLabel={stepTitle}
+              />
+              <AppText variant="label" tone="accent" className="mt-1">
+                {stepTitle}
+              </AppText>
+              <AppText role="heading" variant="title" className="-my-2">
+                {TRAIT_PROMPTS[trait]}
+              </AppText>
+              <TraitPicker trait={trait} selection={selection} onChange={setSelection} />
+            </ScreenScrollView>
+            <ScreenFooter>
+              {stepIndex === TRAITS.length - 1 ? (
+                <Button label="Show matches" isLoading={isSaving} onPress={() => showMatches(catalog)} />
+              ) : (
+                <Button
+                  label={hasValue ? 'Next' : 'Not sure, skip'}
+                  variant={hasValue ? 'primary' : 'muted'}
+                  onPress={() => setStepIndex(stepIndex + 1)}
+                />
+              )}
+            </ScreenFooter>
+          </>
+        )}
+      </CatalogGate>
+    </Screen>
+  );
+}
