@@ -4,8 +4,8 @@ import { createAccount } from '@lapidex/backend/services/account.service';
 import { redeemReceipt } from '@lapidex/backend/services/subscription.service';
 import type { User } from '@lapidex/domain';
 import { addYears } from 'date-fns/addYears';
-import { createStandInReceipt } from '../standInTokens.ts';
-import { TEST_LOGINS, type TestLogin } from '../testLogins.ts';
+import { createStandInReceipt } from './shared/standInTokens.ts';
+import { TEST_LOGINS, type TestLogin } from './shared/testLogins.ts';
 
 async function ensureAccountExists(dependencies: Dependencies, login: TestLogin): Promise<User> {
   const existingUser = await dependencies.database.models.users.findBySubject('password', login.email);

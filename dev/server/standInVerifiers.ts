@@ -6,7 +6,7 @@ import {
 } from '@lapidex/backend/verifiers/identityVerifier';
 import { assertReceipt, type ReceiptVerifier } from '@lapidex/backend/verifiers/receiptVerifier';
 import type { IdentityProviderConfig } from '@lapidex/domain';
-import { parseStandInIdentityToken, parseStandInReceipt } from '../standInTokens.ts';
+import { parseStandInIdentityToken, parseStandInReceipt } from './shared/standInTokens.ts';
 
 /** The app's stand-in opens no browser, so nothing requests this address. */
 const UNUSED_URL = 'https://stand-in.invalid';

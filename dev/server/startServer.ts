@@ -12,7 +12,7 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import onHeaders from 'on-headers';
 import type { CatalogStone } from '@lapidex/domain';
-import { DEFAULT_SWITCHES, type ServerSwitches } from '../serverSwitches.ts';
+import { DEFAULT_SWITCHES, type ServerSwitches } from './shared/serverSwitches.ts';
 import { createSampleCatalog, SAMPLE_STONES } from './samples.ts';
 import { createStandInAnalyzer } from './standInAnalyzer.ts';
 import { STAND_IN_VERIFIERS } from './standInVerifiers.ts';

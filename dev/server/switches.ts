@@ -1,7 +1,7 @@
 import { parseInput } from '@lapidex/backend/requests/input';
 import { ApiError } from '@lapidex/backend/utils/apiError';
 import { json, Router } from 'express';
-import { serverSwitchesSchema, SWITCHES_PATH, type ServerSwitches } from '../serverSwitches.ts';
+import { serverSwitchesSchema, SWITCHES_PATH, type ServerSwitches } from './shared/serverSwitches.ts';
 
 /** Serves `SWITCHES_PATH`, and applies the current values of `switches` to every other request. */
 export function createSwitchRouter(switches: ServerSwitches): Router {
