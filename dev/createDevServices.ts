@@ -1,0 +1,20 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+import type { Services } from '@/services/services';
+import { createBrowserServices } from './browser/createBrowserServices';
+
+/** The backend runs on the computer that serves this bundle. The launcher sets its port. */
+function getBackendUrl(): string {
+  const port = process.env.EXPO_PUBLIC_BACKEND_PORT;
+  if (Platform.OS !== 'web') return `http://${Constants.expoConfig?.hostUri?.split(':')[0]}:${port}`;
+  // Each end-to-end test has a backend of its own.
+  return localStorage.getItem('backendUrl') ?? `http://${location.hostname}:${port}`;
+}
+
+export async function createDevServices(): Promise<Services> {
+  return {
+    ...createDeviceServices(getBackendUrl()),
+    ...(Platform.OS === 'web' && (await createBrowserServices())),
+  };
+}

@@ -1,0 +1,103 @@
+import { createSolidImage } from '../../dev/server/samples.ts';
+import {
+  getButton,
+  getVisibleText,
+  launchApp,
+  launchWithCatalog,
+  pickLibraryPhoto,
+  selectTab,
+  submitScan,
+} from '../support/appActions.ts';
+import { captureScreenshot, scrollScreen } from '../support/captureScreenshot.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+test('first launch', async ({ page, backend }) => {
+  await launchApp(page);
+  await expect(page.getByText('2,500 stones')).toBeVisible();
+  await captureScreenshot(page, 'home-first-launch');
+  backend.setSwitches({ slow: true, refusing: true });
+  await getButton(page, /Download catalog/).click();
+  await captureScreenshot(page, 'home-downloading');
+  await expect(getButton(page, /Retry/)).toBeVisible();
+  await captureScreenshot(page, 'home-download-failed');
+  await selectTab(page, 'History');
+  await captureScreenshot(page, 'history-empty');
+});
+
+test('scan and questions', async ({ page, backend }) => {
+  await launchWithCatalog(page);
+  await getButton(page, 'Scan').click();
+  await expect(getButton(page, 'Take photo')).toBeEnabled();
+  await captureScreenshot(page, 'camera');
+  await page.getByRole('switch', { name: 'Macro' }).click();
+  await getButton(page, 'Take photo').click();
+  await captureScreenshot(page, 'camera-captured');
+  backend.setSwitches({ slow: true });
+  await getButton(page, 'Continue').click();
+  await captureScreenshot(page, 'scan-analyzing');
+  backend.setSwitches({ slow: false });
+  await expect(getVisibleText(page, 'Observed')).toBeVisible();
+  await captureScreenshot(page, 'scan-result');
+  await scrollScreen(page, 5000);
+  await captureScreenshot(page, 'scan-result-end');
+  await getButton(page, 'None of these').click();
+  await captureScreenshot(page, 'scan-more-matches');
+  await getButton(page, 'Save as unknown').click();
+  await getButton(page, /^Luster:/).click();
+  await captureScreenshot(page, 'scan-correct-trait');
+  await page.getByRole('radio', { name: /^Waxy/ }).click();
+  await captureScreenshot(page, 'scan-result-corrected');
+});
+
+test('identification without a photo', async ({ page }) => {
+  await launchWithCatalog(page);
+  await getButton(page, 'Identify without a photo').click();
+  await page.getByRole('checkbox', { name: 'Gray' }).click();
+  await captureScreenshot(page, 'describe-color');
+  await getButton(page, 'Next').click();
+  await getButton(page, 'Not sure, skip').click();
+  await captureScreenshot(page, 'describe-habit');
+  await getButton(page, 'Not sure, skip').click();
+  await getButton(page, 'Show matches').click();
+  await captureScreenshot(page, 'describe-result');
+  await getButton(page, 'Start the questions').click();
+  for (const questionNumber of [1, 2, 3, 4]) {
+    await captureScreenshot(page, `questions-${questionNumber}`);
+    await getButton(page, "I don't know").click();
+    await scrollScreen(page, -5000);
+  }
+  await captureScreenshot(page, 'questions-summary');
+});
+
+test('scans without a result', async ({ page, backend }) => {
+  await launchWithCatalog(page);
+  await submitScan(page, 'agate');
+  await page.getByRole('radio').first().click();
+  await getButton(page, 'Back').click();
+  backend.setSwitches({ refusing: true });
+  await submitScan(page, 'granite');
+  await captureScreenshot(page, 'scan-failed');
+  await getButton(page, 'Back').click();
+  backend.setSwitches({ refusing: false, offline: true });
+  await submitScan(page, 'malachite');
+  await captureScreenshot(page, 'scan-pending');
+  await getButton(page, 'Back').click();
+  await captureScreenshot(page, 'home-offline');
+  await selectTab(page, 'History');
+  await captureScreenshot(page, 'history');
+});
+
+test('unreadable photo', async ({ page, context }) => {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await launchWithCatalog(page);
+  await getButton(page, 'Scan').click();
+  await captureScreenshot(page, 'camera-denied');
+  await pickLibraryPhoto(
+    getButton(page, 'Library'),
+    await createSolidImage('#111', 800, 600).jpeg().toBuffer(),
+  );
+  await getButton(page, 'Continue').click();
+  await expect(getVisibleText(page, 'Observed')).toBeVisible();
+  await captureScreenshot(page, 'scan-low-confidence');
+});

@@ -1,0 +1,67 @@
+import { createPhotoAnalyzer, type PhotoAnalyzer } from '@lapidex/backend/analysis/photoAnalyzer';
+import type { CatalogBundle } from '@lapidex/backend/catalog/catalogBundle';
+import { loadCatalogBundle } from '@lapidex/backend/catalog/loadCatalogBundle';
+import { type BrowserContext, test as baseTest, expect, type Page } from '@playwright/test';
+import { seedTestLogins } from '../../dev/server/seedTestLogins.ts';
+import { startTestBackend, type TestBackend } from '../../dev/server/startTestBackend.ts';
+
+interface TestFixtures {
+  /** The real backend, with the real model and catalog, on a PostgreSQL database of this test's own. */
+  backend: TestBackend;
+  /** A second phone, with storage of its own, on the same backend. */
+  otherPage: Page;
+}
+
+interface WorkerFixtures {
+  backendAssets: { analyzer: PhotoAnalyzer; catalog: CatalogBundle };
+}
+
+const NOTCHED_PHONE_MINIMUM_HEIGHT = 800;
+
+/** Opens a page that uses `backend` and has a phone's safe-area insets, and fails the test on an uncaught error. */
+async function providePhonePage(
+  context: BrowserContext,
+  backend: TestBackend,
+  provide: (page: Page) => Promise<void>,
+): Promise<void> {
+  await context.addInitScript(`localStorage.setItem('backendUrl', ${JSON.stringify(backend.url)})`);
+  // Fast Refresh would reload the page during a test when PREVIEW_URL is a development server.
+  await context.routeWebSocket(/\/(hot|message)$/, () => {});
+  const page = await context.newPage();
+  const hasNotch = (page.viewportSize()?.height ?? 0) >= NOTCHED_PHONE_MINIMUM_HEIGHT;
+  const devToolsSession = await context.newCDPSession(page);
+  await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: hasNotch ? { top: 47, bottom: 34 } : { top: 20 },
+  });
+  const uncaughtErrors: Error[] = [];
+  page.on('pageerror', (error) => uncaughtErrors.push(error));
+
+  await provide(page);
+
+  await context.close();
+  expect(uncaughtErrors).toEqual([]);
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  backendAssets: [
+    async ({}, provide) => {
+      const analyzer = await createPhotoAnalyzer();
+      await provide({ analyzer, catalog: await loadCatalogBundle(analyzer) });
+    },
+    { scope: 'worker' },
+  ],
+
+  backend: async ({ backendAssets }, provide) => {
+    const backend = await startTestBackend(backendAssets);
+    await seedTestLogins(backend.dependencies);
+    await provide(backend);
+    await backend.close();
+  },
+
+  page: ({ context, backend }, provide) => providePhonePage(context, backend, provide),
+
+  otherPage: async ({ browser, backend }, provide) =>
+    providePhonePage(await browser.newContext(), backend, provide),
+});
+
+export { expect };
