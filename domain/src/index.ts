@@ -5,3 +5,4 @@ export * from './account/index.ts';
 export * from './collection/index.ts';
 export * from './entitlement/index.ts';
 export * from './ranking/index.ts';
+export * from './search/index.ts';

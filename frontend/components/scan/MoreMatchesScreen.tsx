@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { StonePickerSheet } from '@/components/catalog/StonePickerSheet';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -59,7 +60,13 @@ function MoreMatchesContent({ scan, catalog }: CompletedScanProps): ReactElement
         <Button label="Search the catalog" icon={Search} onPress={() => setIsSearching(true)} />
         <TextButton label="Save as unknown" size="small" className="-my-1" onPress={saveAsUnknown} />
       </ScreenFooter>
-      {isSearching && null}
+      {isSearching && (
+        <StonePickerSheet
+          title="Which stone is it?"
+          onSelect={(stone) => saveChoice(stone.id)}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
     </Screen>
   );
 }

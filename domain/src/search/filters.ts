@@ -1,0 +1,60 @@
+import { type CatalogStone, getHomeTestResult, MOHS_MAXIMUM, MOHS_MINIMUM } from '../catalog/catalogStone.ts';
+import { type HardnessRange, hasHardnessOverlap } from '../catalog/hardness.ts';
+import { HOME_TESTS, type HomeTest } from '../catalog/vocabulary.ts';
+import { type FIELD_VOCABULARIES, getFieldValues } from '../catalog/vocabularyFields.ts';
+
+/** The fields that are filtered by selecting values of their vocabulary. */
+export const FILTER_FIELDS = [
+  'colors',
+  'stoneType',
+  'rarity',
+  'luster',
+  'transparency',
+  'habit',
+  'cleavage',
+  'crystalSystem',
+  'chemicalClass',
+] as const;
+export type FilterField = (typeof FILTER_FIELDS)[number];
+
+type SelectedValues = { [Field in FilterField]: readonly (typeof FIELD_VOCABULARIES)[Field][number][] };
+
+/** An absent filter, like an empty list of values, accepts every stone. */
+export type StoneFilters = Partial<SelectedValues & Record<HomeTest, boolean> & { hardness: HardnessRange }>;
+
+type StonePredicate = (stone: CatalogStone) => boolean;
+
+export function getSelectedValues(filters: StoneFilters, field: FilterField): readonly string[] {
+  return filters[field] ?? [];
+}
+
+export function toggleFilterValue(filters: StoneFilters, field: FilterField, value: string): StoneFilters {
+  const selectedValues = getSelectedValues(filters, field);
+  const otherValues = selectedValues.filter((selectedValue) => selectedValue !== value);
+  return { ...filters, [field]: selectedValues.includes(value) ? otherValues : [...otherValues, value] };
+}
+
+/** A `range` that covers the whole scale removes the filter. */
+export function setHardnessFilter(filters: StoneFilters, range: HardnessRange): StoneFilters {
+  const isFullRange = range.mohsMin === MOHS_MINIMUM && range.mohsMax === MOHS_MAXIMUM;
+  return { ...filters, hardness: isFullRange ? undefined : range };
+}
+
+/** Returns one predicate for each active filter. A listed stone satisfies all of them. */
+export function createFilterPredicates(filters: StoneFilters): StonePredicate[] {
+  const predicates: StonePredicate[] = [];
+  for (const homeTest of HOME_TESTS) {
+    const expectedResult = filters[homeTest];
+    if (expectedResult === undefined) continue;
+    predicates.push((stone) => getHomeTestResult(stone, homeTest) === expectedResult);
+  }
+  const { hardness } = filters;
+  if (hardness) predicates.push((stone) => hasHardnessOverlap(stone, hardness));
+  for (const field of FILTER_FIELDS) {
+    const selectedValues = getSelectedValues(filters, field);
+    if (selectedValues.length === 0) continue;
+    const isSelected = (value: string): boolean => selectedValues.includes(value);
+    predicates.push((stone) => getFieldValues(stone, field).some(isSelected));
+  }
+  return predicates;
+}

@@ -1,0 +1,50 @@
+import type { CatalogStone } from '../catalog/catalogStone.ts';
+import { createFilterPredicates, type StoneFilters } from './filters.ts';
+import { type SearchEntry, type SearchIndex, splitIntoWords, type StoneOrder } from './searchIndex.ts';
+
+export interface SearchCriteria {
+  query?: string;
+  filters?: StoneFilters;
+  order?: StoneOrder;
+}
+
+export interface SearchResult {
+  stone: CatalogStone;
+  /** The alias that matches the query, when the name does not. */
+  matchedAlias?: string;
+}
+
+function matchEntries(entries: readonly SearchEntry[], queryWords: readonly string[]): SearchResult[] {
+  const queryKey = queryWords.join('');
+  const exactMatches: SearchResult[] = [];
+  const prefixMatches: SearchResult[] = [];
+  const substringMatches: SearchResult[] = [];
+  const containsEveryWord = (key: string): boolean => queryWords.every((word) => key.includes(word));
+  const startsWithQuery = (key: string): boolean => key.startsWith(queryKey);
+
+  for (const { stone, keys } of entries) {
+    const keyIndex = keys.findIndex(containsEveryWord);
+    if (keyIndex === -1) continue;
+    const result = { stone, matchedAlias: keyIndex === 0 ? undefined : stone.aliases[keyIndex - 1] };
+    if (keys.includes(queryKey)) exactMatches.push(result);
+    else if (keys.some(startsWithQuery)) prefixMatches.push(result);
+    else substringMatches.push(result);
+  }
+  return exactMatches.concat(prefixMatches, substringMatches);
+}
+
+/**
+ * Returns the stones that pass `filters` and have a name or an alias that contains every word of `query`.
+ * Exact matches come first, then prefix matches, then the rest, each in `order`.
+ */
+export function searchStones(
+  index: SearchIndex,
+  { query = '', filters = {}, order = 'familiarity' }: SearchCriteria,
+): readonly SearchResult[] {
+  let entries = index[order];
+  for (const predicate of createFilterPredicates(filters)) {
+    entries = entries.filter((entry) => predicate(entry.stone));
+  }
+  const queryWords = splitIntoWords(query);
+  return queryWords.length === 0 ? entries : matchEntries(entries, queryWords);
+}

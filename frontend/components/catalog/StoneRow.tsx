@@ -1,0 +1,49 @@
+import type { CatalogStone, SearchResult } from '@lapidex/domain';
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { StoneThumbnail } from '@/components/stone/StoneThumbnail';
+import { AppText } from '@/components/ui/AppText';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
+import { formatHardness } from '@/utils/format';
+
+interface StoneRowProps extends SearchResult {
+  onSelect: (stone: CatalogStone) => void;
+}
+
+export const StoneRow = memo(function StoneRow({
+  stone,
+  matchedAlias,
+  onSelect,
+}: StoneRowProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      testID={`stone-row-${stone.id}`}
+      onPress={() => onSelect(stone)}
+      className="px-gutter active:bg-surface-subtle"
+    >
+      <View className="flex-row items-center gap-3 border-b border-border-subtle py-2">
+        <StoneThumbnail stone={stone} />
+        <View className="flex-1">
+          <AppText variant="strong">{stone.name}</AppText>
+          <AppText variant="small" tone="secondary">
+            {stone.family}
+          </AppText>
+          {matchedAlias !== undefined && (
+            <AppText variant="small" tone="accent">
+              Also: {matchedAlias}
+            </AppText>
+          )}
+        </View>
+        <View className="items-end">
+          <AppText variant="strong" tone="primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+            {formatHardness(stone)}
+          </AppText>
+          <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+            Mohs
+          </AppText>
+        </View>
+      </View>
+    </Pressable>
+  );
+});

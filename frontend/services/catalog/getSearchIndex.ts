@@ -1,0 +1,11 @@
+import { createSearchIndex, type SearchIndex } from '@lapidex/domain';
+import type { Catalog } from './catalog';
+
+const searchIndexes = new WeakMap<Catalog, SearchIndex>();
+
+/** Builds the index of `catalog` on the first call, so that a launch does not pay for it. */
+export function getSearchIndex(catalog: Catalog): SearchIndex {
+  const searchIndex = searchIndexes.get(catalog) ?? createSearchIndex(catalog.stones);
+  searchIndexes.set(catalog, searchIndex);
+  return searchIndex;
+}
