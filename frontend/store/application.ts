@@ -2,6 +2,7 @@ import { createApiClient } from '@/services/api/apiClient';
 import { getInstallationId } from '@/services/api/installationId';
 import { openUserDatabase } from '@/services/database/userDatabase';
 import type { Services } from '@/services/services';
+import { type CollectionSync, createCollectionSync } from './collectionSync';
 import { createScanQueue, type ScanQueue } from './scanQueue';
 import { createSessionStore } from './sessionStore';
 import type { StoreContext } from './storeContext';
@@ -11,6 +12,7 @@ import { createStores, type Stores } from './stores';
 export interface Application extends StoreContext {
   stores: Stores;
   scanQueue: ScanQueue;
+  collectionSync: CollectionSync;
 }
 
 /** Reads only what the first screen needs. `loadApplicationData` loads the rest. */
@@ -24,11 +26,20 @@ export async function createApplication(services: Services): Promise<Application
     backendUrl: services.backendUrl,
     installationId,
     getToken: () => session.getState().token,
-    onSessionExpired: () => void session.getState().expireSession(),
+    onSessionExpired() {
+      const { showToast, showError } = stores.toast.getState();
+      showToast('Your sign-in expired. Open Settings to sign back in.');
+      session.getState().expireSession().catch(showError);
+    },
     onUnreachable: () => services.network.refreshReachability(),
   });
   const context = { services, database, api, installationId };
   const stores = createStores(context, session);
   await stores.entitlement.getState().loadCachedEntitlement();
-  return { ...context, stores, scanQueue: createScanQueue(context, stores) };
+  return {
+    ...context,
+    stores,
+    scanQueue: createScanQueue(context, stores),
+    collectionSync: createCollectionSync(context, stores),
+  };
 }

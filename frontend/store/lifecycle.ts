@@ -1,31 +1,43 @@
+import { revokeQueuedToken } from '@/services/account/tokenRevocation';
 import type { Unsubscribe } from '@/services/services';
 import type { Application } from './application';
+import { scheduleEntitlementRefresh } from './scheduleEntitlementRefresh';
+import { scheduleCollectionSync } from './collectionSync';
 import { selectUserId } from './sessionStore';
 
 /**
  * Runs everything that waits for the backend: at launch, on reconnect, on return to the foreground and after
  * sign-in. A step that fails keeps its local state and runs again next time.
  */
-export async function synchronizeWithBackend({ stores, scanQueue }: Application): Promise<void> {
+export async function synchronizeWithBackend({
+  services,
+  api,
+  stores,
+  scanQueue,
+}: Application): Promise<void> {
   await Promise.allSettled([
     stores.entitlement.getState().refreshEntitlement(),
     stores.catalog.getState().checkForUpdate(),
     scanQueue.processPendingScans(),
+    collectionSync.synchronizeItems(),
+    revokeQueuedToken(services.secureStore, api),
   ]);
 }
 
 /** Loads what the first screen does not wait for, and then synchronizes. */
 export async function loadApplicationData(application: Application): Promise<void> {
-  const { history, catalog, toast } = application.stores;
+  const { history, catalog, collection, toast } = application.stores;
   await Promise.all([
     history.getState().loadScans().catch(toast.getState().showError),
     catalog.getState().loadInstalledCatalog(),
+    collection.getState().loadItems(),
   ]);
   await synchronizeWithBackend(application);
 }
 
 async function switchUser(application: Application): Promise<void> {
-  await application.stores.entitlement.getState().loadCachedEntitlement();
+  const { entitlement, collection } = application.stores;
+  await Promise.all([entitlement.getState().loadCachedEntitlement(), collection.getState().loadItems()]);
   await synchronizeWithBackend(application);
 }
 
@@ -49,9 +61,11 @@ export function connectStores(application: Application): Unsubscribe {
     stores.catalog.subscribe((state, previous) => {
       if (state.catalog && !previous.catalog) void scanQueue.processPendingScans();
     }),
+    scheduleEntitlementRefresh(stores.entitlement, services),
     stores.entitlement.subscribe((state, previous) => {
       if (state.tier === 'premium' && previous.tier === 'free') void scanQueue.retryPremiumScans();
     }),
+    scheduleCollectionSync(stores.collection, application.collectionSync),
   ];
   return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }

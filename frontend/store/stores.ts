@@ -1,4 +1,6 @@
+import { type BillingStore, createBillingStore } from './billingStore';
 import { type CatalogStore, createCatalogStore } from './catalogStore';
+import { type CollectionStore, createCollectionStore } from './collectionStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createHistoryStore, type HistoryStore } from './historyStore';
 import { createNetworkStore, type NetworkStore } from './networkStore';
@@ -12,16 +14,21 @@ export interface Stores {
   toast: ToastStore;
   catalog: CatalogStore;
   entitlement: EntitlementStore;
+  billing: BillingStore;
   history: HistoryStore;
+  collection: CollectionStore;
 }
 
 export function createStores(context: StoreContext, session: SessionStore): Stores {
+  const entitlement = createEntitlementStore(context, session);
   return {
     session,
     network: createNetworkStore(),
     toast: createToastStore(),
     catalog: createCatalogStore(context),
-    entitlement: createEntitlementStore(context, session),
+    entitlement,
+    billing: createBillingStore(context.services.billing, entitlement),
     history: createHistoryStore(context),
+    collection: createCollectionStore(context, session),
   };
 }

@@ -17,6 +17,7 @@ export class ApiError extends Error {
   readonly status: number | undefined;
   /** Undefined when the response is not the backend's, such as a proxy's error page. */
   readonly details: ErrorResponse['error'] | undefined;
+  readonly dateHeader: string | undefined;
 
   constructor(axiosError: AxiosError) {
     super(
@@ -25,6 +26,7 @@ export class ApiError extends Error {
     this.name = 'ApiError';
     this.kind = getErrorKind(axiosError);
     this.status = axiosError.response?.status;
+    this.dateHeader = axiosError.response?.headers.date;
     this.details = errorResponseSchema.safeParse(axiosError.response?.data).data?.error;
   }
 }

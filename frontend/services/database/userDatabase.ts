@@ -8,6 +8,9 @@ export const USER_DATABASE_NAME = 'lapidex.db';
 const MIGRATIONS = [
   `CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL);
    CREATE TABLE scans (id TEXT PRIMARY KEY, user_id TEXT, created_at TEXT NOT NULL, record TEXT NOT NULL)`,
+  `CREATE TABLE collection_items (
+     user_id TEXT NOT NULL, id TEXT NOT NULL, record TEXT NOT NULL, PRIMARY KEY (user_id, id)
+   )`,
 ];
 
 /** Opens the database of everything that the user creates. The catalog has its own file. */

@@ -1,0 +1,67 @@
+import {
+  type CollectionItemPayload,
+  collectionItemPayloadSchema,
+  type CollectionPage,
+  collectionPageSchema,
+  MEDIA_PHOTO_FIELD,
+  mediaResponseSchema,
+} from '@lapidex/domain';
+import type { AxiosRequestConfig } from 'axios';
+import { type ApiClient, createRequestHeaders } from '../api/apiClient';
+import { ApiError } from '../api/apiError';
+import { downloadWithIdleTimeout } from '../api/downloadWithIdleTimeout';
+import type { Services } from '../services';
+import type { ServerClock } from './serverClock';
+
+export interface CollectionApi {
+  fetchChanges: (cursor: string | null) => Promise<CollectionPage>;
+  /** Resolves to the winning version, which is another phone's when that one is later. */
+  putItem: (item: CollectionItemPayload) => Promise<CollectionItemPayload>;
+  /** Resolves to the photo's key. */
+  uploadPhoto: (path: string) => Promise<string>;
+  downloadPhoto: (key: string, path: string) => Promise<void>;
+}
+
+/** Every request carries `token`, so a sync that outlives a sign-out never writes to the next account. */
+export function createCollectionApi(
+  { api, services, installationId }: { api: ApiClient; services: Services; installationId: string },
+  token: string,
+  clock: ServerClock,
+): CollectionApi {
+  const { files, backendUrl } = services;
+  const headers = createRequestHeaders(installationId, token);
+
+  /** Resolves to the response's body. Every response corrects `clock`, a rejection too. */
+  async function sendRequest(request: AxiosRequestConfig): Promise<unknown> {
+    const sentAt = services.getCurrentTime();
+    try {
+      const response = await api.request({ ...request, headers });
+      await clock.recordDateHeader(response.headers.date, sentAt);
+      return response.data;
+    } catch (error) {
+      if (error instanceof ApiError) await clock.recordDateHeader(error.dateHeader, sentAt);
+      throw error;
+    }
+  }
+
+  return {
+    async fetchChanges(cursor) {
+      return collectionPageSchema.parse(await sendRequest({ url: '/collection', params: { since: cursor } }));
+    },
+
+    async putItem(item) {
+      const body = await sendRequest({ method: 'put', url: `/collection/${item.id}`, data: item });
+      return collectionItemPayloadSchema.parse(body);
+    },
+
+    async uploadPhoto(path) {
+      const form = new FormData();
+      form.append(MEDIA_PHOTO_FIELD, files.createUploadPart(path));
+      const response = await api.postForm('/media', form, { headers });
+      return mediaResponseSchema.parse(response.data).key;
+    },
+
+    downloadPhoto: (key, path) =>
+      downloadWithIdleTimeout(files, `${backendUrl}/media/${key}`, path, { headers }),
+  };
+}

@@ -1,0 +1,42 @@
+import { ERROR_STATUSES, type ErrorCode } from '@lapidex/domain';
+import { ApiError } from '../api/apiError';
+import type { LocalItem } from './localItem';
+
+/** After this many rejections an item is in the error state, and waits for an edit or a manual retry. */
+export const MAX_REJECTION_COUNT = 3;
+
+/** The 4xx statuses that every other item would get too. */
+const ACCOUNT_WIDE_STATUSES: readonly (number | undefined)[] = [
+  ERROR_STATUSES.invalid_session,
+  ERROR_STATUSES.rate_limited,
+];
+
+const REJECTION_MESSAGES: Partial<Record<ErrorCode, string>> = {
+  storage_limit_exceeded: 'Your account is full. Delete some stones or photos, then retry.',
+  invalid_photo: "One of the photos can't be read. Remove it and add it again.",
+  payload_too_large: 'One of the photos is too large. Remove it and add it again.',
+  future_timestamp: "This phone's clock is wrong. Correct its date and time, then retry.",
+  invalid_request: "Some details weren't accepted. Check them and save again.",
+};
+
+/** Returns true when `error` concerns one item, so that the other items are still worth sending. */
+export function isItemRejection(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError)) return false;
+  if (error.details?.code === 'internal_error') return true;
+  return error.kind === 'rejected' && !ACCOUNT_WIDE_STATUSES.includes(error.status);
+}
+
+export function recordRejection(item: LocalItem, error: ApiError): LocalItem {
+  const count = (item.rejection?.count ?? 0) + 1;
+  return {
+    ...item,
+    syncState: count >= MAX_REJECTION_COUNT ? 'error' : 'pending',
+    rejection: { count, code: error.details?.code ?? null },
+  };
+}
+
+/** Returns the sentence that tells a user why `item` is in the error state. */
+export function getRejectionMessage({ rejection }: LocalItem): string {
+  const message = rejection?.code && REJECTION_MESSAGES[rejection.code];
+  return message ?? "Lapidex couldn't store the change. It's safe on this phone.";
+}

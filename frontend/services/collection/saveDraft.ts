@@ -1,0 +1,67 @@
+import type { Services } from '../services';
+import { deletePhotoFiles, type LocalCollection } from './localCollection';
+import {
+  createEmptyDraft,
+  getPhotoPath,
+  isNewPhoto,
+  type ItemDraft,
+  type ItemPhoto,
+  type LocalItem,
+} from './localItem';
+
+type ItemContent = Omit<LocalItem, 'updatedAt' | 'serverUpdatedAt' | 'syncState' | 'rejection'>;
+
+function createPendingVersion(collection: LocalCollection, content: ItemContent): LocalItem {
+  const previousVersion = collection.findItem(content.id);
+  return {
+    ...content,
+    updatedAt: collection.clock.createTimestamp(previousVersion?.updatedAt ?? null),
+    serverUpdatedAt: previousVersion?.serverUpdatedAt ?? null,
+    syncState: 'pending',
+    rejection: null,
+  };
+}
+
+/** A sync can upload, download or remove `photo` while the editor holds it. A removed one is downloaded again. */
+function refreshPhoto(photo: ItemPhoto, storedItem: LocalItem | undefined): ItemPhoto {
+  return storedItem?.photos.find(({ path }) => path === photo.path) ?? { ...photo, hasLocalFile: false };
+}
+
+/** Stores `draft` as a pending version with its own copies of the new photos. A failure stores nothing. */
+export async function saveDraft(
+  { files, createUuid }: Services,
+  collection: LocalCollection,
+  draft: ItemDraft,
+): Promise<void> {
+  const copiedPaths: string[] = [];
+
+  async function copyPhoto(sourceUri: string): Promise<ItemPhoto> {
+    const path = getPhotoPath(collection.userId, draft.id, createUuid());
+    copiedPaths.push(path);
+    await files.importFile(sourceUri, path);
+    return { path, key: null, hasLocalFile: true };
+  }
+
+  try {
+    const draftPhotos: ItemPhoto[] = [];
+    for (const photo of draft.photos) {
+      draftPhotos.push(isNewPhoto(photo) ? await copyPhoto(photo.sourceUri) : photo);
+    }
+    await collection.saveItems(() => {
+      const photos = draftPhotos.map((photo) =>
+        copiedPaths.includes(photo.path) ? photo : refreshPhoto(photo, collection.findItem(draft.id)),
+      );
+      return [createPendingVersion(collection, { ...draft, photos, deleted: false })];
+    });
+  } catch (error) {
+    await deletePhotoFiles(files, copiedPaths);
+    throw error;
+  }
+}
+
+/** An item that was never acknowledged also gets a tombstone, because the server may have committed it. */
+export function saveTombstone(collection: LocalCollection, itemId: string): Promise<void> {
+  return collection.updateItem(itemId, ({ currency }) =>
+    createPendingVersion(collection, { ...createEmptyDraft(itemId, currency), photos: [], deleted: true }),
+  );
+}

@@ -1,0 +1,92 @@
+import { coalesceRuns } from '@/services/collection/coalesceRuns';
+import { createCollectionApi } from '@/services/collection/collectionApi';
+import { pullChanges } from '@/services/collection/pullChanges';
+import { pushChanges } from '@/services/collection/pushChanges';
+import type { SyncContext } from '@/services/collection/syncContext';
+import { downloadMissingPhotos } from '@/services/collection/transferPhotos';
+import { getErrorMessage } from '@/services/errorMessages';
+import type { Unsubscribe } from '@/services/services';
+import type { CollectionState, CollectionStore } from './collectionStore';
+import type { StoreContext } from './storeContext';
+import type { Stores } from './stores';
+
+export const SYNC_RETRY_INTERVAL_MS = 15_000;
+
+const SYNC_FAILURE_MESSAGE = "The sync didn't finish. Your stones are safe on this phone.";
+const DOWNLOAD_FAILURE_MESSAGE = "Some photos haven't reached this phone yet.";
+
+/** Neither function rejects: a failure sets the store's `syncFailureMessage`. Offline, both do nothing. */
+export interface CollectionSync {
+  /** Pulls, pushes, and then starts `downloadPhotos` without waiting for it. */
+  synchronizeItems: () => Promise<void>;
+  /** Runs independently of `synchronizeItems`, so that a long download never delays an edit's upload. */
+  downloadPhotos: () => Promise<void>;
+}
+
+export function createCollectionSync(storeContext: StoreContext, stores: Stores): CollectionSync {
+  function createSyncContext(): SyncContext | null {
+    const { collection } = stores.collection.getState();
+    const { user, token } = stores.session.getState();
+    if (!collection || collection.userId !== user?.id || !token) return null;
+    const api = createCollectionApi(storeContext, token, collection.clock);
+    return { collection, api, files: storeContext.services.files };
+  }
+
+  function setFailureMessage({ collection }: SyncContext, syncFailureMessage: string | null): void {
+    const isCurrentCollection = collection === stores.collection.getState().collection;
+    if (isCurrentCollection) stores.collection.setState({ syncFailureMessage });
+  }
+
+  function createSyncTask(
+    runTask: (context: SyncContext) => Promise<void>,
+    defaultFailureMessage: string,
+  ): () => Promise<void> {
+    return coalesceRuns(async () => {
+      const context = createSyncContext();
+      if (!context || !stores.network.getState().isOnline) return;
+      try {
+        await runTask(context);
+      } catch (error) {
+        setFailureMessage(context, getErrorMessage(error, defaultFailureMessage));
+      }
+      stores.collection.getState().flushChanges();
+    });
+  }
+
+  const downloadPhotos = createSyncTask(downloadMissingPhotos, DOWNLOAD_FAILURE_MESSAGE);
+
+  const synchronizeItems = createSyncTask(async (context) => {
+    try {
+      await pullChanges(context);
+    } finally {
+      // A pull that fails, as on a full disk, must not keep local edits from reaching the server.
+      await pushChanges(context);
+    }
+    setFailureMessage(context, null);
+    void downloadPhotos();
+  }, SYNC_FAILURE_MESSAGE);
+
+  return { synchronizeItems, downloadPhotos };
+}
+
+function selectNeedsRetry({ items, syncFailureMessage }: CollectionState): boolean {
+  return syncFailureMessage !== null || items.some(({ syncState }) => syncState === 'pending');
+}
+
+/** Synchronizes after each local edit, and at an interval for as long as a sync is incomplete. */
+export function scheduleCollectionSync(
+  store: CollectionStore,
+  { synchronizeItems }: CollectionSync,
+): Unsubscribe {
+  const unsubscribe = store.subscribe((state, previous) => {
+    if (state.editCount > previous.editCount) void synchronizeItems();
+  });
+  const intervalId = setInterval(() => {
+    if (selectNeedsRetry(store.getState())) void synchronizeItems();
+  }, SYNC_RETRY_INTERVAL_MS);
+
+  return () => {
+    unsubscribe();
+    clearInterval(intervalId);
+  };
+}
