@@ -19,7 +19,7 @@ export async function synchronizeWithBackend({
     stores.entitlement.getState().refreshEntitlement(),
     stores.catalog.getState().checkForUpdate(),
     scanQueue.processPendingScans(),
-    collectionSync.synchronizeItems(),
+    application.collectionSync.synchronizeItems(),
     revokeQueuedToken(services.secureStore, api),
   ]);
 }
