@@ -9,11 +9,11 @@ export function createDeviceNetworkMonitor(backendUrl: string): NetworkMonitor {
     reachabilityTest: async (response) => response.status === 204,
   });
   return {
-    // Both fields are null until the first check ends, which must not delay a request.
     subscribe: (listener) =>
-      NetInfo.addEventListener((state) =>
-        listener(state.isConnected !== false && state.isInternetReachable !== false),
-      ),
+      NetInfo.addEventListener(({ isInternetReachable }) => {
+        // It is null while a check runs. Reporting that as online would restart every failed request in a loop.
+        if (typeof isInternetReachable === 'boolean') listener(isInternetReachable);
+      }),
     refreshReachability: () => void NetInfo.refresh(),
   };
 }
