@@ -1,9 +1,9 @@
-import type { AnswerValue, CatalogStone, Question } from '@lapidex/domain';
+import { type AnswerValue, type CatalogStone, hasSeriousHazard, type Question } from '@lapidex/domain';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { hasSeriousHazard, HazardWarning } from '@/components/stone/HazardWarning';
+import { HazardWarning } from '@/components/stone/HazardWarning';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';

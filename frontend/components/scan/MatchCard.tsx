@@ -1,14 +1,12 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { hasSeriousHazard } from '@/components/stone/HazardWarning';
+import { HazardBadges } from '@/components/stone/HazardBadges';
 import { openStoneProfile } from '@/components/stone/openStoneProfile';
 import { StonePhoto } from '@/components/stone/StonePhoto';
 import { StoneThumbnail } from '@/components/stone/StoneThumbnail';
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
 import { TextButton } from '@/components/ui/TextButton';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
@@ -68,7 +66,7 @@ export function MatchCard({ match, isChosen, onChoose, overline, onCompare }: Ma
       </Pressable>
       {overline !== undefined && <StonePhoto stone={stone} height={180} />}
       <AppText variant={overline ? 'body' : 'small'}>{stone.recognitionTips[0]}</AppText>
-      {hasSeriousHazard(stone) && <Badge label="Handle with care" tone="danger" icon={TriangleAlert} />}
+      <HazardBadges hazards={stone.hazards} />
       <TraitReasons reasons={match.reasons} />
       <View className="flex-row flex-wrap items-center gap-x-4 border-t border-border-subtle pt-1.5">
         <TextButton label="Profile" size="small" onPress={() => openStoneProfile(stone.id)} />

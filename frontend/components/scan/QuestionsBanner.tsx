@@ -1,4 +1,4 @@
-import { type Certainty, MAX_QUESTION_COUNT } from '@lapidex/domain';
+import type { Certainty } from '@lapidex/domain';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
@@ -30,7 +30,7 @@ export function QuestionsBanner({ scan, result, certainty }: QuestionsBannerProp
   if (result.nextQuestion) {
     const message = hasAnswers
       ? 'Another quick test can narrow it down.'
-      : `Up to ${MAX_QUESTION_COUNT} quick tests can tell them apart.`;
+      : 'Quick tests can tell them apart.';
     const label = hasAnswers ? 'Resume' : 'Start';
     return (
       <Banner

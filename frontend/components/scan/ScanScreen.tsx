@@ -1,4 +1,9 @@
-import { FREE_SCANS_PER_MONTH, getCertainty, LOW_CONFIDENCE_THRESHOLD } from '@lapidex/domain';
+import {
+  FREE_SCANS_PER_MONTH,
+  getCertainty,
+  hasSeriousHazard,
+  LOW_CONFIDENCE_THRESHOLD,
+} from '@lapidex/domain';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -48,12 +53,13 @@ function ScanResultContent({ scan, catalog }: CompletedScanProps): ReactElement 
           />
         )}
         <ChoiceBanner scan={scan} onUndo={() => result.chooseStone(null)} />
-        <HazardWarning stones={result.matches.map(({ stone }) => stone)} />
+        <HazardWarning stones={result.matches.map(({ stone }) => stone).filter(hasSeriousHazard)} />
         <QuestionsBanner scan={scan} result={result} certainty={certainty} />
         <MatchList result={result} chosenStoneId={scan.chosenStoneId} certainty={certainty} />
         <Button label="None of these" variant="muted" onPress={() => openScan(scan.id, 'more')} />
         <AppText variant="small" tone="secondary">
-          Looks alone give a lead, not a verdict. Take valuable stones to a certified gemologist.
+          Identification by looks has limits: it gives a lead, not a verdict. Take valuable stones to a
+          certified gemologist.
         </AppText>
         {!isPremium && (
           <AppText variant="small" tone="secondary">
