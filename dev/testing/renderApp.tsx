@@ -43,6 +43,8 @@ export async function prepareDevice<Result = void>(
 
 /** Renders the whole app on `device` at the route `url`, and waits for its first screen. */
 export async function renderApp(device: SimulatedDevice, url = '/'): Promise<void> {
+  // Responses arrive from a real socket at any time, so no act() can wrap the updates that they cause.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   render(
     <ApplicationProvider services={device.services}>
       <ExpoRoot context={routeContext} location={url} />

@@ -25,6 +25,7 @@ async function providePhonePage(
   provide: (page: Page) => Promise<void>,
 ): Promise<void> {
   await context.addInitScript(`localStorage.setItem('backendUrl', ${JSON.stringify(backend.url)})`);
+  await context.addInitScript("localStorage.setItem('isDevMenuHidden', 'true')");
   // Fast Refresh would reload the page during a test when PREVIEW_URL is a development server.
   await context.routeWebSocket(/\/(hot|message)$/, () => {});
   const page = await context.newPage();
@@ -44,6 +45,7 @@ async function providePhonePage(
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   backendAssets: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const analyzer = await createPhotoAnalyzer();
       await provide({ analyzer, catalog: await loadCatalogBundle(analyzer) });

@@ -1,12 +1,15 @@
 import { createPendingScan } from '@/services/scan/createPendingScan';
 import { rankScan } from '@/services/scan/rankScan';
-import { requiresPremium, type Scan } from '@/services/scan/scan';
+import { requiresPremium, type Scan, type ScanStatus } from '@/services/scan/scan';
 import { getScanFailure, postScan } from '@/services/scan/scanApi';
 import type { Catalog } from '@/services/catalog/catalog';
-import { selectScan, selectUserScans } from './historyStore';
+import { selectUserScans } from './historyStore';
 import { selectUserId } from './sessionStore';
 import type { StoreContext } from './storeContext';
 import type { Stores } from './stores';
+
+/** A longer backlog would fill the backend's queue, and time out on a weak signal. */
+const MAX_CONCURRENT_SCANS = 2;
 
 export interface ScanQueue {
   /** Saves a pending scan, starts its analysis and resolves to its id without waiting for the result. */
@@ -26,8 +29,8 @@ export function createScanQueue({ services, api }: StoreContext, stores: Stores)
     return selectUserScans(stores.history.getState(), selectUserId(stores.session.getState()));
   }
 
-  function getPendingScans(): Scan[] {
-    return getUserScans().filter(({ status }) => status === 'pending');
+  function getScansWithStatus(status: ScanStatus): Scan[] {
+    return getUserScans().filter((scan) => scan.status === status);
   }
 
   async function analyzeScan(scan: Scan, catalog: Catalog): Promise<void> {
@@ -42,17 +45,20 @@ export function createScanQueue({ services, api }: StoreContext, stores: Stores)
     } catch (error) {
       const failure = getScanFailure(error);
       await updateScan(scan.id, { status: failure ? 'failed' : 'pending', failure }).catch(showError);
-      // A request that an expired token failed runs again without the token.
-      if (token !== stores.session.getState().token) await processPendingScans();
+      // An unreachable backend pauses the queue. A scan that an expired token failed runs again without it.
+      if (!failure && token === stores.session.getState().token) return;
     }
+    await processPendingScans();
   }
 
   async function processPendingScans(): Promise<void> {
-    if (getPendingScans().length === 0 || !stores.network.getState().isOnline) return;
+    const pendingScans = getScansWithStatus('pending');
+    if (pendingScans.length === 0 || !stores.network.getState().isOnline) return;
     const { catalog, downloadCatalog } = stores.catalog.getState();
     // `connectStores` calls this function again when the catalog is installed.
     if (!catalog) return downloadCatalog();
-    await Promise.all(getPendingScans().map((scan) => analyzeScan(scan, catalog)));
+    const freeSlotCount = Math.max(0, MAX_CONCURRENT_SCANS - getScansWithStatus('analyzing').length);
+    await Promise.all(pendingScans.slice(0, freeSlotCount).map((scan) => analyzeScan(scan, catalog)));
   }
 
   async function retryScan(scanId: string): Promise<void> {

@@ -1,0 +1,217 @@
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { describeStone } from '@/store/describeStone';
+import { selectScan } from '@/store/historyStore';
+import { createStandInAnalyzer, STAND_IN_TRAITS } from '../../server/standInAnalyzer';
+import { startFakeServer } from '../../server/startFakeServer';
+import { launchApplication, launchWithCatalog } from '../../testing/launchApplication';
+import { createSamplePhotoUri, createSimulatedDevice } from '../../testing/simulatedDevice';
+
+const WAIT_TIMEOUT_MS = 15_000;
+const PHOTO_URIS = [createSamplePhotoUri('white')];
+
+let analyzePhotos;
+let server;
+let device;
+let application;
+
+beforeEach(async () => {
+  const analyzer = createStandInAnalyzer();
+  analyzePhotos = vi.spyOn(analyzer, 'analyzePhotos');
+  server = await startFakeServer({ analyzer });
+  device = createSimulatedDevice(server.url);
+  application = await launchWithCatalog(device);
+});
+afterEach(() => server.close());
+
+function enqueueScan() {
+  return application.scanQueue.enqueueScan(PHOTO_URIS);
+}
+
+function getScan(scanId) {
+  return selectScan(application.stores.history.getState(), scanId);
+}
+
+async function waitForStatus(scanId, status) {
+  await vi.waitUntil(() => getScan(scanId).status === status, WAIT_TIMEOUT_MS);
+  return getScan(scanId);
+}
+
+async function restartApplication() {
+  application.terminate();
+  application = await launchApplication(device);
+}
+
+async function fetchUsedScanCount() {
+  return (await application.api.get('/entitlement')).data.scansUsedThisMonth;
+}
+
+/** Enqueues a scan that the server answers, and withholds the response until `deliverResponse` is called. */
+async function enqueueScanWithDelayedResponse() {
+  let deliverResponse;
+  const interceptorId = application.api.interceptors.response.use(
+    (response) => new Promise((resolve) => (deliverResponse = () => resolve(response))),
+  );
+  const scanId = await enqueueScan();
+  await vi.waitUntil(() => deliverResponse, WAIT_TIMEOUT_MS);
+  application.api.interceptors.response.eject(interceptorId);
+  return { scanId, deliverResponse };
+}
+
+test('ranks the catalog from the observed traits', async () => {
+  const scan = await waitForStatus(await enqueueScan(), 'done');
+
+  expect(scan.candidates.map((candidate) => candidate.stoneId)).toEqual(['calcite', 'quartz']);
+});
+
+test('counts a completed scan', async () => {
+  await waitForStatus(await enqueueScan(), 'done');
+
+  expect(application.stores.entitlement.getState().entitlement.scansUsedThisMonth).toBe(1);
+});
+
+test('downloads a missing catalog before it analyzes', async () => {
+  application = await launchApplication(createSimulatedDevice(server.url));
+
+  await waitForStatus(await enqueueScan(), 'done');
+
+  expect(application.stores.catalog.getState().status).toBe('ready');
+});
+
+describe('without a connection', () => {
+  test('keeps the scan pending across a restart', async () => {
+    device.setOnline(false);
+    const scanId = await enqueueScan();
+
+    await restartApplication();
+
+    expect(getScan(scanId).status).toBe('pending');
+  });
+
+  test('runs every pending scan on reconnect', async () => {
+    device.setOnline(false);
+    const scanIds = [await enqueueScan(), await enqueueScan(), await enqueueScan()];
+
+    device.setOnline(true);
+
+    await Promise.all(scanIds.map((scanId) => waitForStatus(scanId, 'done')));
+    expect(await fetchUsedScanCount()).toBe(3);
+  });
+
+  test('runs the scan on return to the foreground', async () => {
+    server.setSwitches({ offline: true });
+    const { id } = await waitForStatus(await enqueueScan(), 'pending');
+    server.setSwitches({ offline: false });
+
+    device.returnToForeground();
+
+    expect((await waitForStatus(id, 'done')).observed).toEqual(STAND_IN_TRAITS);
+  });
+
+  test('ranks a described stone', async () => {
+    server.setSwitches({ offline: true });
+
+    const scanId = await describeStone(
+      application,
+      application.stores.catalog.getState().catalog,
+      { color: ['white'] },
+      [],
+    );
+
+    expect(getScan(scanId).candidates).toHaveLength(2);
+  });
+});
+
+test('resumes an interrupted scan without counting it twice', async () => {
+  const { scanId } = await enqueueScanWithDelayedResponse();
+
+  await restartApplication();
+
+  await waitForStatus(scanId, 'done');
+  expect(await fetchUsedScanCount()).toBe(1);
+});
+
+test('gives two scans that finish out of order their own results', async () => {
+  analyzePhotos.mockResolvedValueOnce({ ...STAND_IN_TRAITS, color: ['red'] });
+  const { scanId: firstScanId, deliverResponse } = await enqueueScanWithDelayedResponse();
+  const secondScan = await waitForStatus(await enqueueScan(), 'done');
+
+  deliverResponse();
+
+  const firstScan = await waitForStatus(firstScanId, 'done');
+  expect([firstScan.observed.color, getScan(secondScan.id).observed.color]).toEqual([['red'], ['white']]);
+});
+
+test('does not restore a scan that was deleted during its request', async () => {
+  const { scanId, deliverResponse } = await enqueueScanWithDelayedResponse();
+  await application.stores.history.getState().deleteScan(scanId);
+
+  deliverResponse();
+  await restartApplication();
+
+  expect(getScan(scanId)).toBeUndefined();
+});
+
+test('deletes the photos of a deleted scan', async () => {
+  const scan = await waitForStatus(await enqueueScan(), 'done');
+
+  await application.stores.history.getState().deleteScan(scan.id);
+
+  expect(device.services.files.hasFile(scan.photoPaths[0])).toBe(false);
+});
+
+test('fails a scan whose request times out', async () => {
+  server.setSwitches({ slow: true, slowDelayMs: 1000 });
+  application.api.defaults.timeout = 20;
+
+  expect((await waitForStatus(await enqueueScan(), 'failed')).failure).toBe('timeout');
+});
+
+describe('after a 5xx', () => {
+  let failedScan;
+
+  beforeEach(async () => {
+    server.setSwitches({ refusing: true });
+    failedScan = await waitForStatus(await enqueueScan(), 'failed');
+    server.setSwitches({ refusing: false });
+  });
+
+  test('counts nothing', async () => {
+    expect(await fetchUsedScanCount()).toBe(0);
+  });
+
+  test('completes the scan on retry', async () => {
+    await application.scanQueue.retryScan(failedScan.id);
+
+    expect(getScan(failedScan.id)).toMatchObject({ status: 'done', failure: null });
+  });
+});
+
+describe('after a 402', () => {
+  let refusedScan;
+
+  beforeEach(async () => {
+    server.setSwitches({ refusing: true, refusalCode: 'quota_exceeded' });
+    refusedScan = await waitForStatus(await enqueueScan(), 'failed');
+    server.setSwitches({ refusing: false });
+  });
+
+  test('keeps the photos', () => {
+    expect(device.services.files.hasFile(refusedScan.photoPaths[0])).toBe(true);
+  });
+
+  test('runs the scan when the tier becomes premium', async () => {
+    application.stores.entitlement.setState({ tier: 'premium' });
+
+    expect((await waitForStatus(refusedScan.id, 'done')).failure).toBeNull();
+  });
+});
+
+test('keeps the history when a full disk rejects a new scan', async () => {
+  const savedScan = await waitForStatus(await enqueueScan(), 'done');
+  device.conditions.isStorageFull = true;
+
+  await expect(enqueueScan()).rejects.toThrow('ENOSPC');
+
+  await restartApplication();
+  expect(application.stores.history.getState().scans).toEqual([savedScan]);
+});
