@@ -1,8 +1,15 @@
 import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 import type { Services } from '@/services/services';
+import { createFakeBilling, type FakeBilling } from './billing/fakeBilling';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { createStandInIdentityService } from './standInIdentityService';
+
+export interface DevServices extends Services {
+  billing: FakeBilling;
+}
 
 /** The backend runs on the computer that serves this bundle. The launcher sets its port. */
 function getBackendUrl(): string {
@@ -12,9 +19,11 @@ function getBackendUrl(): string {
   return localStorage.getItem('backendUrl') ?? `http://${location.hostname}:${port}`;
 }
 
-export async function createDevServices(): Promise<Services> {
-  return {
+export async function createDevServices(): Promise<DevServices> {
+  const services = {
     ...createDeviceServices(getBackendUrl()),
+    identity: createStandInIdentityService(randomUUID),
     ...(Platform.OS === 'web' && (await createBrowserServices())),
   };
+  return { ...services, billing: createFakeBilling(services) };
 }

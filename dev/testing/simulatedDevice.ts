@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { SqlDatabase } from '@/services/database/sqlDatabase';
 import type { Services, Unsubscribe } from '@/services/services';
+import { createFakeBilling, type FakeBilling } from '../billing/fakeBilling';
 import { createMemoryFileStore, type FileContents } from '../memoryFileStore';
 import { createSamplePhoto } from '../server/samples';
+import { createStandInIdentityService } from '../standInIdentityService';
 import { createMemorySqlDatabase } from './memorySqlDatabase';
 
 const SAMPLE_PHOTO_SCHEME = 'sample-photo:';
@@ -11,6 +13,7 @@ const SAMPLE_PHOTO_SCHEME = 'sample-photo:';
 /** A phone for tests. Its storage outlives an `Application`, so launching again on it simulates a restart. */
 export interface SimulatedDevice {
   services: Services;
+  billing: FakeBilling;
   fileContents: FileContents;
   /** Tests change these fields at any time. */
   conditions: {
@@ -60,7 +63,7 @@ export function createSimulatedDevice(backendUrl: string): SimulatedDevice {
         : files.readBytes(uri.replace(conditions.directoryUri, '')),
   });
 
-  const services: Services = {
+  const services: Omit<Services, 'billing'> = {
     backendUrl,
     files,
     async openDatabase(name) {
@@ -87,12 +90,17 @@ export function createSimulatedDevice(backendUrl: string): SimulatedDevice {
     },
     subscribeToForeground: (listener) => subscribeToEvent('foreground', listener),
     openSystemSettings: async () => {},
+    identity: createStandInIdentityService(randomUUID),
+    copyText: async () => {},
+    shareText: async () => {},
     createUuid: randomUUID,
     getCurrentTime: () => new Date(Date.now() + conditions.clockOffsetMs),
   };
+  const billing = createFakeBilling(services);
 
   return {
-    services,
+    services: { ...services, billing },
+    billing,
     fileContents,
     conditions,
     setOnline(nextIsOnline) {

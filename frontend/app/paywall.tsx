@@ -1,1 +1,1 @@
-export { HistoryScreen as default } from '@/components/history/HistoryScreen';
+export { PaywallScreen as default } from '@/components/paywall/PaywallScreen';

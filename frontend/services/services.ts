@@ -1,3 +1,5 @@
+import type { IdentityService } from './account/identityService';
+import type { Billing } from './billing/billing';
 import type { SqlDatabase } from './database/sqlDatabase';
 
 export type Unsubscribe = () => void;
@@ -57,8 +59,13 @@ export interface Services {
   secureStore: SecureStore;
   network: NetworkMonitor;
   photos: PhotoService;
+  identity: IdentityService;
+  billing: Billing;
   subscribeToForeground(listener: () => void): Unsubscribe;
   openSystemSettings(): Promise<void>;
+  copyText(text: string): Promise<void>;
+  /** Opens the system's share sheet. */
+  shareText(text: string): Promise<void>;
   createUuid(): string;
   getCurrentTime(): Date;
 }

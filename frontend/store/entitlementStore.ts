@@ -4,20 +4,39 @@ import {
   entitlementSchema,
   getEffectiveTier,
   type QuotaUsage,
+  type SubscriptionStatus,
   type Tier,
 } from '@lapidex/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { readSetting, writeSetting } from '@/services/database/settingsRepository';
+import type { StoreSubscription } from '@/services/billing/billing';
+import {
+  fetchEntitlement,
+  getVerificationFailure,
+  postReceipt,
+  type VerificationFailure,
+} from '@/services/billing/entitlementApi';
+import { deleteSetting, readSetting, writeSetting } from '@/services/database/settingsRepository';
 import { selectUserId, type SessionStore } from './sessionStore';
 import type { StoreContext } from './storeContext';
 
-interface EntitlementState {
+export interface EntitlementState {
   /** The last value that the backend reported for the current user. */
   entitlement: Entitlement;
   /** The tier that applies now, which is `free` after `entitlement.expiresAt`. */
   tier: Tier;
+  /** The last transaction that this device's store reported. */
+  storeSubscription: StoreSubscription | null;
+  /** Why the last verification of `storeSubscription` failed, or null when it succeeded. */
+  verificationFailure: VerificationFailure | null;
   loadCachedEntitlement: () => Promise<void>;
+  deleteCachedEntitlement: () => Promise<void>;
+  /**
+   * Sends the store's latest transaction to the backend, and then reads the entitlement. The store keeps its
+   * transactions, so this delivers renewals, refunds and any purchase whose verification failed.
+   */
   refreshEntitlement: () => Promise<void>;
+  /** Applies a purchase or a restore. Rejects when the backend does not verify the receipt. */
+  redeemSubscription: (subscription: StoreSubscription) => Promise<void>;
   recordQuotaUsage: (usage: QuotaUsage) => Promise<void>;
 }
 export type EntitlementStore = StoreApi<EntitlementState>;
@@ -37,23 +56,62 @@ export function createEntitlementStore(
 
     async function saveEntitlement(entitlement: Entitlement): Promise<void> {
       applyEntitlement(entitlement);
-      await writeSetting(database, getSettingKey(), entitlement);
+      // A full disk must not fail a purchase. The next refresh writes the cache again.
+      await writeSetting(database, getSettingKey(), entitlement).catch(() => {});
+    }
+
+    async function verifySubscription(subscription: StoreSubscription): Promise<SubscriptionStatus> {
+      set({ storeSubscription: subscription });
+      let verificationFailure: VerificationFailure | null = null;
+      try {
+        return await postReceipt(api, subscription);
+      } catch (error) {
+        verificationFailure = getVerificationFailure(error);
+        throw error;
+      } finally {
+        if (get().storeSubscription?.receipt === subscription.receipt) set({ verificationFailure });
+      }
+    }
+
+    async function verifyLatestTransaction(): Promise<void> {
+      const subscription = await services.billing.entitlement();
+      if (subscription) await verifySubscription(subscription);
+    }
+
+    /** Repeats the request when a purchase, a scan or a change of user makes its response stale. */
+    async function downloadEntitlement(): Promise<void> {
+      const settingKey = getSettingKey();
+      const previousEntitlement = get().entitlement;
+      const entitlement = await fetchEntitlement(api);
+      const isStale = settingKey !== getSettingKey() || previousEntitlement !== get().entitlement;
+      await (isStale ? downloadEntitlement() : saveEntitlement(entitlement));
     }
 
     return {
       entitlement: createFreeEntitlement(services.getCurrentTime()),
       tier: 'free',
+      storeSubscription: null,
+      verificationFailure: null,
 
       async loadCachedEntitlement() {
         const cachedEntitlement = await readSetting(database, getSettingKey(), entitlementSchema);
         applyEntitlement(cachedEntitlement ?? createFreeEntitlement(services.getCurrentTime()));
       },
 
+      deleteCachedEntitlement: () => deleteSetting(database, getSettingKey()),
+
       async refreshEntitlement() {
+        // Applies an expiry first, because the requests can fail.
         applyEntitlement(get().entitlement);
+        // An account can be premium without this device's store, so a failure here does not end the refresh.
+        await verifyLatestTransaction().catch(() => {});
+        await downloadEntitlement();
+      },
+
+      async redeemSubscription(subscription) {
         const settingKey = getSettingKey();
-        const response = await api.get('/entitlement');
-        if (settingKey === getSettingKey()) await saveEntitlement(entitlementSchema.parse(response.data));
+        const status = await verifySubscription(subscription);
+        if (settingKey === getSettingKey()) await saveEntitlement({ ...get().entitlement, ...status });
       },
 
       async recordQuotaUsage(usage) {
@@ -66,4 +124,17 @@ export function createEntitlementStore(
       },
     };
   });
+}
+
+/** Returns true when the user has paid, and premium is locked only because the backend gave no verdict. */
+export function selectHasUnverifiedPurchase(state: EntitlementState): boolean {
+  const { tier, storeSubscription, verificationFailure } = state;
+  return tier === 'free' && storeSubscription?.isActive === true && verificationFailure === 'deferred';
+}
+
+/** Returns this device's active subscription, unless the backend refused it for the current user. */
+export function selectOwnSubscription(state: EntitlementState): StoreSubscription | null {
+  const { storeSubscription, verificationFailure } = state;
+  const isRefused = verificationFailure !== null && verificationFailure !== 'deferred';
+  return storeSubscription?.isActive && !isRefused ? storeSubscription : null;
 }

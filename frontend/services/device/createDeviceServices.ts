@@ -1,10 +1,14 @@
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { AppState } from 'react-native';
+import { AppState, Share } from 'react-native';
+import { storeBillingModule } from '@/modules/store-billing';
 import type { Services, Unsubscribe } from '../services';
+import { createDeviceBilling } from './deviceBilling';
 import { deviceFileStore } from './deviceFileStore';
+import { deviceIdentityService } from './deviceIdentityService';
 import { createDeviceNetworkMonitor } from './deviceNetworkMonitor';
 import { devicePhotoService } from './devicePhotoService';
 
@@ -24,8 +28,12 @@ export function createDeviceServices(backendUrl: string): Services {
     secureStore: { getItem: getItemAsync, setItem: setItemAsync, deleteItem: deleteItemAsync },
     network: createDeviceNetworkMonitor(backendUrl),
     photos: devicePhotoService,
+    identity: deviceIdentityService,
+    billing: createDeviceBilling(storeBillingModule),
     subscribeToForeground,
     openSystemSettings: openSettings,
+    copyText: async (text) => void (await setStringAsync(text)),
+    shareText: async (message) => void (await Share.share({ message })),
     createUuid: randomUUID,
     getCurrentTime: () => new Date(),
   };

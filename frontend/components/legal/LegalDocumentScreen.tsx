@@ -1,0 +1,51 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { HeroBackground } from '@/components/ui/HeroBackground';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { colors } from '@/constants/theme';
+
+export interface LegalDocument {
+  title: string;
+  highlights: { icon: LucideIcon; text: string }[];
+  sections: { heading: string; paragraphs: string[] }[];
+}
+
+export function LegalDocumentScreen({ title, highlights, sections }: LegalDocument): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <ScreenScrollView showsVerticalScrollIndicator>
+        <View className="gap-3 overflow-hidden rounded-hero p-5">
+          <HeroBackground centerX="90%" centerY="10%" />
+          <AppText role="heading" variant="label" tone="inverseAccent">
+            In short
+          </AppText>
+          {highlights.map(({ icon: Icon, text }) => (
+            <View key={text} className="flex-row items-center gap-3">
+              <Icon size={20} color={colors.accent.DEFAULT} />
+              <AppText tone="inverse" className="flex-1">
+                {text}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        {sections.map(({ heading, paragraphs }) => (
+          <View key={heading} className="mt-3 gap-2">
+            <AppText role="heading" variant="section">
+              {heading}
+            </AppText>
+            {paragraphs.map((paragraph) => (
+              <AppText key={paragraph} selectable>
+                {paragraph}
+              </AppText>
+            ))}
+          </View>
+        ))}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { type ReactElement, useState } from 'react';
+import { openSignIn } from '@/components/account/openSignIn';
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { Button } from '@/components/ui/Button';
+import { useAppStore } from '@/hooks/useApplication';
+import { BLOCKER_NOTICES, type PurchaseBlocker } from './paywallNotices';
+import { StatusHeading } from './StatusHeading';
+
+interface BlockerNoticeProps {
+  blocker: PurchaseBlocker;
+  onRetry: () => Promise<void>;
+}
+
+function StoreUnavailableButton(): ReactElement {
+  const isSignedIn = useAppStore('session', (state) => state.token !== null);
+  if (isSignedIn) return <Button label="Continue with the free plan" onPress={navigateBack} />;
+  return <Button label="Sign in" onPress={openSignIn} />;
+}
+
+export function BlockerNotice({ blocker, onRetry }: BlockerNoticeProps): ReactElement {
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  async function runRetry(): Promise<void> {
+    setIsRetrying(true);
+    await onRetry();
+    setIsRetrying(false);
+  }
+
+  return (
+    <>
+      <StatusHeading {...BLOCKER_NOTICES[blocker]} />
+      {blocker === 'storeUnavailable' ? (
+        <StoreUnavailableButton />
+      ) : (
+        <Button label="Try again" isLoading={isRetrying} onPress={runRetry} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { useAppStore } from '@/hooks/useApplication';
+import { OUTCOME_NOTICES } from './paywallNotices';
+
+/** Explains the last purchase or restore, or why this device's active subscription grants nothing. */
+export function OutcomeBanner(): ReactElement | null {
+  const operationOutcome = useAppStore('billing', (state) => state.outcome);
+  const clearOutcome = useAppStore('billing', (state) => state.clearOutcome);
+  const verificationFailure = useAppStore('entitlement', (state) =>
+    state.storeSubscription?.isActive ? state.verificationFailure : null,
+  );
+  const outcome = operationOutcome ?? verificationFailure;
+  const notice = outcome && OUTCOME_NOTICES[outcome];
+
+  useEffect(() => () => clearOutcome(), [clearOutcome]);
+
+  useEffect(() => {
+    if (notice) AccessibilityInfo.announceForAccessibility(notice.message);
+  }, [notice]);
+
+  return notice && <Banner {...notice} />;
+}

@@ -1,0 +1,83 @@
+import { FREE_SCANS_PER_MONTH } from '@lapidex/domain';
+import { useLocalSearchParams } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import InfinityIcon from 'lucide-react-native/icons/infinity';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { colors } from '@/constants/theme';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
+import type { PaywallReason } from './openPaywall';
+import { PaywallArtwork } from './PaywallArtwork';
+import { useQuotaResetDate } from './useQuotaResetDate';
+
+const BENEFITS = [
+  { icon: InfinityIcon, label: 'Unlimited identifications' },
+  { icon: Rotate3d, label: 'Three angles in every scan' },
+  { icon: BookOpen, label: 'Full profiles and look-alikes' },
+  { icon: Sparkles, label: 'Crystal traditions and folklore' },
+];
+
+interface Headline {
+  title: string;
+  explanation?: string;
+}
+
+function getHeadline(reason: PaywallReason | undefined, resetDate: string): Headline {
+  switch (reason) {
+    case 'quota':
+      return {
+        title: 'Keep identifying',
+        explanation: `You've used your ${FREE_SCANS_PER_MONTH} free scans this month.\nThey reset on ${resetDate}.`,
+      };
+    case 'angle':
+      return { title: 'Show every side', explanation: 'A free scan takes one photo.' };
+    case 'profile':
+      return { title: 'Read the whole story', explanation: 'This part of the profile is in Premium.' };
+    default:
+      return { title: 'Know every stone' };
+  }
+}
+
+export function PaywallHero({ isAlreadyPremium }: { isAlreadyPremium: boolean }): ReactElement {
+  const { reason } = useLocalSearchParams<{ reason?: PaywallReason }>();
+  const resetDate = useQuotaResetDate();
+  const isCompact = useIsCompactHeight();
+  const headline: Headline = isAlreadyPremium ? { title: "It's all yours" } : getHeadline(reason, resetDate);
+
+  return (
+    <View className={`grow items-center px-gutter ${isCompact ? 'gap-2 py-3' : 'gap-4 pb-6 pt-7'}`}>
+      <PaywallArtwork />
+      <View className="items-center gap-1">
+        <AppText variant="label" tone="inverseAccent">
+          Lapidex Premium
+        </AppText>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          tone="inverse"
+          className="text-center"
+        >
+          {headline.title}
+        </AppText>
+        {headline.explanation !== undefined && (
+          <AppText variant={isCompact ? 'small' : 'body'} tone="inverseSecondary" className="text-center">
+            {headline.explanation}
+          </AppText>
+        )}
+      </View>
+      <View className={`max-w-full ${isCompact ? 'gap-1' : 'gap-2'}`}>
+        {BENEFITS.map(({ icon: Icon, label }) => (
+          <View key={label} className="flex-row items-center gap-3">
+            <Icon size={isCompact ? 16 : 20} color={colors.accent.DEFAULT} />
+            <AppText variant={isCompact ? 'small' : 'body'} tone="inverse" className="shrink">
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

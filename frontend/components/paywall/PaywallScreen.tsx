@@ -1,0 +1,45 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { Button } from '@/components/ui/Button';
+import { HeroBackground } from '@/components/ui/HeroBackground';
+import { IconButton } from '@/components/ui/IconButton';
+import { LightStatusBar } from '@/components/ui/LightStatusBar';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { Checkout } from './Checkout';
+import { PaywallHero } from './PaywallHero';
+import { SubscriptionCard } from './SubscriptionCard';
+import { useCloseOnUnlock } from './useCloseOnUnlock';
+import { usePaywallRefresh } from './usePaywallRefresh';
+
+export function PaywallScreen(): ReactElement {
+  const topInset = useSafeAreaInsets().top;
+  const bottomInset = useBottomInset();
+  const refreshPaywall = usePaywallRefresh();
+  const { isAlreadyPremium } = useCloseOnUnlock();
+
+  return (
+    <View className="flex-1" style={{ paddingTop: topInset }}>
+      <LightStatusBar />
+      <HeroBackground centerY="22%" />
+      <View className="absolute left-gutter z-10 mt-2" style={{ top: topInset }}>
+        <IconButton icon={X} variant="overlay" accessibilityLabel="Close" onPress={navigateBack} />
+      </View>
+      <ScrollView bounces={false} showsVerticalScrollIndicator={false} contentContainerClassName="grow">
+        <PaywallHero isAlreadyPremium={isAlreadyPremium} />
+        <View className="rounded-t-sheet bg-surface px-gutter pt-5" style={{ paddingBottom: bottomInset }}>
+          {isAlreadyPremium ? (
+            <>
+              <SubscriptionCard />
+              <Button label="Done" className="mt-3" onPress={navigateBack} />
+            </>
+          ) : (
+            <Checkout onRetry={refreshPaywall} />
+          )}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

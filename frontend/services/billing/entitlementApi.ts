@@ -1,0 +1,32 @@
+import {
+  type Entitlement,
+  entitlementSchema,
+  type SubscriptionStatus,
+  subscriptionStatusSchema,
+  type VerifyReceiptRequest,
+} from '@lapidex/domain';
+import type { ApiClient } from '../api/apiClient';
+import { ApiError } from '../api/apiError';
+
+/** `deferred` means that the backend gave no verdict on the receipt, so a later attempt can succeed. */
+export type VerificationFailure = 'deferred' | 'invalidReceipt' | 'subscriptionInUse';
+
+export async function fetchEntitlement(api: ApiClient): Promise<Entitlement> {
+  const response = await api.get('/entitlement');
+  return entitlementSchema.parse(response.data);
+}
+
+export async function postReceipt(
+  api: ApiClient,
+  { store, receipt }: VerifyReceiptRequest,
+): Promise<SubscriptionStatus> {
+  const response = await api.post('/entitlement/verify', { store, receipt });
+  return subscriptionStatusSchema.parse(response.data);
+}
+
+/** Classifies an error of `postReceipt`. */
+export function getVerificationFailure(error: unknown): VerificationFailure {
+  const code = error instanceof ApiError ? error.details?.code : undefined;
+  if (code === 'invalid_receipt') return 'invalidReceipt';
+  return code === 'subscription_in_use' ? 'subscriptionInUse' : 'deferred';
+}

@@ -1,0 +1,89 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Billing, Offer, StoreSubscription } from '@/services/billing/billing';
+import { getVerificationFailure, type VerificationFailure } from '@/services/billing/entitlementApi';
+import type { EntitlementStore } from './entitlementStore';
+
+type BillingOperation = 'purchase' | 'restore';
+
+export type BillingOutcome =
+  | 'succeeded'
+  | 'purchaseCancelled'
+  | 'purchaseFailed'
+  | 'pendingApproval'
+  | 'restoreCancelled'
+  | 'restoreFailed'
+  | 'noActiveSubscription'
+  | VerificationFailure;
+
+interface BillingState {
+  offers: Offer[];
+  /** `unavailable` means that this device cannot make purchases, and `failed` that the store did not answer. */
+  offersStatus: 'loading' | 'ready' | 'unavailable' | 'failed';
+  runningOperation: BillingOperation | null;
+  /** The outcome of the last operation. */
+  outcome: BillingOutcome | null;
+  loadOffers: () => Promise<void>;
+  purchaseOffer: (offerId: string) => Promise<void>;
+  restorePurchases: () => Promise<void>;
+  clearOutcome: () => void;
+}
+export type BillingStore = StoreApi<BillingState>;
+
+export function createBillingStore(billing: Billing, entitlement: EntitlementStore): BillingStore {
+  async function redeemSubscription(subscription: StoreSubscription): Promise<BillingOutcome> {
+    try {
+      await entitlement.getState().redeemSubscription(subscription);
+      return entitlement.getState().tier === 'premium' ? 'succeeded' : 'noActiveSubscription';
+    } catch (error) {
+      return getVerificationFailure(error);
+    }
+  }
+
+  async function requestPurchase(offerId: string): Promise<BillingOutcome> {
+    const result = await billing.purchase(offerId).catch(() => null);
+    if (!result) return 'purchaseFailed';
+    if (result.status === 'purchased') return redeemSubscription(result.subscription);
+    return result.status === 'cancelled' ? 'purchaseCancelled' : 'pendingApproval';
+  }
+
+  async function requestRestore(): Promise<BillingOutcome> {
+    const result = await billing.restore().catch(() => null);
+    if (!result) return 'restoreFailed';
+    if (result.status === 'cancelled') return 'restoreCancelled';
+    return result.subscription?.isActive ? redeemSubscription(result.subscription) : 'noActiveSubscription';
+  }
+
+  return createStore<BillingState>((set, get) => {
+    /** Does nothing while another operation runs, so that a double tap starts one purchase. */
+    async function runOperation(
+      operation: BillingOperation,
+      sendRequest: () => Promise<BillingOutcome>,
+    ): Promise<void> {
+      if (get().runningOperation) return;
+      set({ runningOperation: operation, outcome: null });
+      const outcome = await sendRequest();
+      set({ runningOperation: null, outcome });
+    }
+
+    return {
+      offers: [],
+      offersStatus: 'loading',
+      runningOperation: null,
+      outcome: null,
+
+      async loadOffers() {
+        if (get().offersStatus !== 'ready') set({ offersStatus: 'loading' });
+        try {
+          const offers = await billing.getOffers();
+          set({ offers, offersStatus: offers.length > 0 ? 'ready' : 'unavailable' });
+        } catch {
+          set({ offers: [], offersStatus: 'failed' });
+        }
+      },
+
+      purchaseOffer: (offerId) => runOperation('purchase', () => requestPurchase(offerId)),
+      restorePurchases: () => runOperation('restore', requestRestore),
+      clearOutcome: () => set({ outcome: null }),
+    };
+  });
+}
