@@ -31,7 +31,8 @@ async function startBackend(): Promise<void> {
   const server = await startHttpServer(createApp(dependencies), environment.PORT, environment.HOST);
   const stopPurge = schedulePurge(dependencies);
 
-  const shutdownSignal = new Promise((resolve) => process.once('SIGTERM', resolve).once('SIGINT', resolve));
+  // The listeners stay attached, because npm repeats a signal that was sent to the whole process group.
+  const shutdownSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   console.info(`Listening on port ${server.port}.`);
   console.info(`Received ${await shutdownSignal}. Draining requests.`);
   await server.drainRequests();

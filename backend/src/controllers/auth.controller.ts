@@ -15,9 +15,12 @@ import * as platformAccountService from '../services/platformAccount.service.ts'
 import * as sessionService from '../services/session.service.ts';
 import { APP_RETURN_URL } from '../verifiers/identityVerifier.ts';
 
+const MAX_PARAMETER_LENGTH = 256;
+
+const parameterSchema = z.string().max(MAX_PARAMETER_LENGTH);
 const appleResponseSchema = z.union([
-  z.object({ state: z.string(), id_token: z.string() }),
-  z.object({ state: z.string().default(''), error: z.string() }),
+  z.object({ state: parameterSchema, id_token: platformSignInRequestSchema.shape.identityToken }),
+  z.object({ state: parameterSchema.default(''), error: parameterSchema }),
 ]);
 
 export async function signUp(request: Request, response: Response): Promise<void> {

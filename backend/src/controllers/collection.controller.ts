@@ -9,7 +9,7 @@ export async function listChanges(request: Request, response: Response): Promise
   const { userId } = await requireSession(request);
   const { since } = parseInput(collectionQuerySchema, request.query);
   response.json(
-    await collectionService.listChanges(request.dependencies, userId, since ? new Date(since) : null),
+    await collectionService.listChanges(request.dependencies, userId, since ? new Date(since) : undefined),
   );
 }
 

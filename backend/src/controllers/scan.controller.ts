@@ -9,6 +9,8 @@ import * as scanService from '../services/scan.service.ts';
 import { rejectOnAbort } from '../utils/abort.ts';
 
 export async function createScan(request: Request, response: Response): Promise<void> {
+  // An overloaded replica refuses before it buffers the upload.
+  request.dependencies.analysisQueue.assertCapacity();
   const signal = startDeadline(response, request.dependencies.limits.scanDeadlineMs);
   const address = getClientAddress(request);
   const caller = await identifyCaller(request);

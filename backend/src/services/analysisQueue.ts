@@ -15,7 +15,9 @@ interface AnalysisTask {
 }
 
 export interface AnalysisQueue {
-  /** Throws a 503 at once when the queue is full. A task that is aborted while it waits is never analyzed. */
+  /** Throws a 503 when the queue is full. */
+  assertCapacity(): void;
+  /** Asserts the capacity, then queues `task`. A task that is aborted while it waits is never analyzed. */
   analyzePhotos(task: AnalysisTask): Promise<ObservedTraits>;
 }
 
@@ -30,17 +32,17 @@ export function createAnalysisQueue(analyzer: PhotoAnalyzer): AnalysisQueue {
   }
   const queue = createQueue(runTask, ANALYSIS_CONCURRENCY);
 
+  function assertCapacity(): void {
+    if (queue.length() < MAX_WAITING_SCANS) return;
+    throw new ApiError('server_busy', `The analysis queue is full (${MAX_WAITING_SCANS} waiting scans).`, {
+      retryAfterSeconds: BUSY_RETRY_AFTER_SECONDS,
+    });
+  }
+
   return {
+    assertCapacity,
     async analyzePhotos(task) {
-      if (queue.length() >= MAX_WAITING_SCANS) {
-        throw new ApiError(
-          'server_busy',
-          `The analysis queue is full (${MAX_WAITING_SCANS} waiting scans).`,
-          {
-            retryAfterSeconds: BUSY_RETRY_AFTER_SECONDS,
-          },
-        );
-      }
+      assertCapacity();
       return rejectOnAbort(queue.push(task), task.signal);
     },
   };

@@ -73,11 +73,11 @@ export function putItem(
 export function listChanges(
   { database, limits }: Dependencies,
   userId: string,
-  since: Date | null,
+  since: Date = EPOCH,
 ): Promise<CollectionPage> {
   return database.runExclusive([userId], async ({ collections }) => {
     const { lastSyncedAt, purgedThrough } = await loadCollection(collections, userId);
-    const isFullSnapshot = since !== null && purgedThrough !== null && since < purgedThrough;
+    const isFullSnapshot = purgedThrough !== null && since < purgedThrough;
     if (isFullSnapshot) {
       const allItems = await collections.listItemsSyncedAfter(userId, EPOCH, null);
       return {
@@ -89,7 +89,7 @@ export function listChanges(
     }
 
     const pageSize = limits.collectionPageSize;
-    const items = await collections.listItemsSyncedAfter(userId, since ?? EPOCH, pageSize + 1);
+    const items = await collections.listItemsSyncedAfter(userId, since, pageSize + 1);
     const hasMore = items.length > pageSize;
     const cursor = hasMore ? items[pageSize - 1].syncedAt : lastSyncedAt;
     return {

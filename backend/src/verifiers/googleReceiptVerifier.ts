@@ -1,13 +1,8 @@
 import { ApiError } from '../utils/apiError.ts';
 import { createGooglePlayClient } from './googlePlayClient.ts';
 import type { ServiceAccount } from './googleServiceAccount.ts';
-import {
-  assertReceipt,
-  isKnownProduct,
-  type PurchasePolicy,
-  type ReceiptVerifier,
-  type VerifiedPurchase,
-} from './receiptVerifier.ts';
+import type { PurchasePolicy, ReceiptVerifier, VerifiedPurchase } from './receiptVerifier.ts';
+import { assertReceipt, isKnownProduct } from './receiptVerifier.ts';
 
 /**
  * A canceled subscription is paid until its `expiryTime`. The other states grant nothing: `PENDING`, `PAUSED`,
