@@ -6,3 +6,4 @@ export * from './collection/index.ts';
 export * from './entitlement/index.ts';
 export * from './ranking/index.ts';
 export * from './search/index.ts';
+export * from './comparison/index.ts';

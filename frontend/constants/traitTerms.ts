@@ -15,7 +15,7 @@ export interface PicturedTerm extends Term {
 }
 
 /** Returns the everyday word followed by the geologist's, such as "Glassy (vitreous)". */
-export function formatTerm({ label, technicalTerm }: Term): string {
+export function formatTerm({ label, technicalTerm }: Pick<Term, 'label' | 'technicalTerm'>): string {
   return technicalTerm ? `${label} (${technicalTerm})` : label;
 }
 

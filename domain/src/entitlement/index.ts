@@ -1,2 +1,3 @@
 export * from './entitlement.ts';
 export * from './quota.ts';
+export * from './sectionLocks.ts';

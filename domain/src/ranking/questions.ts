@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { type CatalogStone, getHomeTestResult } from '../catalog/catalogStone.ts';
+import { REFERENCE_HARDNESS } from '../catalog/hardness.ts';
 import { STREAK_COLORS, type StreakColor } from '../catalog/vocabulary.ts';
 
 export const MAX_QUESTION_COUNT = 4;
-const GLASS_MOHS_HARDNESS = 5.5;
 const HEAVY_DENSITY_GCC = 3.5;
 
 export type QuestionTrait = 'hardnessAbove5.5' | 'fizzesVinegar' | 'heavy' | 'magnetic' | 'streakColor';
@@ -44,7 +44,7 @@ export function getQuestion(questionId: string): Question {
 export function getExpectedAnswer(stone: CatalogStone, question: Question): boolean | null {
   switch (question.trait) {
     case 'hardnessAbove5.5':
-      return stone.mohsMax > GLASS_MOHS_HARDNESS;
+      return stone.mohsMax > REFERENCE_HARDNESS.glass;
     case 'heavy':
       return stone.densityGcc >= HEAVY_DENSITY_GCC;
     case 'fizzesVinegar':

@@ -22,7 +22,7 @@ type SelectedValues = { [Field in FilterField]: readonly (typeof FIELD_VOCABULAR
 /** An absent filter, like an empty list of values, accepts every stone. */
 export type StoneFilters = Partial<SelectedValues & Record<HomeTest, boolean> & { hardness: HardnessRange }>;
 
-type StonePredicate = (stone: CatalogStone) => boolean;
+type FilterPredicate = (result: { stone: CatalogStone }) => boolean;
 
 export function getSelectedValues(filters: StoneFilters, field: FilterField): readonly string[] {
   return filters[field] ?? [];
@@ -41,20 +41,20 @@ export function setHardnessFilter(filters: StoneFilters, range: HardnessRange): 
 }
 
 /** Returns one predicate for each active filter. A listed stone satisfies all of them. */
-export function createFilterPredicates(filters: StoneFilters): StonePredicate[] {
-  const predicates: StonePredicate[] = [];
+export function createFilterPredicates(filters: StoneFilters): FilterPredicate[] {
+  const predicates: FilterPredicate[] = [];
   for (const homeTest of HOME_TESTS) {
     const expectedResult = filters[homeTest];
     if (expectedResult === undefined) continue;
-    predicates.push((stone) => getHomeTestResult(stone, homeTest) === expectedResult);
+    predicates.push(({ stone }) => getHomeTestResult(stone, homeTest) === expectedResult);
   }
   const { hardness } = filters;
-  if (hardness) predicates.push((stone) => hasHardnessOverlap(stone, hardness));
+  if (hardness) predicates.push(({ stone }) => hasHardnessOverlap(stone, hardness));
   for (const field of FILTER_FIELDS) {
     const selectedValues = getSelectedValues(filters, field);
     if (selectedValues.length === 0) continue;
     const isSelected = (value: string): boolean => selectedValues.includes(value);
-    predicates.push((stone) => getFieldValues(stone, field).some(isSelected));
+    predicates.push(({ stone }) => getFieldValues(stone, field).some(isSelected));
   }
   return predicates;
 }

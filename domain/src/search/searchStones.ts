@@ -41,10 +41,9 @@ export function searchStones(
   index: SearchIndex,
   { query = '', filters = {}, order = 'familiarity' }: SearchCriteria,
 ): readonly SearchResult[] {
-  let entries = index[order];
-  for (const predicate of createFilterPredicates(filters)) {
-    entries = entries.filter((entry) => predicate(entry.stone));
-  }
   const queryWords = splitIntoWords(query);
-  return queryWords.length === 0 ? entries : matchEntries(entries, queryWords);
+  let results: readonly SearchResult[] = index[order];
+  if (queryWords.length > 0) results = matchEntries(index[order], queryWords);
+  for (const predicate of createFilterPredicates(filters)) results = results.filter(predicate);
+  return results;
 }

@@ -1,1 +1,1 @@
-export { HistoryScreen as default } from '@/components/history/HistoryScreen';
+export { CatalogScreen as default } from '@/components/catalog/CatalogScreen';

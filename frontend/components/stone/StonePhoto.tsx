@@ -2,7 +2,7 @@ import type { CatalogStone } from '@lapidex/domain';
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, type TextTone } from '@/components/ui/AppText';
 import { colors, radii } from '@/constants/theme';
 import { useApplication } from '@/hooks/useApplication';
 import { getCatalogImageUrl } from '@/services/catalog/catalog';
@@ -10,15 +10,22 @@ import { getCatalogImageUrl } from '@/services/catalog/catalog';
 interface StonePhotoProps {
   stone: CatalogStone;
   height: number;
+  creditTone?: TextTone;
+  className?: string;
 }
 
 /** The deployment's photograph of `stone`, with its credit. Renders nothing without one, or when it cannot load. */
-export function StonePhoto({ stone: { name, photo }, height }: StonePhotoProps): ReactElement | null {
+export function StonePhoto({
+  stone: { name, photo },
+  height,
+  creditTone = 'secondary',
+  className = '',
+}: StonePhotoProps): ReactElement | null {
   const { services } = useApplication();
   const [failedImageKey, setFailedImageKey] = useState<string | null>(null);
   if (!photo || photo.imageKey === failedImageKey) return null;
   return (
-    <View className="gap-1">
+    <View className={`gap-1 ${className}`}>
       <Image
         accessibilityLabel={`Photo of ${name}`}
         source={{ uri: getCatalogImageUrl(services.backendUrl, photo.imageKey) }}
@@ -26,7 +33,7 @@ export function StonePhoto({ stone: { name, photo }, height }: StonePhotoProps):
         cachePolicy="memory-disk"
         style={{ height, borderRadius: radii.tile, backgroundColor: colors.surface.specimen }}
       />
-      <AppText variant="caption" tone="secondary">
+      <AppText variant="caption" tone={creditTone}>
         Photo: {photo.author} · {photo.license}
       </AppText>
     </View>

@@ -7,6 +7,7 @@ const VARIANT_CLASSES = {
   heading: 'font-bold text-[21px] leading-[27px] tracking-[-0.3px]',
   section: 'font-bold text-[17px] leading-[23px]',
   strong: 'font-semibold text-[16px] leading-[22px]',
+  bodyStrong: 'font-semibold text-[15px] leading-[22px]',
   body: 'font-regular text-[15px] leading-[22px]',
   smallStrong: 'font-semibold text-[13px] leading-[18px]',
   small: 'font-regular text-[13px] leading-[18px]',

@@ -37,7 +37,7 @@ export function Chip({
       className="max-w-full py-1 active:opacity-60"
     >
       <View
-        className={`min-h-9 flex-row items-center gap-1.5 rounded-full px-3 py-1 ${isSelected ? 'bg-primary' : 'bg-surface-muted'}`}
+        className={`min-h-9 min-w-touch flex-row items-center justify-center gap-1.5 rounded-full px-3 py-1 ${isSelected ? 'bg-primary' : 'bg-surface-muted'}`}
       >
         {leading}
         <AppText variant="smallStrong" tone={tone} className="shrink">

@@ -1,0 +1,3 @@
+export * from './findLookalikeTip.ts';
+export * from './findQuickestTest.ts';
+export * from './stoneProperties.ts';

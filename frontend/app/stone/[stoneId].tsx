@@ -1,0 +1,1 @@
+export { StoneProfileScreen as default } from '@/components/profile/StoneProfileScreen';

@@ -1,0 +1,46 @@
+import type { StoneOrder } from '@lapidex/domain';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { CatalogDownloadBanner } from '@/components/catalogDownload/CatalogDownloadBanner';
+import { AppText } from '@/components/ui/AppText';
+import { colors } from '@/constants/theme';
+import { formatCount } from '@/utils/format';
+
+const ORDER_LABELS: Record<StoneOrder, string> = { familiarity: 'Best known', name: 'A to Z' };
+
+interface CatalogListHeaderProps {
+  resultCount: number;
+  order: StoneOrder;
+  onChangeOrder: (order: StoneOrder) => void;
+}
+
+export function CatalogListHeader({
+  resultCount,
+  order,
+  onChangeOrder,
+}: CatalogListHeaderProps): ReactElement {
+  const otherOrder = order === 'name' ? 'familiarity' : 'name';
+  return (
+    <View className="px-gutter">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <AppText aria-live="polite" variant="small" tone="secondary">
+          {formatCount(resultCount, 'stone')}
+        </AppText>
+        <Pressable
+          role="button"
+          aria-label={`Order: ${ORDER_LABELS[order]}`}
+          accessibilityHint={`Changes the order to ${ORDER_LABELS[otherOrder]}`}
+          onPress={() => onChangeOrder(otherOrder)}
+          className="min-h-touch flex-row items-center gap-1.5 active:opacity-60"
+        >
+          <ArrowDownUp size={14} color={colors.accent.text} />
+          <AppText variant="smallStrong" tone="accent">
+            {ORDER_LABELS[order]}
+          </AppText>
+        </Pressable>
+      </View>
+      <CatalogDownloadBanner />
+    </View>
+  );
+}

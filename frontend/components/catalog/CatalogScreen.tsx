@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { CatalogGate } from '@/components/catalogDownload/CatalogGate';
+import { useTabBarClearance } from '@/components/navigation/useTabBarClearance';
+import { Screen } from '@/components/ui/Screen';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { getSearchIndex } from '@/services/catalog/getSearchIndex';
+import { CatalogBrowser } from './CatalogBrowser';
+
+export function CatalogScreen(): ReactElement {
+  return (
+    <Screen hasMotif>
+      <TabHeader title="Catalog" />
+      <CatalogGate bottomPadding={useTabBarClearance()}>
+        {(catalog) => <CatalogBrowser searchIndex={getSearchIndex(catalog)} />}
+      </CatalogGate>
+    </Screen>
+  );
+}

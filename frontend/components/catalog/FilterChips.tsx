@@ -1,0 +1,61 @@
+import type { StoneFilters } from '@lapidex/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { ColorSwatch } from '@/components/stone/ColorSwatch';
+import { Chip } from '@/components/ui/Chip';
+import { type FilterSection, getFilterSectionTitle, SHORTCUT_SECTIONS } from './filterSections';
+import type { ActiveFilter } from './listActiveFilters';
+
+interface FilterChipsProps {
+  activeFilters: readonly ActiveFilter[];
+  onChange: (filters: StoneFilters) => void;
+  onOpenSection: (section: FilterSection) => void;
+}
+
+/** A removable chip for each active filter, followed by shortcuts to the sections that have none. */
+export function FilterChips({ activeFilters, onChange, onOpenSection }: FilterChipsProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const activeSections = activeFilters.map(({ section }) => section);
+  const inactiveSections = SHORTCUT_SECTIONS.filter((section) => !activeSections.includes(section));
+
+  // A filter that is set from a shortcut at the end of the row adds its chip at the start.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: 0 });
+  }, [inactiveSections.length]);
+
+  return (
+    <View>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+      >
+        <View className="flex-row gap-2 px-gutter pt-2">
+          {activeFilters.map(({ label, swatchColor, section, remainingFilters }) => (
+            <Chip
+              key={`${section}:${label}`}
+              isSelected
+              label={label}
+              accessibilityLabel={`Remove filter: ${label}`}
+              leading={swatchColor && <ColorSwatch color={swatchColor} />}
+              trailingIcon={X}
+              onPress={() => onChange(remainingFilters)}
+            />
+          ))}
+          {inactiveSections.map((section) => (
+            <Chip
+              key={section}
+              label={getFilterSectionTitle(section)}
+              accessibilityLabel={`Filter by ${getFilterSectionTitle(section).toLowerCase()}`}
+              trailingIcon={ChevronDown}
+              onPress={() => onOpenSection(section)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { type CatalogStone, isDistinguishingProperty, type StoneProperty } from '@lapidex/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { describeProperty } from '@/components/profile/describeProperty';
+import { ExplainButton } from '@/components/profile/ExplanationProvider';
+import { ProfileSection } from '@/components/profile/ProfileSection';
+import { PropertyLabel } from '@/components/profile/PropertyLabel';
+import { PropertyValue } from '@/components/profile/PropertyValue';
+import { AppText } from '@/components/ui/AppText';
+import type { StonePair } from './ComparedStones';
+
+function ComparisonCell({ stone, property }: { stone: CatalogStone; property: StoneProperty }): ReactElement {
+  const terms = describeProperty(stone, property);
+  return (
+    <View className="flex-1 gap-0.5">
+      {terms.length === 0 && <AppText tone="secondary">Not recorded</AppText>}
+      {terms.map((term) => (
+        <PropertyValue key={term.label} term={term} />
+      ))}
+    </View>
+  );
+}
+
+interface ComparisonTableProps {
+  stones: StonePair;
+  properties: readonly StoneProperty[];
+}
+
+interface ComparisonGroupProps extends ComparisonTableProps {
+  title: string;
+  isHighlighted?: boolean;
+}
+
+function ComparisonGroup({
+  title,
+  stones,
+  properties,
+  isHighlighted = false,
+}: ComparisonGroupProps): ReactElement | null {
+  if (properties.length === 0) return null;
+  return (
+    <ProfileSection title={title} testID={isHighlighted ? 'differences' : 'similarities'}>
+      {/* The rows extend into the margins, so that their columns line up with the names above. */}
+      <View className="-mx-2.5 gap-1.5">
+        {properties.map((property) => (
+          <ExplainButton
+            key={property}
+            property={property}
+            className={`gap-1 rounded-tile p-2.5 ${isHighlighted ? 'bg-accent-tint' : 'bg-surface-subtle'}`}
+          >
+            <PropertyLabel property={property} />
+            <View className="flex-row gap-3">
+              <ComparisonCell stone={stones[0]} property={property} />
+              <ComparisonCell stone={stones[1]} property={property} />
+            </View>
+          </ExplainButton>
+        ))}
+      </View>
+    </ProfileSection>
+  );
+}
+
+/** A row for each of `properties` that either stone has. The rows that tell the stones apart come first. */
+export function ComparisonTable({ stones, properties }: ComparisonTableProps): ReactElement {
+  const recordedProperties = properties.filter((property) =>
+    stones.some((stone) => describeProperty(stone, property).length > 0),
+  );
+  const differences = recordedProperties.filter((property) => isDistinguishingProperty(...stones, property));
+  const similarities = recordedProperties.filter((property) => !differences.includes(property));
+  return (
+    <>
+      <ComparisonGroup isHighlighted title="Where they differ" stones={stones} properties={differences} />
+      <ComparisonGroup title="No clear difference" stones={stones} properties={similarities} />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { type CatalogStone, hasSeriousHazard } from '@lapidex/domain';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { openComparison } from '@/components/stone/openComparison';
+import { openStoneProfile } from '@/components/stone/openStoneProfile';
+import { StoneThumbnail } from '@/components/stone/StoneThumbnail';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { colors } from '@/constants/theme';
+import { useStone } from '@/hooks/useCatalog';
+
+interface LookalikeCardProps {
+  profileStoneId: string;
+  lookalike: CatalogStone['lookalikes'][number];
+}
+
+export function LookalikeCard({ profileStoneId, lookalike }: LookalikeCardProps): ReactElement | null {
+  const stone = useStone(lookalike.stoneId);
+  if (!stone) return null;
+  return (
+    <Card className="gap-2.5">
+      <Pressable
+        role="link"
+        aria-label={stone.name}
+        onPress={() => openStoneProfile(stone.id)}
+        className="flex-row items-center gap-3 active:opacity-70"
+      >
+        <StoneThumbnail stone={stone} />
+        <View className="flex-1">
+          <AppText variant="strong">{stone.name}</AppText>
+          <AppText variant="small" tone="secondary">
+            {stone.family}
+          </AppText>
+        </View>
+        <ChevronRight size={18} color={colors.border.strong} />
+      </Pressable>
+      {hasSeriousHazard(stone) && <Badge label="Handle with care" tone="danger" icon={TriangleAlert} />}
+      <AppText>{lookalike.tip}</AppText>
+      <Button
+        label="Compare side by side"
+        accessibilityLabel={`Compare with ${stone.name}`}
+        icon={Columns2}
+        variant="muted"
+        size="small"
+        onPress={() => openComparison(profileStoneId, stone.id)}
+      />
+    </Card>
+  );
+}

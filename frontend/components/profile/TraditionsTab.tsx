@@ -1,0 +1,63 @@
+import type { CatalogStone } from '@lapidex/domain';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Feather from 'lucide-react-native/icons/feather';
+import Flower from 'lucide-react-native/icons/flower';
+import Info from 'lucide-react-native/icons/info';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { colors } from '@/constants/theme';
+import { LockedSections } from './LockedSections';
+
+const TRADITION_TOPICS = [
+  { field: 'properties', title: 'Attributed properties', Icon: Sparkles },
+  { field: 'symbolism', title: 'Symbolism', Icon: Feather },
+  { field: 'chakra', title: 'Chakra', Icon: Flower },
+  { field: 'folklore', title: 'Folklore', Icon: BookOpen },
+] as const;
+
+type Traditions = NonNullable<CatalogStone['traditions']>;
+
+function TraditionCards({ traditions }: { traditions: Traditions }): ReactElement {
+  const recordedTopics = TRADITION_TOPICS.filter(({ field }) => traditions[field] !== null);
+  return (
+    <View testID="section-traditions" className="gap-2">
+      {recordedTopics.map(({ field, title, Icon }) => (
+        <Card key={field} className="gap-1.5">
+          <View className="flex-row items-center gap-2">
+            <Icon size={16} color={colors.accent.text} />
+            <AppText role="heading" variant="label" tone="accent" className="flex-1">
+              {title}
+            </AppText>
+          </View>
+          <AppText>{traditions[field]}</AppText>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+interface TraditionsTabProps {
+  traditions: Traditions;
+  isLocked: boolean;
+}
+
+export function TraditionsTab({ traditions, isLocked }: TraditionsTabProps): ReactElement {
+  return (
+    <View className="gap-3">
+      <Banner
+        icon={Info}
+        title="Beliefs, not medical advice"
+        message="These come from folklore and spiritual practice, not from science. No stone can treat or prevent an illness."
+      />
+      {isLocked ? (
+        <LockedSections title="Read its symbolism and folklore" sections={['traditions']} />
+      ) : (
+        <TraditionCards traditions={traditions} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { type CatalogStone, getFieldValues, getHomeTestResult, type StoneProperty } from '@lapidex/domain';
+import { VALUE_TERMS, type ValueTerm } from '@/constants/valueTerms';
+import { formatHardness } from '@/utils/format';
+
+/** Returns the values of `property` for `stone`, most typical first. The list is empty when none is recorded. */
+export function describeProperty(stone: CatalogStone, property: StoneProperty): ValueTerm[] {
+  switch (property) {
+    case 'hardness':
+      return [{ label: formatHardness(stone) }];
+    case 'density':
+      return [{ label: `${stone.densityGcc} g/cm³` }];
+    case 'streak':
+      return stone.streak === '' ? [] : [{ label: stone.streak, swatchColor: stone.streakColors[0] }];
+    case 'formula':
+      return stone.formula === null ? [] : [{ label: stone.formula }];
+    case 'fizzesVinegar':
+    case 'magnetic':
+    case 'uvFluorescent':
+      return getHomeTestResult(stone, property) === null ? [] : [{ label: stone[property] ? 'Yes' : 'No' }];
+    default:
+      return getFieldValues(stone, property).map((value) => VALUE_TERMS[property][value]);
+  }
+}
