@@ -10,6 +10,7 @@ export async function createBrowserServices(): Promise<Partial<Services>> {
       setItem: async (key, value) => localStorage.setItem(key, value),
       deleteItem: async (key) => localStorage.removeItem(key),
     },
+    shareText: async () => alert('On a phone, this opens the share sheet.'),
     openSystemSettings: async () => alert('On a phone, this opens the system settings.'),
   };
 }

@@ -16,7 +16,7 @@ import {
   type VerificationFailure,
 } from '@/services/billing/entitlementApi';
 import { deleteSetting, readSetting, writeSetting } from '@/services/database/settingsRepository';
-import { selectUserId, type SessionStore } from './sessionStore';
+import { selectIsSessionExpired, selectUserId, type SessionStore } from './sessionStore';
 import type { StoreContext } from './storeContext';
 
 export interface EntitlementState {
@@ -84,7 +84,10 @@ export function createEntitlementStore(
       const previousEntitlement = get().entitlement;
       const entitlement = await fetchEntitlement(api);
       const isStale = settingKey !== getSettingKey() || previousEntitlement !== get().entitlement;
-      await (isStale ? downloadEntitlement() : saveEntitlement(entitlement));
+      if (isStale) return downloadEntitlement();
+      // Without a token the response is a guest's, which says nothing about the account's subscription.
+      if (selectIsSessionExpired(session.getState()) && get().tier === 'premium') return;
+      await saveEntitlement(entitlement);
     }
 
     return {

@@ -9,12 +9,8 @@ import { selectUserId } from './sessionStore';
  * Runs everything that waits for the backend: at launch, on reconnect, on return to the foreground and after
  * sign-in. A step that fails keeps its local state and runs again next time.
  */
-export async function synchronizeWithBackend({
-  services,
-  api,
-  stores,
-  scanQueue,
-}: Application): Promise<void> {
+export async function synchronizeWithBackend(application: Application): Promise<void> {
+  const { services, api, stores, scanQueue } = application;
   await Promise.allSettled([
     stores.entitlement.getState().refreshEntitlement(),
     stores.catalog.getState().checkForUpdate(),

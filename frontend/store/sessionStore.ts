@@ -4,46 +4,72 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SecureStore } from '@/services/services';
 
 const SESSION_KEY = 'session';
-const storedSessionSchema = z.object({ user: userSchema, token: z.string().nullable() });
+const storedSessionSchema = z.object({
+  user: userSchema,
+  token: z.string().nullable(),
+  recoveryCode: z.string().nullable().default(null),
+});
 
-interface SessionState {
+interface Session {
   /** Null for a guest. */
   user: User | null;
   /** Null for a guest, and for a user whose session has expired. That user's local data stays available. */
   token: string | null;
-  startSession: (session: SessionResponse) => Promise<void>;
+  /** The backend sends a code only once, so it is kept until the user confirms having saved it. */
+  recoveryCode: string | null;
+}
+
+interface SessionState extends Session {
+  startSession: (response: SessionResponse & { recoveryCode?: string }) => Promise<void>;
   expireSession: () => Promise<void>;
+  discardRecoveryCode: () => Promise<void>;
   endSession: () => Promise<void>;
 }
 export type SessionStore = StoreApi<SessionState>;
 
+const GUEST_SESSION: Session = { user: null, token: null, recoveryCode: null };
+
 export async function createSessionStore(secureStore: SecureStore): Promise<SessionStore> {
   const storedJson = await secureStore.getItem(SESSION_KEY);
-  const storedSession = storedJson
-    ? storedSessionSchema.parse(JSON.parse(storedJson))
-    : { user: null, token: null };
+  const storedSession = storedJson ? storedSessionSchema.parse(JSON.parse(storedJson)) : GUEST_SESSION;
+
+  function writeSession({ user, token, recoveryCode }: Session): Promise<void> {
+    if (!user) return secureStore.deleteItem(SESSION_KEY);
+    return secureStore.setItem(SESSION_KEY, JSON.stringify({ user, token, recoveryCode }));
+  }
 
   return createStore<SessionState>((set, get) => ({
     ...storedSession,
 
-    async startSession({ user, token }) {
-      await secureStore.setItem(SESSION_KEY, JSON.stringify({ user, token }));
-      set({ user, token });
+    async startSession({ user, token, recoveryCode }) {
+      const unsavedCode = user.id === selectUserId(get()) ? get().recoveryCode : null;
+      const session = { user, token, recoveryCode: recoveryCode ?? unsavedCode };
+      await writeSession(session);
+      set(session);
     },
 
     async expireSession() {
       set({ token: null });
-      await secureStore.setItem(SESSION_KEY, JSON.stringify({ user: get().user, token: null }));
+      await writeSession(get());
+    },
+
+    async discardRecoveryCode() {
+      set({ recoveryCode: null });
+      await writeSession(get());
     },
 
     async endSession() {
-      await secureStore.deleteItem(SESSION_KEY);
-      set({ user: null, token: null });
+      await writeSession(GUEST_SESSION);
+      set(GUEST_SESSION);
     },
   }));
 }
 
 /** Returns the id by which local data is partitioned, which is null for a guest. */
-export function selectUserId({ user }: SessionState): string | null {
+export function selectUserId({ user }: Session): string | null {
   return user?.id ?? null;
+}
+
+export function selectIsSessionExpired({ user, token }: Session): boolean {
+  return user !== null && token === null;
 }

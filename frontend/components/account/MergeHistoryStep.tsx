@@ -1,0 +1,47 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { ScanThumbnail } from '@/components/scan/ScanThumbnail';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { useApplication } from '@/hooks/useApplication';
+import { mergeGuestScans } from '@/store/accountActions';
+import { selectUserScans } from '@/store/historyStore';
+import { formatCount } from '@/utils/format';
+import { AccountLayout } from './AccountLayout';
+
+const MAX_THUMBNAIL_COUNT = 3;
+
+export function MergeHistoryStep({ onAnswered }: { onAnswered: () => void }): ReactElement {
+  const application = useApplication();
+  // A snapshot, because the merge empties the guest's history while this step is visible.
+  const [guestScans] = useState(() => selectUserScans(application.stores.history.getState(), null));
+  const [isMerging, setIsMerging] = useState(false);
+
+  async function mergeScans(): Promise<void> {
+    setIsMerging(true);
+    await mergeGuestScans(application).then(onAnswered, application.stores.toast.getState().showError);
+    setIsMerging(false);
+  }
+
+  return (
+    <AccountLayout title="You're signed in" message="One last thing before you go on." artwork="emerald">
+      <View className="grow items-center justify-center gap-2">
+        <View className="mb-3 flex-row gap-2.5">
+          {guestScans.slice(0, MAX_THUMBNAIL_COUNT).map((scan) => (
+            <ScanThumbnail key={scan.id} scan={scan} className="h-[84px] w-[84px] rounded-card" />
+          ))}
+        </View>
+        <AppText role="heading" variant="heading" className="text-center">
+          Keep your {formatCount(guestScans.length, 'guest scan')}?
+        </AppText>
+        <AppText tone="secondary" className="text-center">
+          History stays on this phone. Guest scans are hidden while you are signed in, unless you add them.
+        </AppText>
+      </View>
+      <View className="gap-2">
+        <Button label="Add to my history" size="large" isLoading={isMerging} onPress={mergeScans} />
+        <Button label="Not now" variant="muted" disabled={isMerging} onPress={onAnswered} />
+      </View>
+    </AccountLayout>
+  );
+}

@@ -1,0 +1,50 @@
+import type { IdentityProvider, IdentityProviderConfig } from '@lapidex/domain';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { useApplication, useAppStore } from '@/hooks/useApplication';
+import { signInWithProvider } from '@/store/accountActions';
+import { ProviderButton } from './ProviderButton';
+import { PROVIDER_NAMES } from './providerNames';
+import { useIdentityProviders } from './useIdentityProviders';
+
+/** A button for each configured provider. Renders nothing when there is none. */
+export function ProviderSignIn({ onSignedIn }: { onSignedIn: () => void }): ReactElement | null {
+  const application = useApplication();
+  const showError = useAppStore('toast', (state) => state.showError);
+  const configs = useIdentityProviders();
+  const [activeProvider, setActiveProvider] = useState<IdentityProvider | null>(null);
+
+  async function startSignIn(config: IdentityProviderConfig): Promise<void> {
+    setActiveProvider(config.provider);
+    try {
+      const isSignedIn = await signInWithProvider(application, config);
+      if (isSignedIn) onSignedIn();
+    } catch (error) {
+      showError(error, `Couldn't sign in with ${PROVIDER_NAMES[config.provider]}. Please try again.`);
+    }
+    setActiveProvider(null);
+  }
+
+  if (configs.length === 0) return null;
+  return (
+    <View className="gap-2.5">
+      <View className="mb-1.5 flex-row items-center gap-3">
+        <View className="h-px flex-1 bg-border" />
+        <AppText variant="small" tone="secondary">
+          or
+        </AppText>
+        <View className="h-px flex-1 bg-border" />
+      </View>
+      {configs.map((config) => (
+        <ProviderButton
+          key={config.provider}
+          provider={config.provider}
+          isLoading={activeProvider === config.provider}
+          disabled={activeProvider !== null}
+          onPress={() => startSignIn(config)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { ApiError } from '@/services/api/apiError';
+import { getErrorMessage } from '@/services/errorMessages';
+
+interface AccountForm<Values extends FieldValues> extends Pick<
+  UseFormReturn<Values, unknown, Values>,
+  'control' | 'getValues' | 'setFocus'
+> {
+  submitForm: () => void;
+  isSubmitting: boolean;
+  /** The message of a failure that belongs to no field. */
+  formError: string | undefined;
+}
+
+/** A form that passes its parsed values to `sendRequest`, and shows a refusal beside the field that it names. */
+export function useAccountForm<Values extends FieldValues>(
+  schema: z.ZodType<Values, Values>,
+  defaultValues: DefaultValues<Values>,
+  sendRequest: (values: Values) => Promise<void>,
+): AccountForm<Values> {
+  const { control, getValues, setFocus, setError, handleSubmit, formState } = useForm<
+    Values,
+    unknown,
+    Values
+  >({
+    resolver: zodResolver(schema),
+    defaultValues,
+  });
+  const { isSubmitting, errors } = formState;
+
+  function showRequestError(error: unknown): void {
+    const details = error instanceof ApiError ? error.details : undefined;
+    if (details?.field && details.field in defaultValues) {
+      setError(details.field as Path<Values>, { message: details.message }, { shouldFocus: true });
+    } else {
+      setError('root', { message: getErrorMessage(error) });
+    }
+  }
+
+  function submitForm(): void {
+    // The keyboard's return key stays enabled during the request.
+    if (!isSubmitting) void handleSubmit((values) => sendRequest(values).catch(showRequestError))();
+  }
+
+  return { control, getValues, setFocus, submitForm, isSubmitting, formError: errors.root?.message };
+}

@@ -1,0 +1,48 @@
+import type { User } from '@lapidex/domain';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { openSignIn } from '@/components/account/openSignIn';
+import { PROVIDER_NAMES } from '@/components/account/providerNames';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { HeroBackground } from '@/components/ui/HeroBackground';
+import { colors } from '@/constants/theme';
+import { useAppStore } from '@/hooks/useApplication';
+import { selectIsSessionExpired } from '@/store/sessionStore';
+
+function describeSession(user: User | null, isSessionExpired: boolean): string {
+  if (!user) return 'Sign in to keep a collection that follows you to any phone.';
+  if (isSessionExpired) return 'Your sign-in has expired';
+  return `Signed in with ${user.provider === 'password' ? 'email' : PROVIDER_NAMES[user.provider]}`;
+}
+
+export function AccountBanner(): ReactElement {
+  const user = useAppStore('session', (state) => state.user);
+  const isSessionExpired = useAppStore('session', selectIsSessionExpired);
+  return (
+    <View className="gap-4 overflow-hidden rounded-hero p-5">
+      <HeroBackground centerX="12%" centerY="30%" />
+      <View className="flex-row items-center gap-3.5">
+        <View aria-hidden className="h-14 w-14 items-center justify-center rounded-full bg-accent">
+          {user?.email ? (
+            <AppText variant="heading" tone="primary" allowFontScaling={false}>
+              {user.email.charAt(0).toUpperCase()}
+            </AppText>
+          ) : (
+            <UserRound size={26} color={colors.primary.DEFAULT} />
+          )}
+        </View>
+        <View className="flex-1 gap-0.5">
+          <AppText variant="section" tone="inverse">
+            {user ? (user.email ?? 'Your account') : 'Guest'}
+          </AppText>
+          <AppText variant="small" tone="inverseSecondary">
+            {describeSession(user, isSessionExpired)}
+          </AppText>
+        </View>
+      </View>
+      {!user && <Button label="Sign in or create account" variant="accent" onPress={openSignIn} />}
+    </View>
+  );
+}

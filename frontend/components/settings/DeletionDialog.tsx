@@ -1,0 +1,61 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { FormErrorBanner } from '@/components/account/FormErrorBanner';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useApplication } from '@/hooks/useApplication';
+import { getErrorMessage } from '@/services/errorMessages';
+import type { Application } from '@/store/application';
+
+interface DeletionDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  successMessage: string;
+  /** Ends the session, which unmounts the dialog. */
+  deleteData: (application: Application) => Promise<void>;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+/** Confirms and runs `deleteData`. A failure is shown inside the dialog, which would cover a toast. */
+export function DeletionDialog({
+  successMessage,
+  deleteData,
+  onCancel,
+  children,
+  ...dialogProps
+}: DeletionDialogProps): ReactElement {
+  const application = useApplication();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  async function confirmDeletion(): Promise<void> {
+    setIsDeleting(true);
+    setErrorMessage(undefined);
+    try {
+      await deleteData(application);
+      application.stores.toast.getState().showToast(successMessage);
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+      setIsDeleting(false);
+    }
+  }
+
+  function cancelDeletion(): void {
+    if (!isDeleting) onCancel();
+  }
+
+  return (
+    <ConfirmDialog
+      icon={Trash}
+      isDestructive
+      isLoading={isDeleting}
+      onConfirm={confirmDeletion}
+      onCancel={cancelDeletion}
+      {...dialogProps}
+    >
+      {children}
+      <FormErrorBanner message={errorMessage} />
+    </ConfirmDialog>
+  );
+}
