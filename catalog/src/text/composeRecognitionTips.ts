@@ -1,4 +1,4 @@
-import type { Cleavage, Transparency } from '@lapidex/domain';
+import { type Cleavage, REFERENCE_HARDNESS, type Transparency } from '@lapidex/domain';
 import { compact, lowerFirst, round, without } from 'es-toolkit';
 import {
   COLOR_ADJECTIVES,
@@ -14,7 +14,6 @@ import {
 
 const MAXIMUM_TIP_COUNT = 3;
 const MAXIMUM_LISTED_COUNTS = { colors: 3, habit: 2, luster: 2 };
-const MOHS_OF_TOOL = { fingernail: 2.5, coin: 3.5, glass: 5.5, quartz: 7 };
 const DENSITY_THRESHOLDS = { light: 2.1, heavy: 3.5, veryHeavy: 6 };
 const QUARTZ_DENSITY = 2.65;
 
@@ -46,18 +45,18 @@ function describeAppearance(stone: StoneFacts): string {
 }
 
 function describeScratchTest({ mohsMin, mohsMax }: StoneFacts): string {
-  if (mohsMax < MOHS_OF_TOOL.fingernail) return 'A fingernail scratches it';
-  if (mohsMax < MOHS_OF_TOOL.coin) return 'A copper coin scratches it';
-  if (mohsMax < MOHS_OF_TOOL.glass) return 'A steel nail scratches it';
-  if (mohsMin > MOHS_OF_TOOL.quartz) return 'It scratches glass and even quartz';
-  if (mohsMin > MOHS_OF_TOOL.glass) return 'It scratches glass';
-  return mohsMax > MOHS_OF_TOOL.glass ? 'It may just scratch glass' : 'It is no harder than glass';
+  if (mohsMax < REFERENCE_HARDNESS.fingernail) return 'A fingernail scratches it';
+  if (mohsMax < REFERENCE_HARDNESS.coin) return 'A copper coin scratches it';
+  if (mohsMax < REFERENCE_HARDNESS.glass) return 'A steel nail scratches it';
+  if (mohsMin > REFERENCE_HARDNESS.quartz) return 'It scratches glass and even quartz';
+  if (mohsMin > REFERENCE_HARDNESS.glass) return 'It scratches glass';
+  return mohsMax > REFERENCE_HARDNESS.glass ? 'It may just scratch glass' : 'It is no harder than glass';
 }
 
 function describeHardnessAndStreak(stone: StoneFacts): string {
   const hardness = `${describeScratchTest(stone)} (hardness ${formatHardness(stone)})`;
   // A stone as hard as quartz scratches the tile and leaves no powder.
-  if (stone.streak === '' || stone.mohsMax >= MOHS_OF_TOOL.quartz) return `${hardness}.`;
+  if (stone.streak === '' || stone.mohsMax >= REFERENCE_HARDNESS.quartz) return `${hardness}.`;
   return `${hardness}, and its streak on unglazed tile is ${lowerFirst(stone.streak)}.`;
 }
 
