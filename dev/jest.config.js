@@ -1,4 +1,11 @@
-const ES_MODULE_PACKAGES = ['@shopify/flash-list', 'lucide-react-native', 'jose', 'p-queue', 'p-timeout'];
+const ES_MODULE_PACKAGES = [
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'jose',
+  'p-queue',
+  'p-timeout',
+  'react-native-zoom-toolkit',
+];
 
 function createProject(platform) {
   // Jest accepts watchPlugins only at the top level.

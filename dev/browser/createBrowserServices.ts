@@ -1,16 +1,21 @@
 import type { Services } from '@/services/services';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFileStore } from './browserFileStore';
+import { saveToDownloads } from './saveToDownloads';
 
 /** The stand-ins for the device services that a browser lacks. */
 export async function createBrowserServices(): Promise<Partial<Services>> {
+  const files = await createBrowserFileStore();
   return {
-    files: await createBrowserFileStore(),
+    files,
     secureStore: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
       deleteItem: async (key) => localStorage.removeItem(key),
     },
     shareText: async () => alert('On a phone, this opens the share sheet.'),
+    shareFile: async (path) => saveToDownloads(files, path),
+    DatePicker: BrowserDatePicker,
     openSystemSettings: async () => alert('On a phone, this opens the system settings.'),
   };
 }

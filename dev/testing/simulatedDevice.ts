@@ -86,6 +86,8 @@ export function createSimulatedDevice(backendUrl: string): SimulatedDevice {
     },
     photos: {
       pickPhotos: async (maximumCount) => conditions.libraryPhotoUris.slice(0, maximumCount),
+      requestCameraPermission: async () => true,
+      takePhoto: async () => createSamplePhotoUri('gray'),
       compressPhoto: async (uri) => uri,
     },
     subscribeToForeground: (listener) => subscribeToEvent('foreground', listener),
@@ -93,6 +95,9 @@ export function createSimulatedDevice(backendUrl: string): SimulatedDevice {
     identity: createStandInIdentityService(randomUUID),
     copyText: async () => {},
     shareText: async () => {},
+    shareFile: async () => {},
+    DatePicker: () => null,
+    getLocalCurrency: () => 'USD',
     createUuid: randomUUID,
     getCurrentTime: () => new Date(Date.now() + conditions.clockOffsetMs),
   };

@@ -1,6 +1,7 @@
 import type { IdentityService } from './account/identityService';
 import type { Billing } from './billing/billing';
 import type { SqlDatabase } from './database/sqlDatabase';
+import type { DatePicker } from './datePicker';
 
 export type Unsubscribe = () => void;
 
@@ -46,6 +47,9 @@ export interface NetworkMonitor {
 export interface PhotoService {
   /** Resolves to the URIs of the photos picked from the library, or to an empty list on cancel. */
   pickPhotos(maximumCount: number): Promise<string[]>;
+  requestCameraPermission(): Promise<boolean>;
+  /** Opens the system's camera, and resolves to the URI of the photo, or to null on cancel. */
+  takePhoto(): Promise<string | null>;
   /** Resolves to the URI of a temporary, upright JPEG copy that is ready to upload. */
   compressPhoto(uri: string): Promise<string>;
 }
@@ -66,6 +70,11 @@ export interface Services {
   copyText(text: string): Promise<void>;
   /** Opens the system's share sheet. */
   shareText(text: string): Promise<void>;
+  /** Opens the system's share sheet with the file at `path` in the `FileStore`. */
+  shareFile(path: string, mimeType: string): Promise<void>;
+  DatePicker: DatePicker;
+  /** Returns the ISO 4217 code for the device's region, or null when it has none. */
+  getLocalCurrency(): string | null;
   createUuid(): string;
   getCurrentTime(): Date;
 }

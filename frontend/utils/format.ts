@@ -1,6 +1,7 @@
 import type { CatalogStone } from '@lapidex/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -31,4 +32,9 @@ export function formatRelativeDay(timestamp: string, now: Date): string {
   if (elapsedDays === 0) return 'Today';
   if (elapsedDays === 1) return 'Yesterday';
   return format(date, date.getFullYear() === now.getFullYear() ? 'MMM d' : 'MMM d, yyyy');
+}
+
+/** Returns "Jan 2, 2026" for the `date` "2026-01-02", in every time zone. */
+export function formatCalendarDate(date: string): string {
+  return format(parseISO(date), 'MMM d, yyyy');
 }

@@ -1,1 +1,1 @@
-export { HistoryScreen as default } from '@/components/history/HistoryScreen';
+export { CollectionScreen as default } from '@/components/collection/CollectionScreen';

@@ -1,4 +1,5 @@
 import type { CollectionItemFields, CollectionItemPayload, ErrorCode, SyncState } from '@lapidex/domain';
+import type { FileStore } from '../services';
 
 export interface ItemPhoto {
   /** A path in the `FileStore`, which also identifies the photo within its item. */
@@ -51,6 +52,21 @@ export function createEmptyDraft(id: string, currency: string): ItemDraft {
 
 export function isNewPhoto(photo: DraftPhoto): photo is NewPhoto {
   return 'sourceUri' in photo;
+}
+
+export function getPhotoId(photo: DraftPhoto): string {
+  return isNewPhoto(photo) ? photo.sourceUri : photo.path;
+}
+
+/** Returns undefined until `photo` is downloaded. */
+export function getPhotoUri(files: FileStore, photo: DraftPhoto): string | undefined {
+  if (isNewPhoto(photo)) return photo.sourceUri;
+  return photo.hasLocalFile ? files.getUri(photo.path) : undefined;
+}
+
+/** A sync can upload, download or remove `photo` while the editor holds it. A removed one is downloaded again. */
+export function refreshPhoto(photo: ItemPhoto, storedItem: LocalItem | undefined): ItemPhoto {
+  return storedItem?.photos.find(({ path }) => path === photo.path) ?? { ...photo, hasLocalFile: false };
 }
 
 export function getUserDirectory(userId: string): string {

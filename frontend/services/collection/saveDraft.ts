@@ -7,6 +7,7 @@ import {
   type ItemDraft,
   type ItemPhoto,
   type LocalItem,
+  refreshPhoto,
 } from './localItem';
 
 type ItemContent = Omit<LocalItem, 'updatedAt' | 'serverUpdatedAt' | 'syncState' | 'rejection'>;
@@ -20,11 +21,6 @@ function createPendingVersion(collection: LocalCollection, content: ItemContent)
     syncState: 'pending',
     rejection: null,
   };
-}
-
-/** A sync can upload, download or remove `photo` while the editor holds it. A removed one is downloaded again. */
-function refreshPhoto(photo: ItemPhoto, storedItem: LocalItem | undefined): ItemPhoto {
-  return storedItem?.photos.find(({ path }) => path === photo.path) ?? { ...photo, hasLocalFile: false };
 }
 
 /** Stores `draft` as a pending version with its own copies of the new photos. A failure stores nothing. */

@@ -1,9 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
+import { getLocales } from 'expo-localization';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { AppState, Share } from 'react-native';
+import { NativeDatePicker } from '@/components/ui/NativeDatePicker';
 import { storeBillingModule } from '@/modules/store-billing';
 import type { Services, Unsubscribe } from '../services';
 import { createDeviceBilling } from './deviceBilling';
@@ -34,6 +37,9 @@ export function createDeviceServices(backendUrl: string): Services {
     openSystemSettings: openSettings,
     copyText: async (text) => void (await setStringAsync(text)),
     shareText: async (message) => void (await Share.share({ message })),
+    shareFile: (path, mimeType) => shareAsync(deviceFileStore.getUri(path), { mimeType }),
+    DatePicker: NativeDatePicker,
+    getLocalCurrency: () => getLocales()[0].currencyCode,
     createUuid: randomUUID,
     getCurrentTime: () => new Date(),
   };

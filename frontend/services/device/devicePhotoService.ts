@@ -1,6 +1,6 @@
 import { PHOTO_JPEG_QUALITY_PERCENT, PHOTO_LONG_EDGE_PIXELS } from '@lapidex/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import type { PhotoService } from '../services';
 
 export const devicePhotoService: PhotoService = {
@@ -12,6 +12,13 @@ export const devicePhotoService: PhotoService = {
     });
     // Android's fallback picker ignores selectionLimit.
     return (assets ?? []).slice(0, maximumCount).map((asset) => asset.uri);
+  },
+
+  requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
+
+  async takePhoto() {
+    const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+    return assets?.[0].uri ?? null;
   },
 
   async compressPhoto(uri) {

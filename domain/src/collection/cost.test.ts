@@ -1,0 +1,68 @@
+import fastCheck from 'fast-check';
+import { expect, test } from 'vitest';
+import { formatCostInput, parseCost } from './cost.ts';
+
+test.each([
+  ['12.50', 12.5],
+  ['12,50', 12.5],
+  [' 12 ', 12],
+  ['0', 0],
+  [',5', 0.5],
+  ['12.', 12],
+  ['12,-', 12],
+  ['0,125', 0.125],
+  ['1250.125', 1250.125],
+  ['1,250.50', 1250.5],
+  ['1.250,50', 1250.5],
+  ['1 250', 1250],
+  ['1\u202f250,50', 1250.5],
+  ["1'250.50", 1250.5],
+  ['1.250.000', 1_250_000],
+  ['1,23,456', 123_456],
+  ['１２．５', 12.5],
+  ['١٢٫٥', 12.5],
+  ['۱۲', 12],
+])('reads %j as %d', (text, expectedCost) => {
+  expect(parseCost(text, 'USD')).toEqual({ cost: expectedCost });
+});
+
+test.each([
+  ['$12.50', 'USD'],
+  ['$ 12.50', 'CAD'],
+  ['12,50 €', 'EUR'],
+  ['chf 12.50', 'CHF'],
+])('reads %j when the currency is %s', (text, currency) => {
+  expect(parseCost(text, currency)).toEqual({ cost: 12.5 });
+});
+
+test('reads a blank input as no cost', () => {
+  expect(parseCost('  ', 'USD')).toEqual({ cost: null });
+});
+
+test.each([
+  ['1,250', '1,250 can be read two ways. Type 1250 or 1.25.'],
+  ['1.255', '1.255 can be read two ways. Type 1255 or 1.2550.'],
+  ['€12', 'Remove “€” and choose the currency next to the amount.'],
+  ['5k', 'Remove “k” and choose the currency next to the amount.'],
+  ['-5', "The cost can't be negative."],
+  ['(5.00)', "The cost can't be negative."],
+  ['1000000000', 'Enter a cost below one billion.'],
+  ['0.00001', 'Use 4 decimal places or fewer.'],
+])('names the cause when it rejects %j', (text, errorMessage) => {
+  expect(parseCost(text, 'USD')).toEqual({ errorMessage });
+});
+
+test.each(['free', '.', '1e3', '12 50', '1.2.3', '1,250,50', '10-15'])('rejects %j as malformed', (text) => {
+  expect(parseCost(text, 'USD')).toEqual({ errorMessage: 'Enter an amount such as 12.50.' });
+});
+
+test('reads every formatted cost back unchanged', () => {
+  const costs = fastCheck.nat().map((thousandths) => thousandths / 1000);
+
+  fastCheck.assert(
+    fastCheck.property(costs, (cost) => {
+      expect(parseCost(formatCostInput(cost), 'KWD')).toEqual({ cost });
+    }),
+    { seed: 1, examples: [[1.255]] },
+  );
+});

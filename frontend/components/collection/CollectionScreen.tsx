@@ -1,0 +1,56 @@
+import type { CollectionOrder } from '@lapidex/domain';
+import { useFocusEffect } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useCallback, useState } from 'react';
+import { useTabBarClearance } from '@/components/navigation/useTabBarClearance';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { useApplication, useAppStore } from '@/hooks/useApplication';
+import { CollectionGrid } from './CollectionGrid';
+import { CollectionUnavailable } from './CollectionUnavailable';
+import { EmptyCollection } from './EmptyCollection';
+import { ExportButton } from './ExportButton';
+import { GridSkeleton } from './GridSkeleton';
+import { openNewItem } from './itemRoutes';
+import { useCollectionEntries } from './useCollectionEntries';
+
+export function CollectionScreen(): ReactElement {
+  const { collectionSync } = useApplication();
+  const collection = useAppStore('collection', (state) => state.collection);
+  const [order, setOrder] = useState<CollectionOrder>('date');
+  const entries = useCollectionEntries(order);
+  const bottomPadding = useTabBarClearance();
+
+  useFocusEffect(useCallback(() => void collectionSync.synchronizeItems(), [collectionSync]));
+
+  return (
+    <Screen hasMotif>
+      <TabHeader
+        title="Collection"
+        trailing={
+          collection && (
+            <>
+              {entries.length > 0 && <ExportButton userId={collection.userId} entries={entries} />}
+              <IconButton
+                icon={Plus}
+                variant="primary"
+                accessibilityLabel="Add a stone"
+                onPress={openNewItem}
+              />
+            </>
+          )
+        }
+      />
+      {!collection && (
+        <CollectionUnavailable
+          signInTitle="Keep every stone you find"
+          skeleton={<GridSkeleton />}
+          bottomPadding={bottomPadding}
+        />
+      )}
+      {collection && entries.length === 0 && <EmptyCollection />}
+      {entries.length > 0 && <CollectionGrid entries={entries} order={order} onChangeOrder={setOrder} />}
+    </Screen>
+  );
+}

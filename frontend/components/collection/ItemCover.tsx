@@ -1,0 +1,42 @@
+import type { CatalogStone } from '@lapidex/domain';
+import { Image } from 'expo-image';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Gem from 'lucide-react-native/icons/gem';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StoneIllustration } from '@/components/stone/StoneIllustration';
+import { colors } from '@/constants/theme';
+import { useApplication } from '@/hooks/useApplication';
+import { type DraftPhoto, getPhotoUri } from '@/services/collection/localItem';
+
+interface ItemCoverProps {
+  photo: DraftPhoto | undefined;
+  stone?: CatalogStone;
+  /** The cover's size and radius. */
+  className: string;
+}
+
+/** Shows `photo` once it is on this phone, or else the illustration of `stone`, or else an icon. */
+export function ItemCover({ photo, stone, className }: ItemCoverProps): ReactElement {
+  const { services } = useApplication();
+  const uri = photo && getPhotoUri(services.files, photo);
+  const PlaceholderIcon = photo ? CloudDownload : Gem;
+  return (
+    <View
+      aria-hidden
+      className={`items-center justify-center overflow-hidden bg-surface-specimen ${className}`}
+    >
+      {uri !== undefined && (
+        <Image
+          testID="item-photo"
+          source={{ uri }}
+          recyclingKey={uri}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {!uri && stone && <StoneIllustration stone={stone} style={{ width: '86%', height: '86%' }} />}
+      {!uri && !stone && <PlaceholderIcon size={32} color={colors.accent.text} strokeWidth={1.5} />}
+    </View>
+  );
+}

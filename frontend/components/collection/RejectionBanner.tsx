@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/ui/Banner';
+import { useAppStore } from '@/hooks/useApplication';
+import type { LocalItem } from '@/services/collection/localItem';
+import { getRejectionMessage } from '@/services/collection/rejections';
+import { SYNC_BADGES } from './syncBadges';
+
+/** Says why the server rejected `item`, and retries every rejected item. */
+export function RejectionBanner({ title, item }: { title: string; item: LocalItem }): ReactElement {
+  const retryRejectedItems = useAppStore('collection', (state) => state.retryRejectedItems);
+  const showError = useAppStore('toast', (state) => state.showError);
+  return (
+    <Banner
+      icon={SYNC_BADGES.error.icon}
+      tone="danger"
+      title={title}
+      message={getRejectionMessage(item)}
+      action={{ label: 'Retry', variant: 'danger', onPress: () => retryRejectedItems().catch(showError) }}
+    />
+  );
+}

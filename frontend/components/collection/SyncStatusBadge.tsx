@@ -1,0 +1,34 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { useAppStore } from '@/hooks/useApplication';
+import { selectRejectedItems, selectUnsyncedCount } from '@/store/collectionStore';
+import { selectIsSessionExpired } from '@/store/sessionStore';
+import { SYNC_BADGES } from './syncBadges';
+
+function useSyncStatusBadge(): BadgeProps {
+  const hasRejectedItems = useAppStore('collection', (state) => selectRejectedItems(state).length > 0);
+  const unsyncedCount = useAppStore('collection', selectUnsyncedCount);
+  const hasFailure = useAppStore('collection', (state) => state.syncFailureMessage !== null);
+  const isOnline = useAppStore('network', (state) => state.isOnline);
+  const isSessionExpired = useAppStore('session', selectIsSessionExpired);
+
+  if (hasRejectedItems) return SYNC_BADGES.error;
+  if (unsyncedCount > 0) {
+    return { ...SYNC_BADGES.pending, label: `${unsyncedCount.toLocaleString('en-US')} pending` };
+  }
+  if (isSessionExpired) return { label: 'Paused', tone: 'secondary', icon: CloudOff };
+  if (!isOnline) return { label: 'Offline', tone: 'secondary', icon: CloudOff };
+  return hasFailure ? SYNC_BADGES.error : SYNC_BADGES.synced;
+}
+
+/** The sync state of the whole collection. */
+export function SyncStatusBadge(): ReactElement {
+  const badge = useSyncStatusBadge();
+  return (
+    <View testID="sync-status" aria-live="polite">
+      <Badge {...badge} />
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactElement, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { SearchField } from '@/components/ui/SearchField';
+import { colors } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { searchCurrencies } from './searchCurrencies';
+
+interface CurrencySheetProps {
+  selectedCode: string | null;
+  onSelect: (code: string) => void;
+  onClose: () => void;
+}
+
+export function CurrencySheet({ selectedCode, onSelect, onClose }: CurrencySheetProps): ReactElement {
+  const [query, setQuery] = useState('');
+  const bottomInset = useBottomInset();
+  return (
+    <BottomSheet isFullHeight title="Currency" onClose={onClose}>
+      <View className="flex-1 gap-2">
+        <View className="px-gutter">
+          <SearchField value={query} onChangeText={setQuery} placeholder="Currency or country" />
+        </View>
+        <FlashList
+          data={searchCurrencies(query, selectedCode)}
+          keyExtractor={({ code }) => code}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: bottomInset }}
+          renderItem={({ item: { code, currency } }) => (
+            <Pressable
+              role="radio"
+              aria-checked={code === selectedCode}
+              aria-label={`${code}, ${currency}`}
+              onPress={() => onSelect(code)}
+              className="mx-gutter min-h-control flex-row items-center gap-3 border-b border-border-subtle py-2 active:opacity-60"
+            >
+              <AppText variant="strong" className="min-w-12">
+                {code}
+              </AppText>
+              <AppText tone="secondary" className="flex-1">
+                {currency}
+              </AppText>
+              {code === selectedCode && <Check size={20} color={colors.primary.DEFAULT} />}
+            </Pressable>
+          )}
+          ListEmptyComponent={
+            <AppText tone="secondary" className="px-gutter pt-8 text-center">
+              No currency matches. Try a country, or a code such as EUR.
+            </AppText>
+          }
+        />
+      </View>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,42 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { useApplication } from '@/hooks/useApplication';
+
+interface DeleteItemButtonProps {
+  itemId: string;
+  onDeleted: () => void;
+}
+
+export function DeleteItemButton({ itemId, onDeleted }: DeleteItemButtonProps): ReactElement {
+  const { collection, toast } = useApplication().stores;
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function deleteItem(): Promise<void> {
+    setIsConfirming(false);
+    try {
+      await collection.getState().deleteItem(itemId);
+      onDeleted();
+    } catch (error) {
+      toast.getState().showError(error, "The stone couldn't be deleted. Please try again.");
+    }
+  }
+
+  return (
+    <>
+      <IconButton icon={Trash} accessibilityLabel="Delete stone" onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          icon={Trash}
+          title="Delete this stone?"
+          message="Its photos and notes will be removed from all your phones. This can't be undone."
+          confirmLabel="Delete"
+          onConfirm={deleteItem}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

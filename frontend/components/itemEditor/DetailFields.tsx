@@ -1,0 +1,57 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { colors } from '@/constants/theme';
+import { formatCalendarDate } from '@/utils/format';
+import { CostField } from './CostField';
+import type { ItemFieldProps } from './itemForm';
+import type { PickerFieldName } from './ItemPicker';
+import { NotesField } from './NotesField';
+import { PickerField } from './PickerField';
+import { StoneField } from './StoneField';
+
+interface DetailFieldsProps extends ItemFieldProps {
+  onOpenPicker: (name: PickerFieldName) => void;
+}
+
+export function DetailFields({ control, onOpenPicker }: DetailFieldsProps): ReactElement {
+  const { field: dateField } = useController({ control, name: 'foundDate' });
+  return (
+    <>
+      <StoneField control={control} onPress={() => onOpenPicker('stoneId')} />
+      <FormTextField
+        control={control}
+        name="customName"
+        label="Name"
+        placeholder="What you call it"
+        returnKeyType="done"
+      />
+      <FormTextField
+        control={control}
+        name="foundPlace"
+        label="Where found"
+        placeholder="A beach, a trail or a shop"
+        returnKeyType="done"
+      />
+      <PickerField
+        label="Date found"
+        value={dateField.value && formatCalendarDate(dateField.value)}
+        placeholder="Choose a date"
+        leading={<Calendar size={18} color={colors.content.secondary} />}
+        onPress={() => onOpenPicker('foundDate')}
+        onClear={() => dateField.onChange(null)}
+      />
+      <CostField control={control} onPressCurrency={() => onOpenPicker('currency')} />
+      <FormTextField
+        control={control}
+        name="giftFrom"
+        label="Gift from"
+        placeholder="Who gave it to you"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <NotesField control={control} />
+    </>
+  );
+}

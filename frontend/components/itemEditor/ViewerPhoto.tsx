@@ -1,0 +1,38 @@
+import { Image } from 'expo-image';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import { type ReactElement, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { fitContainer } from 'react-native-zoom-toolkit';
+import { AppText } from '@/components/ui/AppText';
+import { colors } from '@/constants/theme';
+import { useApplication } from '@/hooks/useApplication';
+import { type DraftPhoto, getPhotoUri } from '@/services/collection/localItem';
+
+/** The gallery limits panning to its child's bounds, so the image gets the exact size that fits the window. */
+export function ViewerPhoto({ photo }: { photo: DraftPhoto }): ReactElement {
+  const { services } = useApplication();
+  const windowSize = useWindowDimensions();
+  const [aspectRatio, setAspectRatio] = useState(windowSize.width / windowSize.height);
+  const uri = getPhotoUri(services.files, photo);
+
+  if (uri === undefined) {
+    return (
+      <View className="items-center gap-3 px-8">
+        <CloudDownload size={40} color={colors.accent.DEFAULT} strokeWidth={1.5} />
+        <AppText tone="inverseSecondary" className="text-center">
+          This photo will download with the next sync.
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <Image
+      source={{ uri }}
+      cachePolicy="memory"
+      contentFit="contain"
+      allowDownscaling={false}
+      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      style={fitContainer(aspectRatio, windowSize)}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { stoneIdSchema } from '@lapidex/domain';
+import { NEW_ITEM_ID } from '@/components/collection/itemRoutes';
+import { createEmptyDraft, type ItemDraft, type LocalItem } from '@/services/collection/localItem';
+import { getScanStoneId } from '@/services/scan/scan';
+import type { Application } from '@/store/application';
+import { selectLiveItems } from '@/store/collectionStore';
+import { selectScan } from '@/store/historyStore';
+
+export type ItemRouteParams = { itemId: string; scanId?: string; stoneId?: string };
+
+const DEFAULT_CURRENCY = 'USD';
+
+function findLastUsedCurrency(items: readonly LocalItem[]): string | undefined {
+  const itemsWithCost = items.filter(({ cost }) => cost !== null);
+  if (itemsWithCost.length === 0) return undefined;
+  return itemsWithCost.reduce((latest, item) => (item.updatedAt > latest.updatedAt ? item : latest)).currency;
+}
+
+/** Returns undefined when no item has `itemId`. A scan that is already in the collection yields its item. */
+export function createInitialDraft(
+  { services, stores }: Application,
+  { itemId, scanId, stoneId }: ItemRouteParams,
+): ItemDraft | undefined {
+  const items = selectLiveItems(stores.collection.getState());
+  if (itemId !== NEW_ITEM_ID) return items.find(({ id }) => id === itemId);
+
+  const currency = findLastUsedCurrency(items) ?? services.getLocalCurrency() ?? DEFAULT_CURRENCY;
+  const emptyDraft = createEmptyDraft(services.createUuid(), currency);
+  const scan = scanId === undefined ? undefined : selectScan(stores.history.getState(), scanId);
+  if (!scan) return { ...emptyDraft, stoneId: stoneIdSchema.safeParse(stoneId).data ?? null };
+
+  const existingItem = items.find(({ sourceScanId }) => sourceScanId === scan.id);
+  if (existingItem) return existingItem;
+  return {
+    ...emptyDraft,
+    stoneId: getScanStoneId(scan),
+    sourceScanId: scan.id,
+    photos: scan.photoPaths.map((path) => ({ sourceUri: services.files.getUri(path) })),
+  };
+}

@@ -1,0 +1,57 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { Platform, ScrollView } from 'react-native';
+import { colors } from '@/constants/theme';
+import type { DatePicker, DatePickerProps } from '@/services/datePicker';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { ScreenFooter } from './ScreenFooter';
+
+/** The library's declarative component would reset the dialog's selection on each render. */
+function AndroidDatePicker({ initialDate, maximumDate, onSelect, onClose }: DatePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: initialDate,
+      maximumDate,
+      onValueChange: (_event, date) => onSelect(date),
+      onDismiss: onClose,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+function IosDatePicker({
+  title,
+  initialDate,
+  maximumDate,
+  onSelect,
+  onClose,
+}: DatePickerProps): ReactElement {
+  const [selectedDate, setSelectedDate] = useState(initialDate);
+  return (
+    <BottomSheet title={title} onClose={onClose}>
+      <ScrollView bounces={false} contentContainerClassName="items-center">
+        <DateTimePicker
+          testID="date-picker"
+          mode="date"
+          display="inline"
+          themeVariant="light"
+          accentColor={colors.primary.DEFAULT}
+          value={selectedDate}
+          maximumDate={maximumDate}
+          onValueChange={(_event, date) => setSelectedDate(date)}
+        />
+      </ScrollView>
+      <ScreenFooter>
+        <Button label="Done" onPress={() => onSelect(selectedDate)} />
+      </ScreenFooter>
+    </BottomSheet>
+  );
+}
+
+export const NativeDatePicker: DatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
