@@ -37,15 +37,16 @@ export function ServerControls({ backendUrl }: { backendUrl: string }): ReactEle
         hasFailed ? `${backendUrl} is unreachable.` : `These affect every client of ${backendUrl}.`
       }
     >
-      {SWITCH_NAMES.map((name) => (
-        <Chip
-          key={name}
-          role="checkbox"
-          label={capitalizeText(name)}
-          isSelected={switches?.[name]}
-          onPress={() => updateSwitches({ [name]: !switches?.[name] })}
-        />
-      ))}
+      {switches &&
+        SWITCH_NAMES.map((name) => (
+          <Chip
+            key={name}
+            role="checkbox"
+            label={capitalizeText(name)}
+            isSelected={switches[name]}
+            onPress={() => updateSwitches({ [name]: !switches[name] })}
+          />
+        ))}
     </MenuSection>
   );
 }

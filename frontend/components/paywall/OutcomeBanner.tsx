@@ -6,13 +6,14 @@ import { OUTCOME_NOTICES } from './paywallNotices';
 
 /** Explains the last purchase or restore, or why this device's active subscription grants nothing. */
 export function OutcomeBanner(): ReactElement | null {
-  const operationOutcome = useAppStore('billing', (state) => state.outcome);
+  const outcome = useAppStore('billing', (state) => state.outcome);
   const clearOutcome = useAppStore('billing', (state) => state.clearOutcome);
   const verificationFailure = useAppStore('entitlement', (state) =>
     state.storeSubscription?.isActive ? state.verificationFailure : null,
   );
-  const outcome = operationOutcome ?? verificationFailure;
-  const notice = outcome && OUTCOME_NOTICES[outcome];
+  const outcomeNotice = outcome && OUTCOME_NOTICES[outcome];
+  const verificationNotice = verificationFailure && OUTCOME_NOTICES[verificationFailure];
+  const notice = outcomeNotice ?? verificationNotice;
 
   useEffect(() => () => clearOutcome(), [clearOutcome]);
 

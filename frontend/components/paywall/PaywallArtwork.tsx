@@ -10,7 +10,7 @@ const CENTER_STYLE = { position: 'absolute', left: '22%', width: '56%', height: 
 export function PaywallArtwork(): ReactElement {
   return (
     <View aria-hidden className="min-h-12 grow self-stretch">
-      <View className="absolute inset-0 items-center justify-end">
+      <View className="absolute inset-0 items-center justify-center">
         <View className="h-full max-h-52 max-w-full" style={{ aspectRatio: 1.8 }}>
           <Image source={ARTWORK.citrine} contentFit="contain" style={[SIDE_STYLE, { left: 0 }]} />
           <Image source={ARTWORK.emerald} contentFit="contain" style={[SIDE_STYLE, { right: 0 }]} />

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SessionExpiredBanner } from '@/components/account/SessionExpiredBanner';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { Button } from '@/components/ui/Button';
 import { HeroBackground } from '@/components/ui/HeroBackground';
@@ -31,10 +32,11 @@ export function PaywallScreen(): ReactElement {
         <PaywallHero isAlreadyPremium={isAlreadyPremium} />
         <View className="rounded-t-sheet bg-surface px-gutter pt-5" style={{ paddingBottom: bottomInset }}>
           {isAlreadyPremium ? (
-            <>
+            <View className="gap-3">
+              <SessionExpiredBanner />
               <SubscriptionCard />
-              <Button label="Done" className="mt-3" onPress={navigateBack} />
-            </>
+              <Button label="Done" onPress={navigateBack} />
+            </View>
           ) : (
             <Checkout onRetry={refreshPaywall} />
           )}

@@ -12,7 +12,7 @@ export const BLOCKER_NOTICES = {
   unverifiedPurchase: {
     icon: Hourglass,
     title: 'Your purchase is safe',
-    message: "Lapidex can't confirm it right now. Premium unlocks as soon as it can, with no second charge.",
+    message: "We can't confirm it right now. Premium unlocks as soon as we can, and you won't pay twice.",
   },
   offline: {
     icon: WifiOff,
