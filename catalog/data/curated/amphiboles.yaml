@@ -22,7 +22,7 @@
   uvFluorescent: false
   summary: The shiny black splinters in granite, diorite and gneiss are very often hornblende. The name covers a series of dark, calcium-rich amphiboles that only a laboratory can separate. It comes from German words for horn and deceiver, because the mineral looked like an ore but gave no metal.
   recognitionTips:
-    - Look for long, greenish-black crystals that break into glossy, splintery steps.
+    - Its long, greenish-black crystals break into glossy, splintery steps.
     - Seen end on, its two cleavages cross at about 56 and 124 degrees, outlining a diamond.
   localities: ['Bancroft, Ontario, Canada', 'Arendal, Norway', 'Mount Vesuvius, Italy', 'St. Lawrence County, New York, USA']
   lookalikes:
@@ -56,7 +56,7 @@
   hazards: [asbestos]
   summary: Named from the Greek for ray, actinolite grows in sprays of green blades in metamorphosed basalt and limestone. Iron supplies the color. Tightly felted, its crystals make nephrite jade; loose and hairlike, they are a form of asbestos.
   recognitionTips:
-    - Look for long, glassy green blades that crisscross or fan out, often in soft white talc.
+    - Long, glassy green blades crisscross or fan out, often in soft white talc.
     - Keep silky or hairy pieces in a closed box, and never scratch or brush them.
   localities: ['Zillertal, Austria', 'Val Malenco, Italy', 'Chester, Vermont, USA', 'Wrightwood, California, USA']
   lookalikes:
@@ -67,7 +67,7 @@
     properties: Crystal enthusiasts regard it as a shielding stone that keeps other people's moods at a distance.
     symbolism: Protection and balance
     chakra: Heart
-    folklore: Its lore is modern. The Irish chemist Richard Kirwan coined the name in 1794 for its raylike crystals.
+    folklore: The Irish chemist Richard Kirwan coined the name in 1794 for its raylike crystals, long before it had any lore.
 
 - name: Tremolite
   aliases: [Grammatite, Hexagonite]
@@ -95,7 +95,7 @@
   hazards: [asbestos]
   summary: When sandy dolostone is baked into marble, pale blades of tremolite grow through it. This is the iron-poor partner of actinolite; a little manganese turns it lilac, and chromium turns it bright green. Its fibrous form is asbestos.
   recognitionTips:
-    - Look for white or gray blades and silky fans embedded in marble or talc.
+    - White or gray blades and silky fans lie embedded in marble or talc.
     - 'Treat any splintery or fuzzy piece as asbestos: keep it sealed and raise no dust.'
   localities: ['Campolungo, Switzerland', 'Balmat, New York, USA', 'Wilberforce, Ontario, Canada', 'Merelani Hills, Tanzania']
   lookalikes:
@@ -129,7 +129,7 @@
   recognitionTips:
     - Look for clove-brown or gray sheaves and sunbursts of slender blades in schist or gneiss.
     - Fibrous pieces can resemble splintered wood. Leave them unscratched in a closed box.
-  localities: ['Kongsberg, Norway', 'Paakkila, Finland', 'Heřmanov, Czechia']
+  localities: ['Kongsberg, Norway', 'Paakkila, Finland', 'Heřmanov, Czech Republic']
   lookalikes:
     actinolite: In daylight anthophyllite tends toward brown or gray, whereas actinolite is plainly green.
     tremolite: 'Check the host rock: white tremolite favors marble, and brownish anthophyllite favors talc schist or cordierite gneiss.'
@@ -158,7 +158,7 @@
   uvFluorescent: false
   summary: Glaucophane puts the blue in blueschist. It needs great pressure at fairly low temperature, a combination found where ocean floor sinks into the mantle, so geologists use it to trace ancient subduction zones.
   recognitionTips:
-    - Look for slate-blue to lavender needles lined up in a heavy, layered rock.
+    - Slate-blue to lavender needles line up in a heavy, layered rock.
     - Red garnet, green epidote and silvery mica often sit among the needles.
   localities: ['Syros, Greece', 'Groix, France', 'Sonoma County, California, USA', 'Aosta Valley, Italy']
   lookalikes:

@@ -23,7 +23,7 @@
   uvFluorescent: false
   summary: Emerald, aquamarine and morganite are all this one mineral, tinted by different trace elements. Ordinary beryl is a cloudy pale green and grows in pegmatites, sometimes as big as a log. It is an ore of the light metal beryllium.
   recognitionTips:
-    - Look for a six-sided column with a flat end, set in quartz and feldspar.
+    - The crystal is a six-sided column with a flat end, set in quartz and feldspar.
     - Any lines on its faces run lengthwise, and it scratches quartz.
   localities: ["Minas Gerais, Brazil", "Oxford County, Maine, USA", "Grafton, New Hampshire, USA", Madagascar]
   lookalikes:
@@ -187,7 +187,7 @@
     properties: Said to foster confidence and warmhearted leadership.
     symbolism: Sunlight
     chakra: Solar plexus
-    folklore: Its name, Greek for "gift of the sun," was coined to promote stones found in Namibia around 1910.
+    folklore: Its name, Greek for "gift of the sun," was first given to stones found in Namibia around 1910.
 
 - name: Goshenite
   aliases: [Colorless beryl, White beryl]

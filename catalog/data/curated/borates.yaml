@@ -24,8 +24,8 @@
   hazards: [soluble]
   summary: Borax crystallizes in the mud of drying desert lakes and was famously hauled out of Death Valley by twenty-mule teams. Its clear crystals lose water in open air and turn into chalky white tincalconite.
   recognitionTips:
-    - Look for stubby, very lightweight crystals with a powdery white surface.
-    - It is very light for its size, and soft enough to mark with a fingernail.
+    - The stubby crystals are very light and have a powdery white surface.
+    - It is soft enough to mark with a fingernail.
   localities: ['Boron, California, USA', 'Searles Lake, California, USA', 'Kırka, Turkey', Tibet]
   lookalikes:
     halite: Halite stays clear and breaks into cubes, while borax forms slanted prisms that turn chalky.
@@ -93,7 +93,7 @@
   uvFluorescent: true
   summary: Colemanite develops when groundwater reworks buried beds of borax and ulexite. Harder and more stable than either, it is a major source of boron for fiberglass and heat-resistant glass.
   recognitionTips:
-    - Look for brilliant, spear-pointed white crystals lining nodules in desert clay.
+    - Brilliant, spear-pointed white crystals line nodules in desert clay.
     - Many glow creamy white under ultraviolet light.
   localities: ['Death Valley, California, USA', 'Boron, California, USA', 'Emet, Turkey', 'Kestelek, Turkey']
   lookalikes:
@@ -125,7 +125,7 @@
   uvFluorescent: null
   summary: Howlite grows as cauliflower-shaped nodules in dried lake and sea deposits. Polished, it looks like white marble drawn over with a pencil. It soaks up dye readily, and many stones sold under its name are really magnesite.
   recognitionTips:
-    - Look for porcelain white crossed by a web of thin gray or black veins.
+    - A web of thin gray or black veins crosses a porcelain-white stone.
     - A nail scratches it, but vinegar raises no bubbles.
   localities: ['Tick Canyon, California, USA', 'Windsor, Nova Scotia, Canada', 'Iona, Nova Scotia, Canada']
   lookalikes:
@@ -135,4 +135,4 @@
     properties: A popular stone for patience, believed to cool a hot temper.
     symbolism: Calm
     chakra: Crown
-    folklore: It is named for Henry How, who described it in 1868 after Nova Scotia gypsum quarrymen showed it to him. Its lore is modern.
+    folklore: It is named for Henry How, who described it in 1868 after Nova Scotia gypsum quarrymen showed it to him. Its calming reputation came much later.

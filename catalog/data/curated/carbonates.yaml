@@ -23,7 +23,7 @@
   uvFluorescent: true
   summary: Limestone, marble, stalactites and eggshells are all made of calcite. It takes more crystal shapes than any other mineral, from sharp fangs to flat nailheads, yet every one of them breaks into the same leaning blocks.
   recognitionTips:
-    - Look for flat, shiny breaks that meet at a slant, like a box pushed sideways.
+    - Its flat, shiny breaks meet at a slant, like a box pushed sideways.
     - A drop of vinegar raises small bubbles, most clearly on a fresh scratch.
     - A nail scratches it easily, but a fingernail cannot.
   localities: ['Elmwood, Tennessee, USA', 'Egremont, Cumbria, England', 'Joplin, Missouri, USA', 'Dalnegorsk, Russia']
@@ -102,7 +102,7 @@
   uvFluorescent: null
   summary: Traces of iron give this massive calcite the color of orange sherbet. Most comes from Mexico, and rough chunks are commonly dipped in acid before sale, which explains their wet, waxy look.
   recognitionTips:
-    - Look for a glowing, candy-orange lump with softened edges and white veins.
+    - A typical lump glows candy orange, with softened edges and white veins.
     - Steel scratches it easily, and the scratch fizzes in vinegar.
   localities: ['Chihuahua, Mexico', 'Duchesne County, Utah, USA']
   lookalikes:
@@ -139,7 +139,7 @@
   uvFluorescent: null
   summary: Sky-blue calcite typically comes from coarse marble that was baked beside an intrusion. The color is thought to arise from natural radiation acting on strained crystals. It is sold as chunks and carvings rather than as points.
   recognitionTips:
-    - Look for a cloudy, powder-blue stone with white streaks and flat glints inside.
+    - White streaks and flat glints show inside a cloudy, powder-blue stone.
     - A scratched spot bubbles in vinegar.
   localities: ['Crestmore, California, USA', 'Adirondack Mountains, New York, USA', Madagascar, Mexico]
   lookalikes:
@@ -178,7 +178,7 @@
   uvFluorescent: true
   summary: A little manganese tints calcite the pink of a strawberry milkshake. The same element makes it blaze under ultraviolet light. It forms in ore veins, and with much more manganese it would be rhodochrosite.
   recognitionTips:
-    - Look for a milky pastel pink, often with faint white bands.
+    - The color is a milky pastel pink, often with faint white bands.
     - An ultraviolet flashlight turns it hot pink or orange-red.
   localities: ['Pachapaqui, Peru', 'Madan, Bulgaria', 'Hunan, China', 'Idarado Mine, Colorado, USA']
   lookalikes:
@@ -216,7 +216,7 @@
   uvFluorescent: false
   summary: The shocking pink of this calcite looks dyed but is natural, the work of a small amount of cobalt. It coats cavities in weathered cobalt ore. Many Congolese pieces sold under the name are really cobalt-bearing dolomite.
   recognitionTips:
-    - Look for a sparkling magenta crust on dark or rusty rock.
+    - A sparkling magenta crust coats dark or rusty rock.
     - Green malachite often dots the same specimen.
   localities: ['Bou Azzer, Morocco', 'Kolwezi, Democratic Republic of the Congo', 'Peramea, Spain']
   lookalikes:
@@ -254,7 +254,7 @@
   uvFluorescent: null
   summary: Most onyx bowls, eggs and chess sets are really banded calcite, built up layer by layer in caves and springs. It is far softer than true onyx, easy to carve and easily dulled by a splash of lemon juice.
   recognitionTips:
-    - Look for wavy, translucent bands of cream, honey or green that glow when backlit.
+    - Backlight it, and wavy bands of cream, honey or green glow.
     - A steel pin scratches an unseen spot with little effort.
   localities: ['Tecali, Puebla, Mexico', 'Chagai, Pakistan', 'Hatnub, Egypt', 'Yazd, Iran']
   lookalikes:
@@ -292,7 +292,7 @@
   uvFluorescent: true
   summary: Aragonite has the same ingredients as calcite in a tighter arrangement. Mollusks and reef corals build with it, and it also grows in caves, hot springs and clay. Given enough time, it turns into calcite.
   recognitionTips:
-    - Look for six-sided columns bursting from one center, or white branches like coral.
+    - Six-sided columns burst from one center, or white branches twist like coral.
     - It fizzes in vinegar but does not break into neat blocks.
   localities: ['Molina de Aragón, Spain', 'Tazouta, Morocco', 'Erzberg, Austria', 'Agrigento, Sicily, Italy']
   lookalikes:
@@ -330,7 +330,7 @@
   uvFluorescent: false
   summary: Dolomite forms when magnesium-rich water works its way through limestone, sometimes on the scale of mountain ranges such as Italy's Dolomites. In cavities it makes distinctive curved crystals.
   recognitionTips:
-    - Look for pearly white or pink crystals bent like little saddles.
+    - Its pearly white or pink crystals are bent like little saddles.
     - Unlike calcite, it shows no real fizz in vinegar.
   localities: ['Eugui, Spain', 'Traversella, Italy', 'Joplin, Missouri, USA', 'Brumado, Brazil']
   lookalikes:
@@ -367,7 +367,7 @@
   uvFluorescent: null
   summary: When carbonated water alters serpentine, it leaves veins and lumps of white magnesite. Industry roasts it into furnace linings. Being porous, it takes dye well, and a great deal is sold as howlite or imitation turquoise.
   recognitionTips:
-    - Look for white nodules like cauliflower that break like unglazed porcelain.
+    - The white nodules resemble cauliflower and break like unglazed porcelain.
     - Tumbled pieces are often webbed with tan or gray cracks.
   localities: ['Brumado, Brazil', 'Veitsch, Austria', 'Euboea, Greece', 'Liaoning, China']
   lookalikes:
@@ -404,7 +404,7 @@
   uvFluorescent: false
   summary: Siderite is iron carbonate, nearly half iron by weight. It lines ore veins and grows in oxygen-starved mud, where its nodules sometimes seal in perfect fossil ferns.
   recognitionTips:
-    - Look for tan to brown rhombs or curved blades that feel heavier than calcite.
+    - Its tan to brown rhombs or curved blades feel heavier than calcite.
     - Weathering darkens it to a rusty crust.
   localities: ['Siegerland, Germany', 'Panasqueira, Portugal', 'Mont Saint-Hilaire, Quebec, Canada', 'Erzberg, Austria']
   lookalikes:
@@ -436,7 +436,7 @@
   uvFluorescent: false
   summary: Ankerite is the iron-rich relative of dolomite. Gold prospectors know it as the rusty weathering halo around quartz veins. The two minerals grade into each other, and only analysis can draw the exact line.
   recognitionTips:
-    - Look for cream-colored rhombs that turn orange-brown where exposed.
+    - Cream-colored rhombs turn orange-brown where they are exposed.
     - A fresh break is much paler than the rind.
   localities: ['Erzberg, Austria', 'Alston Moor, Cumbria, England', 'Timmins, Ontario, Canada']
   lookalikes:
@@ -468,7 +468,7 @@
   uvFluorescent: false
   summary: Manganese gives rhodochrosite its rose color. Argentina yields stalactites that slice into pink bull's-eyes, while Colorado's silver veins have produced cherry-red crystals the size of a fist.
   recognitionTips:
-    - Look for raspberry pink with lacy, scalloped white bands.
+    - Lacy, scalloped white bands run through raspberry pink.
     - Crystals are slanted blocks, soft enough for a nail to scratch.
   localities: ['Capillitas, Argentina', 'Sweet Home Mine, Colorado, USA', "N'Chwaning Mines, South Africa", 'Wutong Mine, Guangxi, China']
   lookalikes:
@@ -506,7 +506,7 @@
   uvFluorescent: false
   summary: Weathered zinc ore becomes smithsonite, in rounded crusts tinted blue-green by copper or yellow by cadmium. It honors James Smithson, the chemist whose bequest founded the Smithsonian Institution.
   recognitionTips:
-    - Look for bubbly crusts with a soft, satiny glow, like frosted candy.
+    - Its bubbly crusts have a soft, satiny glow, like frosted candy.
     - It is unexpectedly heavy for a pastel stone.
   localities: ['Kelly Mine, New Mexico, USA', 'Tsumeb, Namibia', 'Lavrion, Greece', 'Choix, Sinaloa, Mexico']
   lookalikes:
@@ -544,7 +544,7 @@
   hazards: [lead]
   summary: Cerussite forms as galena weathers, and its lead gives it both great weight and a diamondlike sparkle. Its fragile crystals twin at about 60 degrees, sometimes building lattices like snowflakes.
   recognitionTips:
-    - Look for brilliant, colorless or white crystals that are astonishingly heavy.
+    - The brilliant, colorless or white crystals are astonishingly heavy.
     - Many glow yellow under longwave ultraviolet light.
   localities: ['Tsumeb, Namibia', 'Broken Hill, New South Wales, Australia', 'Mibladen, Morocco', 'Flux Mine, Arizona, USA']
   lookalikes:
@@ -644,7 +644,7 @@
   hazards: [copper]
   summary: Malachite grows in green mounds where copper ore meets air and water, and slicing them reveals its famous rings. It was among the first ores ever smelted. Polished pieces are safe to hold, but the dust is toxic.
   recognitionTips:
-    - Look for swirls and eyes in many shades of green, with bands of uneven width.
+    - Bands of uneven width make swirls and eyes in many shades of green.
     - The real stone is cold and heavy; plastic copies are light with stark black stripes.
   localities: ['Katanga, Democratic Republic of the Congo', 'Ural Mountains, Russia', 'Bisbee, Arizona, USA', 'Tsumeb, Namibia']
   lookalikes:
@@ -683,7 +683,7 @@
   hazards: [copper]
   summary: Azurite forms in the weathered tops of copper deposits, sky blue when powdery and nearly black in large crystals. It was the everyday blue of medieval painters. In the ground it often changes into green malachite while keeping its shape.
   recognitionTips:
-    - Look for an intense royal blue with patches of green malachite.
+    - The intense royal blue usually comes with patches of green malachite.
     - Crusts sparkle with tiny glassy crystals, and nodules can resemble blueberries.
   localities: ['Tsumeb, Namibia', 'Milpillas, Sonora, Mexico', 'Bisbee, Arizona, USA', 'Chessy, France', 'Touissit, Morocco']
   lookalikes:
@@ -722,7 +722,7 @@
   hazards: [copper]
   summary: Azurite and malachite form side by side, and where they are solidly intergrown the mix is cut as one gem. A polished sphere can look like Earth from space. Inexpensive beads are often pressed from fragments and resin.
   recognitionTips:
-    - Look for deep blue and bright green in swirling patches within one heavy stone.
+    - Deep blue and bright green swirl together in one heavy stone.
     - Under a lens, the green areas show fine bands or fibers.
   localities: ['Bisbee, Arizona, USA', 'Morenci, Arizona, USA', 'Anhui, China']
   lookalikes:
@@ -791,7 +791,7 @@
   hazards: [copper]
   summary: Think of rosasite as a bluer, zinc-bearing cousin of malachite. It dots cavities in oxidized ore with little velvet balls and was first described from a mine in Sardinia.
   recognitionTips:
-    - Look for tiny teal spheres scattered over brown limonite.
+    - Tiny teal spheres lie scattered over brown limonite.
     - Broken spheres show tightly packed radiating fibers.
   localities: ['Rosas Mine, Sardinia, Italy', 'Mapimí, Durango, Mexico', 'Tsumeb, Namibia']
   lookalikes:
@@ -857,7 +857,7 @@
   summary: Baking soda and window glass often begin as trona, a salt of evaporating soda lakes. The largest known beds lie beneath Wyoming, left by a lake that dried about 50 million years ago.
   recognitionTips:
     - Look for lightweight fans of glassy, tan or white blades.
-    - It is light in the hand and soft enough for a copper coin to scratch.
+    - It is soft enough for a copper coin to scratch.
   localities: ['Green River, Wyoming, USA', 'Searles Lake, California, USA', 'Lake Magadi, Kenya', 'Beypazarı, Turkey']
   lookalikes:
     gypsum: A fingernail digs easily into gypsum, whose thin sheets bend; trona is slightly harder and snaps into splinters.
@@ -892,7 +892,7 @@
   uvFluorescent: false
   summary: Stichtite forms when chromite is altered inside serpentinite, leaving soft lilac patches in the green rock. It was first described from western Tasmania. The serpentine around it can contain asbestos veins, so do not grind it.
   recognitionTips:
-    - Look for waxy, lilac to rose-purple blebs in green serpentine.
+    - Waxy blebs of lilac to rose purple sit in green serpentine.
     - It feels soapy and light, and often encloses black specks of chromite.
   localities: ['Dundas, Tasmania, Australia', 'Barberton, South Africa', 'Altai Mountains, Russia']
   lookalikes:

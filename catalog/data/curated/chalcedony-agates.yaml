@@ -293,7 +293,7 @@
   uvFluorescent: false
   summary: Bead and gem sellers give this name to chalcedony of a deep, even red. It is usually gray agate that has been soaked in an iron solution and heated, so its pigment is the same iron oxide that colors natural carnelian.
   recognitionTips:
-    - Look for a uniform cherry or brownish red that glows when backlit.
+    - The color is a uniform cherry or brownish red that glows when backlit.
     - A whole strand of beads in exactly one shade is a sign of treatment.
   localities: ["Rio Grande do Sul, Brazil", "Gujarat, India"]
   lookalikes:
@@ -303,7 +303,7 @@
     properties: Credited by enthusiasts with determination and steady effort.
     symbolism: Persistence
     chakra: Root
-    folklore: Its lore is modern. The staining method was perfected by the agate cutters of Idar-Oberstein, Germany, in the 1800s.
+    folklore: The agate cutters of Idar-Oberstein, Germany, perfected the staining method in the 1800s, and its lore is younger still.
 
 - name: Green onyx
   aliases: [Green agate]
@@ -455,7 +455,7 @@
     properties: Believed to soften speech and ease hard conversations.
     symbolism: Gentleness
     chakra: Throat
-    folklore: George Swanson, who mined it from the 1960s, promoted it as a gem of ecology because it recalled Earth's clouds seen from space.
+    folklore: George Swanson, who ran the Namibian mine for decades, promoted it as a gem of ecology because it recalled Earth's clouds seen from space.
 
 - name: Crazy lace agate
   aliases: [Mexican lace agate, Laughter stone]
@@ -569,7 +569,7 @@
     properties: Believed to reward patience with a full life.
     symbolism: Plenty and deep roots
     chakra: Heart
-    folklore: Georgian jewelers called it Mocha stone, after the Yemeni port. In India it is shajar, from the Arabic for "tree."
+    folklore: European jewelers once called it Mocha stone, after the Yemeni port. In India it is shajar, from the Arabic for "tree."
 
 - name: Fire agate
   stoneType: variety

@@ -23,7 +23,7 @@
   uvFluorescent: null
   summary: Corundum is crystallized aluminum oxide, second only to diamond on the Mohs scale. It grows in rocks rich in aluminum and poor in silica. Most is drab and fit only for grinding, but clear red is ruby and every other gem color is sapphire.
   recognitionTips:
-    - Look for heavy, six-sided barrels with triangles or crossing lines on their flat ends.
+    - Crystals are heavy, six-sided barrels with triangles or crossing lines on their flat ends.
     - It scratches quartz and topaz with ease.
   localities: ['Karnataka, India', 'Limpopo, South Africa', 'Macon County, North Carolina, USA', 'Bancroft, Ontario, Canada']
   lookalikes:
@@ -62,7 +62,7 @@
   uvFluorescent: true
   summary: A trace of chromium turns corundum red and also makes it fluoresce, so a fine ruby seems lit from within. The most famous come from marble in Myanmar. Most cut rubies are heated, and inexpensive ones are often glass-filled or synthetic.
   recognitionTips:
-    - Look for flat, six-sided crystals of a purplish red, often marked with triangles.
+    - In the rough it is a flat, six-sided crystal of purplish red, often marked with triangles.
     - Most glow bright red under a longwave ultraviolet flashlight.
   localities: ['Mogok, Myanmar', 'Montepuez, Mozambique', 'Jegdalek, Afghanistan', 'Mysore, India']
   lookalikes:
@@ -101,7 +101,7 @@
   uvFluorescent: false
   summary: Iron and titanium together give corundum the blue of sapphire. The crystals outlast the rocks they grew in and are usually washed from river gravel. Heating to improve the color is routine, and synthetics have been made for more than a century.
   recognitionTips:
-    - Look for heavy, six-sided spindles with color in straight, angular bands.
+    - Rough crystals are heavy, six-sided spindles with color in straight, angular bands.
     - Only diamond and a few man-made abrasives can scratch it.
   localities: ['Ratnapura, Sri Lanka', 'Padar, Kashmir', 'Ilakaka, Madagascar', 'Yogo Gulch, Montana, USA', 'Anakie, Queensland, Australia']
   lookalikes:
@@ -140,7 +140,7 @@
   uvFluorescent: true
   summary: With less chromium than ruby, corundum comes out pink. Nobody agrees on exactly where one ends and the other begins, though the price depends on it. Finds in Madagascar in the 1990s made the gem much easier to buy.
   recognitionTips:
-    - Look for a bright, cool pink in a stone that stays sharp edged after years of wear.
+    - The pink is bright and cool, and a cut stone stays sharp edged after years of wear.
     - Longwave ultraviolet light usually brings out a strong orange-red glow.
   localities: ['Ilakaka, Madagascar', 'Ratnapura, Sri Lanka', 'Mogok, Myanmar']
   lookalikes:
@@ -179,7 +179,7 @@
   uvFluorescent: null
   summary: Combine the chromium of ruby with the iron and titanium of blue sapphire and the result is purple. Some stones look bluish in daylight and reddish violet by lamplight.
   recognitionTips:
-    - Look for a brilliant violet stone that changes between bluer and pinker as you turn it.
+    - Turn the brilliant violet stone and watch it change between bluer and pinker.
     - A lens may show straight bands of pink and blue.
   localities: ['Ratnapura, Sri Lanka', 'Ilakaka, Madagascar', 'Umba Valley, Tanzania']
   lookalikes:
@@ -253,7 +253,7 @@
   uvFluorescent: false
   summary: Despite the name, chrysoberyl is no kind of beryl. This very hard, yellow-green oxide of pegmatites and mica schists is best known for two varieties, alexandrite and cat's eye.
   recognitionTips:
-    - Look for greenish yellow, grooved tablets twinned into hearts or six-pointed stars.
+    - Greenish yellow, grooved tablets twin into hearts or six-pointed stars.
     - It is hard enough to scratch topaz.
   localities: ['Espírito Santo, Brazil', 'Ratnapura, Sri Lanka', 'Lake Alaotra, Madagascar', 'Haddam, Connecticut, USA']
   lookalikes:

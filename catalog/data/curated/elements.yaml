@@ -23,7 +23,7 @@
   uvFluorescent: false
   summary: Gold grows as threads and leaves in quartz veins, then weathers out and settles in stream gravel. It never tarnishes, so a nugget shines as brightly in the creek as in a display case. Nearly all natural gold holds some silver.
   recognitionTips:
-    - Look for a buttery yellow that stays bright in the shade and from every angle.
+    - Its buttery yellow stays bright in the shade and from every angle.
     - A pin dents or bends a flake instead of shattering it.
     - It is the last thing left in the bottom of a pan.
   localities: ['Mother Lode, California, USA', 'Victoria, Australia', 'Witwatersrand, South Africa', 'Klondike, Yukon, Canada']
@@ -62,7 +62,7 @@
   uvFluorescent: false
   summary: Native silver curls out of ore veins as wires, sheets and fernlike branches. Sulfur in the air darkens it quickly, so a real find is more often black than bright.
   recognitionTips:
-    - Look for twisted wires or branches, tarnished gray to black and bright white where worn.
+    - Twisted wires or branches are tarnished gray to black, and bright white where worn.
     - Thin pieces bend without snapping and feel heavy for their size.
   localities: ['Kongsberg, Norway', 'Freiberg, Germany', 'Cobalt, Ontario, Canada', 'Batopilas, Mexico']
   lookalikes:
@@ -100,7 +100,7 @@
   uvFluorescent: false
   summary: One of the few metals found ready to use, native copper fills cracks and gas holes in old lava flows. Glaciers dragged lumps of it from Lake Superior across the Midwest, where they still turn up under a green crust.
   recognitionTips:
-    - Look for heavy, ragged metal the color of a penny, often patched with green or brown.
+    - This heavy, ragged metal is the color of a penny, often patched with green or brown.
     - Edges bend rather than break, and a magnet ignores it.
   localities: ['Keweenaw Peninsula, Michigan, USA', 'Ray, Arizona, USA', 'Corocoro, Bolivia', 'Dzhezkazgan, Kazakhstan']
   lookalikes:
@@ -138,7 +138,7 @@
   uvFluorescent: false
   summary: Platinum crystallizes in dark, magnesium-rich igneous rocks and collects in rivers as small, very heavy grains. Natural pieces are alloyed with iron, sometimes enough to answer a magnet. Spaniards in Colombia named it platina, little silver.
   recognitionTips:
-    - Look for untarnished steel-gray grains that stay in the pan with gold.
+    - Untarnished steel-gray grains stay in the pan with gold.
     - A grain flattens under pressure instead of crumbling.
   localities: ['Ural Mountains, Russia', 'Chocó, Colombia', 'Bushveld Complex, South Africa', 'Goodnews Bay, Alaska, USA']
   lookalikes:
@@ -208,7 +208,7 @@
   uvFluorescent: false
   summary: Natural bismuth is a soft, heavy metal with a faint blush of pink, found in veins with cobalt, silver and tin ores. The rainbow staircases in shops are the same element, but they are grown from molten metal.
   recognitionTips:
-    - Look for pinkish silver cleavage faces with a yellowish or iridescent tarnish.
+    - Its pinkish silver cleavage faces carry a yellowish or iridescent tarnish.
     - It comes as irregular masses in rock and almost never as distinct crystals.
   localities: ['Schneeberg, Germany', 'Cobalt, Ontario, Canada', 'Tasna, Bolivia', 'Wolfram Camp, Queensland, Australia']
   lookalikes:
@@ -243,7 +243,7 @@
   recognitionTips:
     - Look for heavy, dark gray mounds made of thin curved shells.
     - A white powdery bloom is arsenic oxide. Do not touch it.
-  localities: ['St. Andreasberg, Germany', 'Jáchymov, Czechia', 'Akatani, Japan']
+  localities: ['St. Andreasberg, Germany', 'Jáchymov, Czech Republic', 'Akatani, Japan']
   lookalikes:
     antimony: Old surfaces of arsenic are nearly black, while antimony stays pale and bright.
     goethite: On an existing break, arsenic shows gray shells and goethite shows brown radiating fibers.
@@ -274,7 +274,7 @@
   hazards: [antimony]
   summary: Most antimony is locked up in stibnite, but in veins short of sulfur it appears on its own. It looks like a bright metal and yet is too brittle to bend.
   recognitionTips:
-    - Look for tin-white masses that flash with many small, flat cleavage faces.
+    - Tin-white masses flash with many small, flat cleavage faces.
     - A chalky white or yellow crust often covers weathered parts.
   localities: ['Lake George, New Brunswick, Canada', 'Kern County, California, USA', 'Allemont, France', 'Seinäjoki, Finland']
   lookalikes:
@@ -306,7 +306,7 @@
   uvFluorescent: false
   summary: Few minerals are as easy to spot as lemon-yellow sulfur. It crusts volcanic vents and grows in large crystals where bacteria have broken down buried gypsum. The warmth of a hand can be enough to crack a good crystal.
   recognitionTips:
-    - Look for a bright lemon-yellow stone that feels very light and shines like resin.
+    - Bright lemon yellow and very light, it shines like resin.
     - Many pieces carry a faint smell of matches.
   localities: ['Agrigento, Sicily, Italy', 'El Desierto, Bolivia', 'Kawah Ijen, Indonesia', 'Machów, Poland']
   lookalikes:

@@ -33,7 +33,7 @@
     properties: Credited with helping people find unconventional ways to a goal.
     symbolism: Resourcefulness
     chakra: null
-    folklore: The name joins the German for "field" to an old miners' word for stones that split cleanly. Its crystal meanings are modern.
+    folklore: The name joins the German for "field" to an old miners' word for stones that split cleanly. Only lately has it been given a meaning.
 
 - name: Orthoclase
   aliases: [K-feldspar, Potassium feldspar, K-spar, Adularia]
@@ -228,7 +228,7 @@
   uvFluorescent: false
   summary: The white feldspar beside the pink one in a granite countertop is usually oligoclase. It is plagioclase in which calcium replaces 10 to 30 percent of the sodium. With flakes of hematite inside, it becomes sunstone.
   recognitionTips:
-    - Look for white or faintly greenish cleavage faces with very closely spaced lines.
+    - Very closely spaced lines cross its white or faintly greenish cleavage faces.
     - Telling it from other plagioclase for certain takes an optical or chemical test.
   localities: ["Tvedestrand, Norway", "Mitchell County, North Carolina, USA", "Ytterby, Sweden"]
   lookalikes:
@@ -462,7 +462,7 @@
     properties: Associated with logic, honesty and clear expression.
     symbolism: Reason
     chakra: Throat and Third eye
-    folklore: Andean peoples traded sodalite beads long before the Inca. Ontario's stone was dubbed Princess Blue after a royal visit to Canada in 1901.
+    folklore: Andean peoples traded sodalite beads long before the Inca. Ontario's stone is nicknamed Princess Blue, after a British princess who is said to have decorated her home with it.
 
 - name: Hackmanite
   aliases: [Tenebrescent sodalite]
@@ -488,7 +488,7 @@
   fizzesVinegar: false
   magnetic: false
   uvFluorescent: true
-  summary: This sulfur-bearing sodalite gets a suntan. Ultraviolet light turns it violet in seconds, and ordinary light fades it again, as often as you like. The effect is called tenebrescence.
+  summary: Ultraviolet light turns this sulfur-bearing sodalite violet, and ordinary light fades it again, as often as you like. Sunshine darkens some pieces and bleaches others. The effect is called tenebrescence.
   recognitionTips:
     - Hold a UV flashlight on it for a minute. It glows orange, and stays deeper purple afterward.
     - Under indoor light it returns to gray, white or pale lilac.
@@ -564,7 +564,7 @@
   uvFluorescent: false
   summary: Nepheline stands in for part of the feldspar in magmas short of silica, so it is almost never found with quartz. It is quarried by the millions of tons for glass and ceramics. In Russia it also serves as an ore of aluminum.
   recognitionTips:
-    - Look for greasy gray grains, like quartz but softer, in a pale igneous rock.
+    - Its greasy gray grains sit in pale igneous rock, looking like quartz but softer.
     - On weathered surfaces it sinks into dull pits while the feldspar stands proud.
   localities: ["Khibiny, Kola Peninsula, Russia", "Bancroft, Ontario, Canada", "Monte Somma, Italy", "Langesundsfjord, Norway"]
   lookalikes:
@@ -627,7 +627,7 @@
   uvFluorescent: false
   summary: Few silicates have carbonate built into their structure, but cancrinite carries it in open channels. It forms when nepheline reacts with fluids rich in carbon dioxide. The name honors Georg von Cancrin, a finance minister of imperial Russia.
   recognitionTips:
-    - Look for honey or orange-yellow patches in gray nepheline syenite.
+    - Honey or orange-yellow patches brighten gray nepheline syenite.
     - Blue sodalite is a frequent neighbor.
   localities: ["Ilmen Mountains, Russia", "Litchfield, Maine, USA", "Bancroft, Ontario, Canada"]
   lookalikes:
@@ -669,7 +669,7 @@
     properties: Said to help with self-discipline and finishing what one starts.
     symbolism: Purpose
     chakra: Third eye
-    folklore: The name comes from the Greek for a rod or shaft. Its meanings are modern.
+    folklore: The name comes from the Greek for a rod or shaft. No old legend is attached to it.
 
 - name: Petalite
   aliases: [Castorite]

@@ -61,7 +61,7 @@
   uvFluorescent: false
   summary: If you have found a garnet, it is probably this iron-rich kind. Almandine grows as shale is cooked into schist, and geologists read its layers like tree rings to learn how deep the rock was buried. Some from Idaho and India show a star when polished.
   recognitionTips:
-    - Look for wine-red to brownish, twelve-sided crystals in mica schist or gneiss.
+    - Wine-red to brownish, twelve-sided crystals sit in mica schist or gneiss.
     - A crystal that looks black often glows red at the edge against a flashlight.
   localities: ["Wrangell, Alaska, USA", "Emerald Creek, Idaho, USA", "Zillertal, Austria", "Rajasthan, India"]
   lookalikes:
@@ -138,7 +138,7 @@
   summary: Manganese makes this garnet orange, and added iron pushes it toward red-brown. It favors granite and pegmatite. Chinese specimens, with bright little crystals sprinkled over smoky quartz, are a staple of mineral shows.
   recognitionTips:
     - Orange, many-faced crystals glitter on feldspar or smoky quartz.
-    - A strong rare-earth magnet can drag a small loose crystal, though a fridge magnet cannot.
+    - A strong rare-earth magnet can pick up a small loose crystal, though a fridge magnet cannot.
   localities: ["Tongbei, Fujian, China", "Loliondo, Tanzania", "Kunene, Namibia", "Ramona, California, USA", "Spessart, Germany"]
   lookalikes:
     hessonite: A rare-earth magnet picks up a small spessartine but not a hessonite.
@@ -175,9 +175,9 @@
   uvFluorescent: null
   summary: Pale green Siberian crystals reminded mineralogists of gooseberries, Grossularia, and the name stuck. Pure grossular is colorless, so traces of other metals can give it more hues than any other garnet. It forms where magma bakes impure limestone.
   recognitionTips:
-    - Look for pale green, honey or pink twelve-sided crystals in marble or skarn.
+    - Search marble or skarn for twelve-sided crystals of pale green, honey or pink.
     - Calcite, diopside and vesuvianite are its usual companions.
-  localities: ["Vilyuy River, Sakha, Russia", "Jeffrey mine, Quebec, Canada", "Sierra de Cruces, Coahuila, Mexico", "Kayes, Mali"]
+  localities: ["Vilyuy River, Sakha, Russia", "Jeffrey Mine, Quebec, Canada", "Sierra de Cruces, Coahuila, Mexico", "Kayes, Mali"]
   lookalikes:
     vesuvianite: Compare crystals. Vesuvianite forms square columns; grossular is equally wide in all directions.
     andradite: Measure the density. Grossular is about 3.6; andradite is about 3.85 and has a brighter luster.
@@ -253,7 +253,7 @@
   recognitionTips:
     - A sparkling emerald-green crust coats heavy, dark gray rock.
     - A lens shows tiny, round crystals with diamond-shaped faces.
-  localities: ["Saranovskoye mine, Ural Mountains, Russia", "Outokumpu, Finland"]
+  localities: ["Saranovskoye Mine, Ural Mountains, Russia", "Outokumpu, Finland"]
   lookalikes:
     dioptase: Look at the base. Uvarovite coats black chromite; dioptase is bluer and sits on pale calcite or quartz.
     demantoid: Compare in daylight. Demantoid is yellower and forms larger, separate crystals; uvarovite is a fine, deep green crust.
@@ -299,7 +299,7 @@
     properties: Said to encourage kindness and self-worth.
     symbolism: Affection
     chakra: Heart
-    folklore: Its describers had in mind the rose-purple rhododendrons of the North Carolina mountains.
+    folklore: The name comes from the Greek rhodon, rose, the same root as in rhododendron.
 
 - name: Tsavorite
   aliases: [Tsavolite]
@@ -367,7 +367,7 @@
   recognitionTips:
     - Peer into the honey-orange stone. Its interior swirls like syrup stirred into water.
     - Crystals are twelve-sided and often sit with pale green diopside.
-  localities: [Sri Lanka, "Jeffrey mine, Quebec, Canada", "Ala Valley, Piedmont, Italy", "Odisha, India"]
+  localities: [Sri Lanka, "Jeffrey Mine, Quebec, Canada", "Ala Valley, Piedmont, Italy", "Odisha, India"]
   lookalikes:
     spessartine: A rare-earth magnet lifts a small spessartine but not a hessonite.
     zircon: Look through it with a lens. Zircon doubles its back edges; hessonite does not.
@@ -403,8 +403,8 @@
   uvFluorescent: false
   summary: This green andradite splits light into colors even more strongly than diamond, for which it is named. It was found in the Ural Mountains in the mid-1800s. Russian stones often hold a spray of golden fibers, a rare case of a flaw that raises the price.
   recognitionTips:
-    - Look for a small green gem that throws sparks of rainbow color.
-    - A curved "horsetail" of fine threads under a lens is a sure sign.
+    - A cut stone is small and green, and throws sparks of rainbow color.
+    - A curved "horsetail" of fine threads under a lens is a strong sign.
   localities: ["Ural Mountains, Russia", "Val Malenco, Italy", "Erongo, Namibia", "Antetezambato, Madagascar"]
   lookalikes:
     tsavorite: Move it under a spotlight. Demantoid flashes rainbow fire; tsavorite sparkles mostly green.

@@ -146,7 +146,7 @@
     properties: Associated with renewal and with the energy of volcanoes.
     symbolism: Fire from the deep
     chakra: Heart
-    folklore: In popular Hawaiian lore its grains are called tears of Pele, the volcano goddess.
+    folklore: Gem sellers call its grains the tears of Pele, the Hawaiian volcano goddess, though that name properly belongs to drops of black lava glass.
 
 - name: Peridot
   aliases: [Chrysolite, Evening emerald]
@@ -326,7 +326,7 @@
   recognitionTips:
     - Purplish red spots sit in a grainy green rock flecked with black.
     - The ruby glows bright red under a UV flashlight.
-  localities: ["Mundarara mine, Longido, Tanzania"]
+  localities: ["Mundarara Mine, Longido, Tanzania"]
   lookalikes:
     fuchsite: Try a steel nail on the green. Ruby-bearing fuchsite scratches easily; ruby in zoisite resists.
     unakite: Under UV light, the red in ruby in zoisite blazes; the salmon feldspar of unakite stays dull.
@@ -398,7 +398,7 @@
   uvFluorescent: false
   summary: Cordierite grows when clay-rich rock is baked at fairly shallow depth, making the spots in some hornfels and blue-gray grains in gneiss. It barely expands when hot, so a synthetic version forms the honeycomb inside catalytic converters.
   recognitionTips:
-    - Look for grains like bluish quartz that change color as you turn them.
+    - The grains resemble bluish quartz but change color as you turn them.
     - Edges are often altered to a dull, gray-green, micalike crust.
   localities: ["Bodenmais, Bavaria, Germany", "Orijärvi, Finland", "Kragerø, Norway", "Richmond, New Hampshire, USA"]
   lookalikes:
@@ -505,9 +505,9 @@
   hazards: [sharp]
   summary: Tight sprays of white needles fill cavities in basalt, alongside zeolites and prehnite. They look soft but break off in skin like glass splinters, so handle specimens with gloves. The compact blue form is larimar.
   recognitionTips:
-    - Look for silky white fans radiating from points inside a rounded mass.
+    - Silky white fans radiate from points inside a rounded mass.
     - Some pieces glow orange or pink under UV light. Do not stroke the needles.
-  localities: ["Paterson, New Jersey, USA", "Jeffrey mine, Quebec, Canada", "Monte Baldo, Italy"]
+  localities: ["Paterson, New Jersey, USA", "Jeffrey Mine, Quebec, Canada", "Monte Baldo, Italy"]
   lookalikes:
     natrolite: Use a lens. Natrolite has separate, square, glassy needles; pectolite has tightly packed silky ones.
     wollastonite: Check the host rock. Wollastonite forms in marble; pectolite usually lines holes in basalt.
@@ -585,7 +585,7 @@
     properties: Thought to help people face fear and accept change.
     symbolism: Transformation
     chakra: Crown and Third eye
-    folklore: It is named for the Chara River, though Russians also hear in it chary, their word for enchantment.
+    folklore: The name is usually traced to the Chara River, though some derive it from chary, the Russian word for enchantment.
 
 - name: Sugilite
   aliases: [Luvulite, Lavulite, Royal azel]
@@ -614,10 +614,10 @@
   recognitionTips:
     - The color is a dense grape or magenta purple, mottled or layered with black.
     - It has a waxy polish with no fibers or sparkle.
-  localities: ["Wessels mine, Northern Cape, South Africa", "N'Chwaning mines, Northern Cape, South Africa", "Iwagi Island, Japan"]
+  localities: ["Wessels Mine, Northern Cape, South Africa", "N'Chwaning Mines, Northern Cape, South Africa", "Iwagi Island, Japan"]
   lookalikes:
     charoite: Turn it under a lamp. Charoite has silky swirls; sugilite has flat, even color.
-    stichtite: A fingernail scratches stichtite, while even a steel nail fails on sugilite.
+    stichtite: Look at the surrounding rock. Waxy stichtite sits in green serpentine; sugilite comes with black manganese ore.
   traditions:
     properties: Regarded as a protective stone for sensitive people.
     symbolism: Spiritual love
@@ -894,7 +894,7 @@
   recognitionTips:
     - A cut stone is very clean and evenly blue, and feels heavy and slick.
     - Natural crystals are icy pale, with a flat cleaved base.
-  localities: ["Minas Gerais, Brazil", "Murzinka, Ural Mountains, Russia", "Mason County, Texas, USA", "St. Anne's mine, Zimbabwe"]
+  localities: ["Minas Gerais, Brazil", "Murzinka, Ural Mountains, Russia", "Mason County, Texas, USA", "St. Anne's Mine, Zimbabwe"]
   lookalikes:
     aquamarine: Weigh stones of equal size. Blue topaz is nearly a third heavier than aquamarine.
     zircon: Look through it with a lens. Blue zircon strongly doubles its back edges; blue topaz barely does.
@@ -928,7 +928,7 @@
   uvFluorescent: null
   summary: A calcium-rich cousin of rhodonite, bustamite forms where manganese ores have been metamorphosed. It is usually paler and browner, and its pink can fade in sunlight. Broken Hill has produced rare clear crystals.
   recognitionTips:
-    - Look for salmon or brownish pink masses with a splintery, fibrous grain.
+    - Its salmon or brownish pink masses have a splintery, fibrous grain.
     - It is often found with galena, sphalerite or rhodonite.
   localities: ["Broken Hill, New South Wales, Australia", "Franklin, New Jersey, USA", "Långban, Sweden", "Kalahari manganese field, South Africa"]
   lookalikes:

@@ -23,7 +23,7 @@
   uvFluorescent: true
   summary: Fluorite comes in almost every color, often several in one cube. It fills ore veins and is mined for steelmaking and fluorine chemicals. The word fluorescence was coined after it, although plenty of specimens do not glow.
   recognitionTips:
-    - Look for glassy cubes or bands of purple and green, with corners that chip off in triangles.
+    - It comes as glassy cubes or in bands of purple and green, and its corners chip off in triangles.
     - A steel nail scratches it, but a copper coin does not.
     - Many pieces shine violet-blue under longwave ultraviolet light.
   localities: ['Weardale, England', 'Cave-in-Rock, Illinois, USA', 'Berbes, Spain', 'Hunan, China', 'Okorusu, Namibia']
@@ -63,7 +63,7 @@
   uvFluorescent: false
   summary: True Blue John comes from one hill at Castleton in England, where banded fluorite lines cavities in limestone. Only a little is mined each year, and it must be soaked in resin before it can be turned into bowls.
   recognitionTips:
-    - Look for zigzag bands of deep purple-blue against cream or honey yellow.
+    - Bands of deep purple-blue zigzag against cream or honey yellow.
     - It glows when backlit and shows many fine internal cracks.
   localities: ['Treak Cliff Cavern, Derbyshire, England', 'Blue John Cavern, Derbyshire, England']
   lookalikes:
@@ -101,7 +101,7 @@
   hazards: [soluble]
   summary: Halite is table salt as nature makes it, left behind when seas and desert lakes dry up. Fast-growing cubes have hollow, stepped faces. Salt-loving microbes tint some pink, and natural radiation turns others an inky blue.
   recognitionTips:
-    - Look for lightweight cubes that break into smaller cubes.
+    - Its lightweight cubes break into smaller cubes.
     - Surfaces feel slick on a humid day, and edges round off over time.
   localities: ['Searles Lake, California, USA', 'Wieliczka, Poland', 'Khewra, Pakistan', 'Stassfurt, Germany']
   lookalikes:
@@ -140,7 +140,7 @@
   hazards: [soluble]
   summary: Sylvite is the potassium counterpart of halite and one of the last salts to crystallize from a drying sea. Most potash fertilizer is made from it. Flecks of hematite often stain it red.
   recognitionTips:
-    - Look for milky or brick-red grains mixed with clear salt.
+    - Milky or brick-red grains are mixed with clear salt.
     - Crystals are cubes with clipped corners, and they grow damp in humid air.
   localities: ['Saskatchewan, Canada', 'Carlsbad, New Mexico, USA', 'Stassfurt, Germany', 'Solikamsk, Russia']
   lookalikes:

@@ -22,7 +22,7 @@
   uvFluorescent: false
   summary: 'Granite is the signature rock of the continents: silica-rich magma that cooled miles underground, slowly enough for every crystal to grow large enough to see. Wherever it lies at the surface, those miles have been worn away. Countertop sellers use the name for almost any hard, speckled stone.'
   recognitionTips:
-    - Look for interlocking grains of pink or white feldspar, glassy gray quartz and a little black mica.
+    - Grains of pink or white feldspar interlock with glassy gray quartz and a little black mica.
     - The grains point every which way, with no layers or holes, and they scratch glass.
   localities: ['Pikes Peak, Colorado, USA', 'Aswan, Egypt', 'Dartmoor, England', 'Mount Rushmore, South Dakota, USA', 'Baveno, Italy']
   lookalikes:
@@ -59,7 +59,7 @@
   uvFluorescent: false
   summary: Much of what hikers call granite in the Sierra Nevada is granodiorite. It has just as much quartz, but white plagioclase outnumbers potassium feldspar and there are more dark minerals. The Rosetta Stone is a slab of it.
   recognitionTips:
-    - Look for a light gray, speckled rock with glassy quartz, white feldspar and only a little pink.
+    - This light gray, speckled rock has glassy quartz, white feldspar and only a little pink.
     - Black hornblende prisms and biotite flakes are usually easy to spot.
   localities: ['Yosemite, California, USA', 'Mons Claudianus, Egypt', 'Lusatia, Germany']
   lookalikes:
@@ -90,7 +90,7 @@
   uvFluorescent: false
   summary: Take away granite's potassium feldspar and you have tonalite, made of plagioclase, quartz and dark minerals. It is named for the Tonale Pass in the Italian Alps. Much of Earth's oldest continental crust began as this rock.
   recognitionTips:
-    - Look for a black-and-white speckled rock with plenty of glassy quartz and no pink grains.
+    - The black-and-white speckle includes plenty of glassy quartz and no pink grains.
     - Tilt the white grains under a lens to catch fine parallel lines.
   localities: ['Adamello Massif, Italy', 'Peninsular Ranges, California, USA', 'Trøndelag, Norway']
   lookalikes:
@@ -120,7 +120,7 @@
   uvFluorescent: false
   summary: Diorite is the salt-and-pepper rock, a mix of white plagioclase and black hornblende that crystallizes beneath volcanic mountain chains. The same magma makes andesite if it erupts. Ancient sculptors valued it for its toughness and high polish.
   recognitionTips:
-    - Look for coarse black and white grains in similar amounts, with little or no glassy quartz.
+    - Coarse black and white grains appear in similar amounts, with little or no glassy quartz.
     - The black grains are often long and splintery.
   localities: ['Andes, Peru', 'Guernsey, Channel Islands', 'Sierra Nevada, California, USA', 'Corsica, France']
   lookalikes:
@@ -151,7 +151,7 @@
   uvFluorescent: false
   summary: Syenite looks like granite with the quartz left out, being made mostly of alkali feldspar. It is named after Syene, now Aswan in Egypt, although the famous stone quarried there turned out to be granite.
   recognitionTips:
-    - Look for a coarse pink or gray rock of blocky feldspar with almost no glassy quartz.
+    - Blocky feldspar makes up this coarse pink or gray rock, with almost no glassy quartz.
     - Nearly every pale grain flashes a flat cleavage as you tilt it.
   localities: ['Plauenscher Grund, Dresden, Germany', 'Oslo region, Norway', 'Biella, Italy', 'Wausau, Wisconsin, USA']
   lookalikes:
@@ -181,7 +181,7 @@
   uvFluorescent: false
   summary: Halfway between syenite and diorite, monzonite holds about equal amounts of potassium feldspar and plagioclase and very little quartz. It takes its name from the Monzoni range in the Italian Dolomites.
   recognitionTips:
-    - Look for two feldspars, one white and one pinkish or gray, mixed evenly with dark grains.
+    - Two feldspars, one white and one pinkish or gray, mix evenly with dark grains.
     - Glassy quartz is hard to find, even with a lens.
   localities: ['Monzoni, Trentino, Italy', 'Bingham Canyon, Utah, USA', 'Mount Gulaga, New South Wales, Australia']
   lookalikes:
@@ -223,7 +223,7 @@
     properties: Crystal enthusiasts use it as a grounding stone, believed to steady decision-making.
     symbolism: Light in darkness
     chakra: Root and Third eye
-    folklore: Its lore is modern. In Britain it faced so many taverns that geologists nicknamed it pub stone.
+    folklore: Quarried since the 1880s, it was a builder's stone for a century before it gathered any lore.
 
 - name: Gabbro
   aliases: [Black granite, Indigo gabbro]
@@ -249,7 +249,7 @@
   uvFluorescent: false
   summary: When basalt magma cools slowly at depth, it becomes gabbro, a coarse mix of pyroxene and plagioclase. A layer of it miles thick underlies the ocean floor. Many black granite countertops and headstones are really this rock.
   recognitionTips:
-    - Look for a heavy, black or greenish-black rock with crystals large enough to see easily.
+    - Heavy and black or greenish black, it has crystals large enough to see easily.
     - Gray feldspar laths glint among the dark grains, and quartz is missing.
   localities: ['Duluth, Minnesota, USA', 'Cuillin Hills, Skye, Scotland', 'Samail, Oman', 'Skaergaard, Greenland']
   lookalikes:
@@ -310,7 +310,7 @@
   uvFluorescent: false
   summary: The bright highlands of the Moon are anorthosite, a rock that is at least nine-tenths plagioclase feldspar. On Earth it forms huge, ancient bodies such as the High Peaks of the Adirondacks, and it is the source of most flashy labradorite.
   recognitionTips:
-    - Look for a coarse white or blue-gray rock made almost entirely of one feldspar.
+    - One coarse white or blue-gray feldspar makes up almost the whole rock.
     - Flat grain faces show fine parallel lines and sometimes a blue flash.
   localities: ['Adirondack Mountains, New York, USA', 'Nain, Labrador, Canada', 'Rogaland, Norway', 'Split Rock, Minnesota, USA']
   lookalikes:
@@ -377,7 +377,7 @@
   uvFluorescent: false
   summary: A piece of peridotite is usually a piece of Earth's mantle, carried up by a volcano or shoved onto land with a slab of sea floor. It is mostly olivine, with some pyroxene. At the surface it soon develops an orange-brown rind.
   recognitionTips:
-    - Look for a heavy rock of glassy olive-green grains mixed with darker ones, like coarse green sugar.
+    - Glassy olive-green grains mix with darker ones in a heavy rock like coarse green sugar.
     - It often occurs as rounded lumps inside black basalt.
   localities: ['San Carlos, Arizona, USA', 'Lherz, Pyrenees, France', 'Samail, Oman', 'Tablelands, Newfoundland, Canada', 'Lanzarote, Spain']
   lookalikes:
@@ -409,7 +409,7 @@
   uvFluorescent: false
   summary: Dunite is peridotite that is more than 90 percent olivine. It is named for Dun Mountain in New Zealand, which owes its own name to the rock's tan weathered crust. Quarries crush it for foundry sand and furnace linings.
   recognitionTips:
-    - Look for an evenly green, sugary interior beneath a smooth, yellow-brown rind.
+    - A smooth, yellow-brown rind hides an evenly green, sugary interior.
     - Tiny black specks of chromite are often the only other mineral.
   localities: ['Dun Mountain, New Zealand', 'Åheim, Norway', 'Twin Sisters, Washington, USA', 'Jackson County, North Carolina, USA']
   lookalikes:
@@ -471,7 +471,7 @@
   uvFluorescent: false
   summary: Kimberlite rushes up from more than 90 miles down and blasts out carrot-shaped pipes, sometimes bringing diamonds along. Miners call the fresh rock blue ground and the weathered rock yellow ground. Even rich ore holds only a few carats per ton.
   recognitionTips:
-    - Look for a dull blue-gray or greenish rock studded with rounded crystals and rock fragments.
+    - Rounded crystals and rock fragments stud a dull blue-gray or greenish rock.
     - Wine-red garnet, bright green diopside and bronze mica are the best clues.
   localities: ['Kimberley, South Africa', 'Mirny, Sakha, Russia', 'Lac de Gras, Northwest Territories, Canada', 'Orapa, Botswana']
   lookalikes:
@@ -533,7 +533,7 @@
   uvFluorescent: false
   summary: The last, water-rich dregs of a granite magma let crystals grow to astonishing sizes, sometimes longer than a bus. Rare elements gather there too, which makes pegmatite the home of tourmaline, aquamarine and topaz and a major source of lithium.
   recognitionTips:
-    - Look for interlocking feldspar, quartz and mica crystals, most of them larger than a thumbnail.
+    - Most of its interlocking feldspar, quartz and mica crystals are larger than a thumbnail.
     - Quartz may form angular marks in the feldspar that resemble ancient writing.
   localities: ['Minas Gerais, Brazil', 'Black Hills, South Dakota, USA', 'Oxford County, Maine, USA', 'Pala, California, USA', 'Evje, Norway']
   lookalikes:
@@ -563,7 +563,7 @@
   uvFluorescent: false
   summary: Aplite has the minerals of granite and the texture of a sugar cube. It crystallizes quickly from leftover melt squeezed into cracks, forming pale stripes that often stand out in relief on granite outcrops.
   recognitionTips:
-    - Look for a pale, evenly sugary rock with almost no dark specks.
+    - Pale and evenly sugary, it has almost no dark specks.
     - In the field it forms narrow, straight veins, often beside pegmatite.
   localities: ['Yosemite, California, USA', 'Joshua Tree, California, USA', 'Meldon, Devon, England', 'Elba, Italy']
   lookalikes:
@@ -594,7 +594,7 @@
   uvFluorescent: false
   summary: Porphyry records two speeds of cooling. Its large crystals grew slowly at depth, then the magma rose and the rest froze quickly around them. The name, from the Greek for purple, now covers any igneous rock with this texture.
   recognitionTips:
-    - Look for pale, blocky crystals scattered through a fine, darker ground, like nuts in fudge.
+    - Pale, blocky crystals are scattered through a fine, darker ground, like nuts in fudge.
     - The spots have straight edges and flash when tilted.
   localities: ['Gebel Dokhan, Egypt', 'Trentino, Italy', 'Oslo region, Norway', 'Älvdalen, Sweden', 'Krokees, Greece']
   lookalikes:
@@ -630,7 +630,7 @@
   uvFluorescent: false
   summary: Earth's most common lava floors the oceans, builds Hawaii and Iceland, and makes the dark patches on the Moon. Basalt is rich in iron and magnesium and runs freely when molten. Thick flows crack into many-sided columns as they cool.
   recognitionTips:
-    - Look for a heavy, dull, dark gray or black rock with grains too small to see.
+    - This heavy, dull rock is dark gray or black, with grains too small to see.
     - Scattered gas holes and a brown weathered skin are common, and a strong magnet may tug at it.
   localities: ['Hawaii, USA', "Giant's Causeway, Northern Ireland", Iceland, 'Columbia Plateau, Washington, USA', 'Deccan Plateau, India']
   lookalikes:
@@ -668,7 +668,7 @@
   uvFluorescent: false
   summary: Olivine is among the first minerals to crystallize from hot basalt magma, and in this rock its green grains are big enough to see. Where waves break the rock down, the heavy crystals can collect into green sand.
   recognitionTips:
-    - Look for glassy, yellow-green grains sprinkled through dark, fine lava.
+    - Glassy, yellow-green grains are sprinkled through dark, fine lava.
     - On weathered faces the grains turn rusty orange or iridescent.
   localities: ['Hawaii, USA', 'Lanzarote, Spain', Réunion, Iceland]
   lookalikes:
@@ -700,7 +700,7 @@
   uvFluorescent: false
   summary: Long after a bubbly lava cools, groundwater can fill its holes with calcite, zeolites, agate or even copper. The fillings are called amygdules, from the Greek for almond. Lake Superior's agates weathered out of rock like this.
   recognitionTips:
-    - Look for round or almond-shaped spots of white, pink or green in dark, fine rock.
+    - Round or almond-shaped spots of white, pink or green dot a dark, fine rock.
     - Some spots are hollow, ringed or radiating, and those made of calcite fizz in vinegar.
   localities: ['Keweenaw Peninsula, Michigan, USA', 'Deccan Plateau, India', 'Skye, Scotland', 'Bay of Fundy, Nova Scotia, Canada']
   lookalikes:
@@ -730,7 +730,7 @@
   uvFluorescent: false
   summary: Named for the Andes, this gray lava builds many of the steep volcanoes around the Pacific. Andesite falls between basalt and dacite in silica content and is stiff enough to move as slow, blocky flows.
   recognitionTips:
-    - Look for a medium gray, fine rock flecked with small white feldspar crystals.
+    - Small white feldspar crystals fleck a fine, medium gray rock.
     - Black needles or stubby dark crystals are common, but quartz is not.
   localities: ['Andes, Chile', 'Mount Rainier, Washington, USA', 'Mount Ruapehu, New Zealand', 'Merapi, Java, Indonesia']
   lookalikes:
@@ -761,7 +761,7 @@
   uvFluorescent: false
   summary: Dacite lava is so sticky that it piles into domes and traps gas until it explodes, as it did at Mount St. Helens in 1980 and Pinatubo in 1991. The name comes from Dacia, the Roman province in what is now Romania.
   recognitionTips:
-    - Look for a pale gray lava crowded with white feldspar, black specks and a few glassy quartz grains.
+    - The pale gray lava is crowded with white feldspar, black specks and a few glassy quartz grains.
     - Broken surfaces feel rough and may show faint flow streaks.
   localities: ['Mount St. Helens, Washington, USA', 'Lassen Peak, California, USA', 'Mount Unzen, Japan', 'Poieni, Romania']
   lookalikes:
@@ -792,7 +792,7 @@
   uvFluorescent: false
   summary: Rhyolite is what granite magma becomes when it erupts. The lava is so thick that it smears into bands like pulled taffy, and its cavities can hold opal, topaz or agate. Many patterned stones sold as jasper are really rhyolite.
   recognitionTips:
-    - Look for a hard, pale pink or tan, fine rock with wavy bands or tiny glassy quartz grains.
+    - Hard, fine and pale pink or tan, it shows wavy bands or tiny glassy quartz grains.
     - Small round spots with a radiating structure are another good sign.
   localities: ['Yellowstone, Wyoming, USA', 'Thomas Range, Utah, USA', 'Landmannalaugar, Iceland', 'Lipari, Italy']
   lookalikes:
@@ -859,9 +859,9 @@
   uvFluorescent: false
   summary: The name means sounding stone, because thin slabs ring when struck. Phonolite is a silica-poor lava of alkali feldspar and nepheline. Devils Tower in Wyoming is a bundle of its giant columns.
   recognitionTips:
-    - Look for a dense, greenish-gray rock with a faintly greasy sheen that splits into plates.
+    - This dense, greenish-gray rock has a faintly greasy sheen and splits into plates.
     - Hold a slab loosely and tap it to hear a clear clink.
-  localities: ['Devils Tower, Wyoming, USA', 'Bořeň, Czechia', 'Hegau, Germany', 'Tenerife, Spain', 'Dunedin, New Zealand']
+  localities: ['Devils Tower, Wyoming, USA', 'Bořeň, Czech Republic', 'Hegau, Germany', 'Tenerife, Spain', 'Dunedin, New Zealand']
   lookalikes:
     trachyte: 'Run a finger over a break: phonolite is smooth and compact, trachyte rough and finely porous.'
     basalt: Basalt is blacker, heavier and breaks into blocks, whereas phonolite is gray-green and breaks into slabs.
@@ -889,7 +889,7 @@
   uvFluorescent: false
   summary: Komatiite erupted at around 2,900°F, far hotter than any lava today, and nearly all of it is more than 2.5 billion years old. Quick cooling grew long plates of olivine, since altered to serpentine, in a pattern named after Australia's spinifex grass.
   recognitionTips:
-    - Look for crisscrossing sheaves of long, thin blades in a dark gray-green rock.
+    - Sheaves of long, thin blades crisscross a dark gray-green rock.
     - The pattern shows best on brown weathered surfaces.
   localities: ['Komati River, Barberton, South Africa', 'Munro Township, Ontario, Canada', 'Kambalda, Western Australia', 'Gorgona Island, Colombia']
   lookalikes:
@@ -921,7 +921,7 @@
   hazards: [sharp]
   summary: Obsidian is silica-rich lava that stiffened into glass before crystals could grow. It breaks to edges finer than a steel scalpel's, and prehistoric people traded it over hundreds of miles. Clear, bright blue or green pieces sold under the name are manufactured glass.
   recognitionTips:
-    - Look for glossy black glass with curved, rippled breaks, and mind the sharp edges.
+    - The glossy black glass has curved, rippled breaks. Mind the sharp edges.
     - A thin edge looks smoky gray or brown against a strong light.
   localities: ['Glass Buttes, Oregon, USA', 'Obsidian Cliff, Wyoming, USA', 'Lipari, Italy', 'Sierra de las Navajas, Mexico', 'Milos, Greece']
   lookalikes:
@@ -961,11 +961,11 @@
   hazards: [sharp]
   summary: The snowflakes are places where this volcanic glass began to crystallize. Each is a little ball of radiating cristobalite and feldspar needles, which looks like a flower when sliced through.
   recognitionTips:
-    - Look for gray-white, feathery blotches scattered through glossy black glass.
+    - Feathery, gray-white blotches are scattered through glossy black glass.
     - The spots are duller than the glass and continue inside the stone.
   localities: ['Black Rock Desert, Utah, USA', 'Lipari, Italy', Mexico]
   lookalikes:
-    dalmatian-jasper: 'Check which color makes the spots: snowflake obsidian is pale on black, and dalmatian jasper is black on cream.'
+    dalmatian-jasper: 'Check which color makes the spots: snowflake obsidian is pale on black, and Dalmatian jasper is black on cream.'
     porphyry: Under a lens porphyry has blocky crystals in dull rock, while snowflake obsidian has ragged rosettes in glass.
   traditions:
     properties: Said by crystal enthusiasts to help a person stay composed and learn from mistakes.
@@ -999,7 +999,7 @@
   hazards: [sharp]
   summary: Where the iron in obsidian has oxidized to microscopic hematite, the glass turns the color of polished wood. Slow flow kneaded the brown and black parts together into streaks and blotches.
   recognitionTips:
-    - Look for reddish-brown and black swirls in a stone that shines like glass.
+    - Reddish brown and black swirl through a stone that shines like glass.
     - Both colors break with the same smooth, curved fracture.
   localities: ['Glass Buttes, Oregon, USA', 'Davis Creek, California, USA', 'Jalisco, Mexico']
   lookalikes:
@@ -1072,7 +1072,7 @@
   uvFluorescent: false
   summary: Clots of gassy basalt thrown from a vent land as scoria and heap up into cinder cones. It starts out black and turns brick red if its iron oxidizes while hot. This is the lava rock of gardens, gas grills and bead bracelets.
   recognitionTips:
-    - Look for a rough, black or rusty red rock riddled with round holes.
+    - Round holes riddle this rough, black or rusty red rock.
     - It is light for its size but usually sinks in water.
   localities: ['Sunset Crater, Arizona, USA', 'Parícutin, Mexico', 'Mount Etna, Italy', 'Auckland, New Zealand']
   lookalikes:
@@ -1109,7 +1109,7 @@
   uvFluorescent: false
   summary: Volcanic ash hardens into tuff, a light rock that is often soft enough to cut with hand tools. The moai of Easter Island and the cave towns of Cappadocia were carved from it, and much of early Rome was built with it.
   recognitionTips:
-    - Look for a light, gritty, pale rock with scattered chips of pumice, lava and crystals.
+    - Chips of pumice, lava and crystals are scattered through a light, gritty, pale rock.
     - It soaks up a drop of water, and many pieces can be gouged with a nail.
   localities: ['Cappadocia, Turkey', 'Rano Raraku, Easter Island', 'Bandelier, New Mexico, USA', 'Naples, Italy']
   lookalikes:
@@ -1142,7 +1142,7 @@
   uvFluorescent: false
   summary: Ignimbrite is left by pyroclastic flows, avalanches of scorching ash and pumice that can bury whole landscapes. If the deposit is hot enough it welds together, squashing the pumice into dark streaks called fiamme, Italian for flames.
   recognitionTips:
-    - Look for flattened, dark lenses with wispy ends, all lying the same way in a fine matrix.
+    - Flattened, dark lenses with wispy ends all lie the same way in a fine matrix.
     - Angular rock chips and broken crystals are mixed in without any sorting.
   localities: ['Bishop, California, USA', 'Valley of Ten Thousand Smokes, Alaska, USA', 'Taupō, New Zealand', 'Gran Canaria, Spain']
   lookalikes:
@@ -1174,7 +1174,7 @@
   uvFluorescent: false
   summary: Explosions, collapsing domes and mudflows all leave heaps of shattered lava, which ash and minerals bind into volcanic breccia. Large blocks usually mean that the vent was not far away.
   recognitionTips:
-    - Look for sharp-cornered chunks of lava jumbled in a gritty, ashy matrix.
+    - Sharp-cornered chunks of lava are jumbled in a gritty, ashy matrix.
     - The chunks often contain gas holes or small crystals of their own.
   localities: ['Absaroka Range, Wyoming, USA', 'Pinnacles National Park, California, USA', 'Roque Nublo, Gran Canaria, Spain']
   lookalikes:

@@ -100,7 +100,7 @@
   uvFluorescent: false
   summary: Goethite, the pigment in yellow ocher, gives this jasper its mustard color. Fire changes goethite to red hematite, which is why ancient stone tools made from it are sometimes partly red.
   recognitionTips:
-    - Look for an opaque mustard or caramel stone, often with thin brown veins.
+    - The stone is an opaque mustard or caramel, often with thin brown veins.
     - Broken surfaces are smooth, with no visible grains.
   localities: ["Vera Cruz, Pennsylvania, USA", India, Madagascar, South Africa]
   lookalikes:
@@ -186,7 +186,7 @@
     properties: Said to help people pull themselves together after a setback.
     symbolism: Being made whole
     chakra: Root
-    folklore: Its meanings are modern. Breccia is an Italian word for rubble.
+    folklore: Breccia is an Italian word for rubble, and the stone's modern meaning comes from its mended look.
 
 - name: Ocean jasper
   aliases: [Sea jasper, Orbicular jasper]
@@ -262,7 +262,7 @@
     properties: Believed to encourage adventure and trust in instinct.
     symbolism: A young spirit
     chakra: Root and Solar plexus
-    folklore: It takes its name from Mooka, the sheep station where it is dug. Its crystal meanings are modern.
+    folklore: It takes its name from Mooka Creek, where it is dug. What crystal books say about it is recent.
 
 - name: Polychrome jasper
   aliases: [Desert jasper]
@@ -290,7 +290,7 @@
   uvFluorescent: false
   summary: Broad sweeps of terra-cotta, cream and blue-gray flow across this jasper like watercolor. It is dug as large nodules in Madagascar, big enough to be carved into flames and other freeform shapes.
   recognitionTips:
-    - Look for large, softly curved fields of desert color, often with a gray-teal patch.
+    - Desert colors spread in large, softly curved fields, often with a gray-teal patch.
     - The surface is very smooth, without orbs or visible grains.
   localities: [Northwestern Madagascar]
   lookalikes:
@@ -367,7 +367,7 @@
   recognitionTips:
     - Wavy stripes of egg-yolk yellow and orange alternate with gray and black.
     - Small pits follow the bands, often filled with resin. Identify it by eye alone.
-  localities: ["Mount Papandayan area, West Java, Indonesia"]
+  localities: ["Mount Ciremai area, West Java, Indonesia"]
   lookalikes:
     yellow-jasper: Compare in daylight. Yellow jasper is a muted mustard; bumblebee jasper is vivid yellow with gray-black stripes.
     orpiment: Tilt it under a lamp. Orpiment has pearly golden sheets; bumblebee jasper has matte, fine-grained bands.
@@ -375,7 +375,7 @@
     properties: Enthusiasts link it with daring and busy enthusiasm.
     symbolism: Doing the improbable
     chakra: Solar plexus and Sacral
-    folklore: It has been sold only since about the 1990s, and its lore comes from its beelike stripes.
+    folklore: It has been mined in quantity only since the early 2000s, and its lore comes from its beelike stripes.
 
 - name: Dragon blood jasper
   aliases: [Dragon stone, Dragon's blood jasper, Dragon bloodstone]
@@ -400,9 +400,9 @@
   fizzesVinegar: false
   magnetic: false
   uvFluorescent: false
-  summary: A trade name covers this green and red ornamental rock, which is not a jasper in the strict sense. Dealers usually describe it as quartz with green epidote and red piemontite, though accounts of its makeup differ.
+  summary: One trade name covers two green and red ornamental rocks. The Australian kind is a chert, tinted green by chromium mica and red by iron oxide. Dealers describe the South African kind as green epidote with red piemontite.
   recognitionTips:
-    - Look for blotches and veins of dark red in an opaque pistachio or grass green.
+    - Dark red blotches and veins cross an opaque pistachio or grass green.
     - Under a lens the green is finely speckled instead of waxy.
   localities: [South Africa, Western Australia]
   lookalikes:
@@ -512,7 +512,7 @@
   uvFluorescent: false
   summary: The spots are spherulites, little balls of quartz and feldspar that sprouted in sticky lava as it cooled. Iron later stained them in rings. That makes the stone a rhyolite, whatever the shop label says.
   recognitionTips:
-    - Look for dark-rimmed spots on a tan, pink or gray ground.
+    - Dark-rimmed spots cover a tan, pink or gray ground.
     - The spots vary in size and often line up along old flow bands.
   localities: [Mexico, Peru]
   lookalikes:

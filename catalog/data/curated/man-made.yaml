@@ -23,7 +23,7 @@
   hazards: [sharp]
   summary: Slag is the molten waste skimmed off when ore is smelted. Spread for centuries as road fill and railroad ballast, it turns up far from any furnace and is mistaken for meteorites more often than almost anything else.
   recognitionTips:
-    - Look for round gas bubbles in a glassy or cindery lump, often with a ropy, melted skin.
+    - Round gas bubbles pit a glassy or cindery lump, often with a ropy, melted skin.
     - Swirls of blue or green, rust spots and one flat side all point to a furnace.
   localities: []
   lookalikes:
@@ -55,7 +55,7 @@
   uvFluorescent: false
   summary: Decades of tumbling in the surf round off broken bottles while salt water etches them to a frost. Green, brown and white are everyday finds, cobalt blue is a good day, and red or orange is a prize.
   recognitionTips:
-    - Look for a frosted, flat or gently curved piece of even thickness.
+    - A piece is frosted, flat or gently curved, and of even thickness.
     - A lens shows tiny C-shaped pits, and sometimes a bubble or part of a letter.
   localities: []
   lookalikes:
@@ -92,7 +92,7 @@
   uvFluorescent: false
   summary: Brick is clay fired until its grains fuse, with iron oxide supplying the red. Rivers and waves wear fragments into convincing pebbles within a few years.
   recognitionTips:
-    - Look for an even orange-red stone with small pores that quickly soaks up a drop of water.
+    - Evenly orange-red and finely porous, it quickly soaks up a drop of water.
     - A flat face, a square corner or a smear of mortar settles it.
   localities: []
   lookalikes:
@@ -123,7 +123,7 @@
   uvFluorescent: false
   summary: The most used building material on Earth is an artificial rock of gravel and sand bound by cement. Worn pieces litter beaches and streambeds, where they pass for conglomerate. The paste is soft, but the stones in it may scratch glass.
   recognitionTips:
-    - Look for similar-sized stones spaced through a chalky gray paste with round air holes.
+    - Similar-sized stones are spaced through a chalky gray paste with round air holes.
     - The paste usually fizzes in vinegar, and one side may be flat or rust-stained.
   localities: []
   lookalikes:
@@ -154,7 +154,7 @@
   uvFluorescent: false
   summary: Road asphalt is about 95 percent crushed stone and sand, glued together with bitumen from crude oil. Chunks fade to gray outdoors but stay black inside. The binder is very soft, while the chips are as hard as the rock they came from.
   recognitionTips:
-    - Look for angular stone chips, each coated in a black, tarry binder.
+    - A black, tarry binder coats each angular chip of stone.
     - It smells oily on a fresh break and may carry a fleck of road paint.
   localities: []
   lookalikes:
@@ -222,7 +222,7 @@
   uvFluorescent: false
   summary: Goldstone is glass cooled under careful control so that dissolved copper crystallizes into countless tiny mirrors. It holds no gold and is not sandstone. The natural stone aventurine was named after this glass, not the other way around.
   recognitionTips:
-    - Look for dense, perfectly even copper glitter in a reddish brown body.
+    - Dense, perfectly even copper glitter fills a reddish brown body.
     - A strong lens shows that the sparkles are little triangles and hexagons.
   localities: []
   lookalikes:
@@ -258,7 +258,7 @@
   uvFluorescent: false
   summary: This midnight version of goldstone is cobalt-colored glass filled with silvery metallic specks. Shops often label it blue sandstone, but it comes from a furnace, and nothing natural looks quite like it.
   recognitionTips:
-    - Look for a navy, almost black stone that sparkles evenly like a starry sky.
+    - Navy to almost black, it sparkles evenly like a starry sky.
     - Chips have the curved, shiny surface of broken glass.
   localities: []
   lookalikes:
@@ -332,7 +332,7 @@
   uvFluorescent: null
   summary: Hot pink and electric blue slices start as real but gray agate, mostly from Brazil. Some bands are porous and drink up dye while others stay white. The cutters of Idar-Oberstein in Germany perfected the craft in the 1800s.
   recognitionTips:
-    - Look for neon color in some bands, next to white bands and an uncolored crystal center.
+    - Neon bands lie next to white ones and an uncolored crystal center.
     - A lens shows dye concentrated along cracks.
   localities: []
   lookalikes:
@@ -369,7 +369,7 @@
   uvFluorescent: false
   summary: Aura quartz is natural quartz given a microscopically thin metal coating in a vacuum chamber. Gold yields the blue of aqua aura, and titanium a dark rainbow. The shimmer arises the same way as in a soap bubble.
   recognitionTips:
-    - Look for an oil-slick rainbow over every face of a quartz point or cluster.
+    - An oil-slick rainbow covers every face of a quartz point or cluster.
     - Chips and worn edges reveal plain quartz underneath.
   localities: []
   lookalikes:
@@ -392,7 +392,7 @@
   mohs: [9, 9.5]
   density: [3.1, 3.22]
   streak: Greenish gray to black
-  streakColors: [gray, black]
+  streakColors: [gray, black, white]
   colors: [black, blue, purple, green]
   luster: [adamantine, metallic]
   habit: [tabular, bladed]
@@ -408,7 +408,7 @@
   hazards: [sharp]
   summary: Edward Acheson was trying to make diamonds in 1891 when his furnace produced this abrasive instead. It is made from sand and coke, and a thin oxide film supplies the rainbow. The natural form, moissanite, occurs only as tiny grains.
   recognitionTips:
-    - Look for a prickly mass of black, mirror-bright plates flashing blue, purple and gold.
+    - Black, mirror-bright plates form a prickly mass that flashes blue, purple and gold.
     - It scratches glass and quartz, and sheds sharp splinters.
   localities: []
   lookalikes:
@@ -441,7 +441,7 @@
   hazards: [sharp]
   summary: Silicon makes up over a quarter of Earth's crust but almost never occurs pure. The shiny lumps found along railroad tracks were smelted from quartz for alloys, solar cells and computer chips. Polished, it is often sold as terahertz stone.
   recognitionTips:
-    - Look for a bluish silver, mirrorlike lump that is far too light to be metal ore.
+    - The bluish silver, mirrorlike lump is far too light to be metal ore.
     - It breaks in curves like glass and is hard enough to scratch a bottle.
   localities: []
   lookalikes:
@@ -473,7 +473,7 @@
   uvFluorescent: null
   summary: The most familiar diamond imitation is zirconium oxide, crystallized at about 5,000°F inside a shell of its own cooled powder. Soviet scientists perfected the method in the 1970s. It is not the same as zircon, a natural mineral.
   recognitionTips:
-    - Look for a flawless stone with more rainbow fire than a diamond.
+    - The stone is flawless and has more rainbow fire than a diamond.
     - It is very heavy for its size, and worn facet edges look slightly rounded.
   localities: []
   lookalikes:
@@ -506,7 +506,7 @@
   uvFluorescent: false
   summary: These rainbow staircases are lifted from a pot of slowly cooling bismuth. The edges grow faster than the faces, leaving hollow steps, and the hot metal instantly gains an oxide film whose thickness sets the color.
   recognitionTips:
-    - Look for square, spiraling steps in metallic blue, purple and gold.
+    - Square steps spiral inward in metallic blue, purple and gold.
     - It is heavy and brittle, and silver white wherever it has broken.
   localities: []
   lookalikes:
@@ -517,4 +517,4 @@
     properties: Said to bring order to a big task, one step at a time.
     symbolism: Transformation
     chakra: Crown
-    folklore: Old miners called bismuth the roof of silver, believing it was silver not yet fully formed. Lore about the rainbow crystals is modern.
+    folklore: Old miners, who met bismuth in their silver mines, are said to have taken it for silver not yet fully formed. Lore about the rainbow crystals is modern.

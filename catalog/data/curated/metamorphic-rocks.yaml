@@ -22,7 +22,7 @@
   uvFluorescent: false
   summary: Squeeze shale during mountain building and its clay regrows as microscopic mica, all facing the same way. The result splits into flat, waterproof sheets, often at an angle to the original beds. Roofs, blackboards and pool tables are made of it.
   recognitionTips:
-    - Look for thin, flat, smooth plates that clink when tapped.
+    - Its thin, flat, smooth plates clink when tapped.
     - A nail leaves a pale gray line, and no grains show even under a lens.
   localities: ['Blaenau Ffestiniog, Wales', 'Slate Valley, Vermont and New York, USA', 'Valdeorras, Spain', 'Bangor, Pennsylvania, USA']
   lookalikes:
@@ -52,7 +52,7 @@
   uvFluorescent: false
   summary: Phyllite is the stage between slate and schist. Its mica flakes have grown large enough to give a satin sheen, but not large enough to see one by one. The name comes from the Greek for leaf.
   recognitionTips:
-    - Look for a silvery or greenish sheen on thin layers that are wavy or finely crinkled.
+    - A silvery or greenish sheen lies on thin layers that are wavy or finely crinkled.
     - The surface gleams as a whole instead of sparkling in separate points.
   localities: ['Innsbruck, Austria', 'Green Mountains, Vermont, USA', 'Ardrishaig, Scotland', 'Ore Mountains, Germany']
   lookalikes:
@@ -82,7 +82,7 @@
   uvFluorescent: false
   summary: Any metamorphic rock with visible flaky or needlelike minerals lined up so that it splits into slabs is a schist. Most began as mud, buried deep beneath rising mountains. Many of Manhattan's skyscrapers are anchored in it.
   recognitionTips:
-    - Look for a glittering rock that splits along wavy, uneven layers.
+    - The rock glitters, and splits along wavy, uneven layers.
     - Knots of garnet, staurolite or kyanite often bulge from the surface.
   localities: ['Manhattan, New York, USA', Scottish Highlands, 'Otago, New Zealand', 'Hohe Tauern, Austria']
   lookalikes:
@@ -114,7 +114,7 @@
   uvFluorescent: false
   summary: The most familiar schist is built from leaves of muscovite or biotite with thin lenses of quartz between them. It shines so brightly that it is often carried home as silver or gold ore.
   recognitionTips:
-    - Look for surfaces covered in silvery or bronze flakes that a pin can lift.
+    - Silvery or bronze flakes cover the surface, and a pin can lift them.
     - Seen from the edge it is much duller, with thin, wavy layers of quartz.
   localities: ['Wissahickon Valley, Pennsylvania, USA', 'Mount Washington, New Hampshire, USA', 'Ticino, Switzerland', Scottish Highlands]
   lookalikes:
@@ -147,7 +147,7 @@
   uvFluorescent: false
   summary: The garnets in this schist grew within solid rock over millions of years, pushing the mica aside. Each has chemical zones like tree rings, from which geologists read the heat and depth of its journey.
   recognitionTips:
-    - Look for dark red, many-sided crystals studding a silvery, layered rock.
+    - Dark red, many-sided crystals stud a silvery, layered rock.
     - The mica wraps around each garnet, and loose crystals collect in nearby streams.
   localities: ['Wrangell, Alaska, USA', 'Ötztal, Austria', 'Roxbury, Connecticut, USA', 'Emerald Creek, Idaho, USA']
   lookalikes:
@@ -179,7 +179,7 @@
   uvFluorescent: false
   summary: Moderate heat and pressure turn black basalt green by growing chlorite, actinolite and epidote in it. Belts of greenschist often mark old sea floor caught up in mountains. In Japan it is a prized garden stone.
   recognitionTips:
-    - Look for a gray-green, finely layered rock with a soft sheen.
+    - Gray-green and finely layered, it has a soft sheen.
     - Yellow-green streaks of epidote and small white spots of albite are common.
   localities: ['Sanbagawa belt, Shikoku, Japan', 'Otago, New Zealand', 'Blue Ridge, Virginia, USA', 'Start Point, Devon, England']
   lookalikes:
@@ -242,7 +242,7 @@
   uvFluorescent: false
   summary: Pronounced "nice," this striped rock forms deep in the roots of mountains, where heat and pressure draw minerals out into light and dark bands. Canada's Acasta Gneiss, about four billion years old, is among the oldest rocks known.
   recognitionTips:
-    - Look for coarse, granite-like crystals arranged in light and dark stripes.
+    - Coarse, granite-like crystals are arranged in light and dark stripes.
     - The bands may be folded or wrap around eye-shaped feldspars, but the rock does not split easily.
   localities: ['Outer Hebrides, Scotland', 'Acasta River, Northwest Territories, Canada', 'Morton, Minnesota, USA', 'Ticino, Switzerland']
   lookalikes:
@@ -273,7 +273,7 @@
   uvFluorescent: false
   summary: Migmatite was caught in the act of melting. The pale veins were liquid granite and the dark parts stayed solid, so it is both igneous and metamorphic; the name means mixed rock. Many swirly countertops are cut from it.
   recognitionTips:
-    - Look for pale, coarse veins that wriggle and pool through dark, banded rock.
+    - Pale, coarse veins wriggle and pool through dark, banded rock.
     - The veins often have thin black borders of biotite.
   localities: ['Southern archipelago, Finland', 'Black Canyon of the Gunnison, Colorado, USA', 'Black Forest, Germany', 'Halland, Sweden']
   lookalikes:
@@ -334,7 +334,7 @@
   uvFluorescent: false
   summary: Strongly metamorphosed basalt becomes amphibolite, a dark, heavy rock of hornblende and plagioclase. It often forms black layers in gneiss. At Gore Mountain in New York it holds garnets bigger than grapefruit.
   recognitionTips:
-    - Look for glittering black needles, mostly lying the same way, with white specks between them.
+    - Glittering black needles mostly lie the same way, with white specks between them.
     - The dark grains do not flake under a pin, and red garnets may be present.
   localities: ['Gore Mountain, New York, USA', 'Ötztal, Austria', 'The Lizard, Cornwall, England']
   lookalikes:
@@ -365,7 +365,7 @@
   uvFluorescent: false
   summary: Red garnet in green omphacite makes eclogite one of the handsomest rocks. It forms when basalt is carried some 30 miles down or more, and it is so dense that its weight helps to pull tectonic plates into the mantle. Some pieces contain diamonds.
   recognitionTips:
-    - Look for round red garnets packed in a grass-green, grainy matrix.
+    - Round red garnets are packed in a grass-green, grainy matrix.
     - It feels unusually heavy and has no white feldspar.
   localities: ['Nordfjord, Norway', 'Saualpe, Austria', 'Münchberg, Germany', 'Dabie Mountains, China']
   lookalikes:
@@ -397,7 +397,7 @@
   uvFluorescent: null
   summary: Heat and pressure recrystallize limestone into marble, erasing its fossils and smearing its impurities into veins. Light sinks a little way into the calcite, giving statues their lifelike glow. Marble made of dolomite looks the same but barely reacts with vinegar.
   recognitionTips:
-    - Look for a sparkling, sugary stone, often with soft gray veins, that a steel nail scratches.
+    - A steel nail scratches this sparkling, sugary stone, which often has soft gray veins.
     - Vinegar fizzes on a scratch and dulls a polish, so test a hidden spot.
   localities: ['Carrara, Italy', 'Mount Pentelicus, Greece', 'Makrana, India', 'Danby, Vermont, USA', 'Marble, Colorado, USA']
   lookalikes:
@@ -434,7 +434,7 @@
   uvFluorescent: false
   summary: Quartzite is sandstone whose grains have been welded into solid quartz. Few rocks are more durable, so it caps ridges and survives as smooth cobbles in rivers and glacial gravel. Ghosts of the original layers and ripples sometimes remain.
   recognitionTips:
-    - Look for a very hard, sugary rock that scratches glass and sheds no grains.
+    - Very hard and sugary, it scratches glass and sheds no grains.
     - Breaks cut through the grains, and cobbles often bear small crescent-shaped bruises.
   localities: ['Baraboo, Wisconsin, USA', 'Sioux Falls, South Dakota, USA', 'Jura, Scotland', 'Espinhaço Range, Brazil']
   lookalikes:
@@ -497,8 +497,8 @@
   uvFluorescent: null
   summary: Hot fluids from magma react with limestone to make skarn, a patchwork of garnet, pyroxene and other calcium silicates. Swedish miners used the word for waste rock, yet skarns are major sources of tungsten, copper and fine crystals.
   recognitionTips:
-    - Look for a heavy, blotchy mix of red-brown garnet, green silicates and white calcite.
-    - Metallic ore grains are common, and shortwave UV may reveal blue specks of scheelite.
+    - Red-brown garnet, green silicates and white calcite make a heavy, blotchy mix.
+    - Metallic ore grains are common, and black ones of magnetite may tug at a magnet.
   localities: ['Persberg, Sweden', 'Pine Creek, California, USA', 'Dalnegorsk, Russia', 'Serifos, Greece']
   lookalikes:
     eclogite: 'Put vinegar on pale patches: skarn often has calcite that fizzes, while evenly grained eclogite has none.'
@@ -529,7 +529,7 @@
   hazards: [asbestos]
   summary: California's state rock is mantle peridotite that has soaked up water and turned to serpentine. It squeezes up along faults, which polish it into slick green lenses. Its soils support rare plants, and its silky veins can be asbestos.
   recognitionTips:
-    - Look for a mottled green to black rock with curved, shiny surfaces that feel waxy.
+    - The rock is mottled green to black, with curved, shiny, waxy surfaces.
     - Specks of magnetite often tug at a magnet. Do not break or grind pieces with fibrous veins.
   localities: ['Coast Ranges, California, USA', 'The Lizard, Cornwall, England', 'Val Malenco, Italy', 'Troodos Mountains, Cyprus']
   lookalikes:
@@ -543,7 +543,7 @@
   family: Metamorphic rock
   chemicalClass: silicate
   formation: [metamorphic]
-  mohs: [1, 3]
+  mohs: [1, 4]
   density: [2.7, 3]
   streak: White
   streakColors: [white]
@@ -565,7 +565,7 @@
     - Some deposits contain asbestos, so avoid making dust from a piece of unknown origin.
   localities: ['Schuyler, Virginia, USA', 'Nunnanlahti, Finland', 'Minas Gerais, Brazil', 'Otta, Norway']
   lookalikes:
-    serpentine: 'Rub it with a thumb: soapstone is slippery and opaque, while serpentine is waxy and glows at thin edges.'
+    serpentine: 'Hold it to a lamp: soapstone is matte and opaque, while serpentine is waxy and glows at thin edges.'
     alabaster: Alabaster passes light and feels dry. Soapstone blocks light, feels greasy and is heavier.
   traditions:
     properties: Thought by stone enthusiasts to create a calm, welcoming atmosphere.
@@ -596,7 +596,7 @@
   uvFluorescent: false
   summary: Deep in a fault zone, rock is too warm to snap and smears out like dough instead. The product is mylonite, with fine, streaky layers flowing around surviving crystals. Their lopsided tails show which way the fault moved.
   recognitionTips:
-    - Look for very thin, straight streaks wrapping around eye-shaped grains with tails.
+    - Very thin, straight streaks wrap around eye-shaped grains with tails.
     - Layer surfaces carry fine parallel lines, like wood grain.
   localities: ['Loch Eriboll, Scotland', 'Alpine Fault, New Zealand', 'Santa Catalina Mountains, Arizona, USA', 'Cap de Creus, Spain']
   lookalikes:
@@ -627,7 +627,7 @@
   uvFluorescent: false
   summary: Metamorphism can flatten the pebbles of a conglomerate into pancakes or stretch them into cigars. A metaconglomerate in Australia's Jack Hills holds zircon grains 4.4 billion years old, the oldest known pieces of Earth.
   recognitionTips:
-    - Look for flattened pebbles all lying the same way in a hard, often glittery matrix.
+    - Flattened pebbles all lie the same way in a hard, often glittery matrix.
     - The rock breaks through its pebbles rather than around them.
   localities: ['Jack Hills, Western Australia', 'Purgatory Chasm, Rhode Island, USA', 'Panamint Range, California, USA', 'Bygdin, Norway']
   lookalikes:
@@ -658,9 +658,9 @@
   uvFluorescent: null
   summary: Lapis lazuli is a rock of blue lazurite, white calcite and brassy pyrite, formed in metamorphosed limestone. One Afghan valley has supplied it for more than 6,000 years, and painters ground it into costly ultramarine. Pale material is often dyed.
   recognitionTips:
-    - Look for an intense, opaque royal blue with golden specks and white streaks.
+    - Golden specks and white streaks break up an intense, opaque royal blue.
     - Dye gives itself away by collecting in cracks and staining the white patches blue.
-  localities: ['Sar-i Sang, Badakhshan, Afghanistan', 'Lake Baikal, Russia', 'Ovalle, Chile']
+  localities: ['Sar-e-Sang, Badakhshan, Afghanistan', 'Lake Baikal, Russia', 'Ovalle, Chile']
   lookalikes:
     sodalite: Lapis lazuli has pyrite specks and a blue streak. Sodalite rarely has pyrite and streaks white.
     azurite: 'Look at the company it keeps: azurite comes with green malachite, lighter lapis lazuli with pyrite and calcite.'
@@ -695,7 +695,7 @@
   uvFluorescent: false
   summary: Shungite is a carbon-rich rock from Karelia, formed from the remains of microbes about two billion years ago. The common matte kind is roughly one-third carbon, and the silvery elite kind is over nine-tenths. It can leach heavy metals, so keep it out of drinking water.
   recognitionTips:
-    - Look for a fairly light black stone that smudges the fingers and may have thin pyrite veins.
+    - This fairly light black stone smudges the fingers and may have thin pyrite veins.
     - It conducts electricity, as a multimeter will show.
   localities: ['Shunga, Karelia, Russia', 'Zazhogino, Karelia, Russia']
   lookalikes:

@@ -33,7 +33,7 @@
     properties: Many cultures have believed iron from the sky to be a gift of the gods that lends power to its owner.
     symbolism: A link between heaven and Earth
     chakra: Root and Third eye
-    folklore: Tutankhamun was buried with a dagger of meteoritic iron, and Egyptians of his era called the metal iron from the sky.
+    folklore: Tutankhamun was buried with a dagger of meteoritic iron, and soon after his reign Egyptians began calling the metal iron from the sky.
 
 - name: Stony meteorite
   aliases: [Chondrite, Meteorite, Stone meteorite, Aerolite]
@@ -59,7 +59,7 @@
   uvFluorescent: false
   summary: More than nine in ten meteorites seen to fall are stony. Most are chondrites, packed with tiny beads that were molten droplets before the planets formed. Nearly every suspected find turns out to be slag or iron ore, so test before celebrating.
   recognitionTips:
-    - Look for a heavy stone with a thin black or brown crust, rounded corners and no bubbles.
+    - Expect a heavy stone with a thin black or brown crust, rounded corners and no bubbles.
     - Most attract a magnet, and a filed corner shows bright metal flecks and small round grains.
   localities: ['Sahara, Northwest Africa', 'Chelyabinsk, Russia', 'Allende, Chihuahua, Mexico', 'Gold Basin, Arizona, USA', 'Allan Hills, Antarctica']
   lookalikes:
@@ -96,7 +96,7 @@
   uvFluorescent: false
   summary: 'Sliced thin, a pallasite looks like stained glass: golden olivine crystals set in a web of iron-nickel. It formed where metal and mantle rock mixed inside an asteroid. Fewer than one meteorite in a hundred is of this kind.'
   recognitionTips:
-    - Look for glassy yellow, green or brown crystals enclosed in continuous bright metal.
+    - Continuous bright metal encloses glassy yellow, green or brown crystals.
     - Uncut pieces are rusty, pitted, very heavy and strongly magnetic.
   localities: ['Esquel, Argentina', 'Brenham, Kansas, USA', 'Imilac, Chile', 'Fukang, China', 'Sericho, Kenya']
   lookalikes:
@@ -133,7 +133,7 @@
   hazards: [sharp]
   summary: Tektites are not meteorites but splashes of Earth, melted by a giant impact and flung hundreds of miles. They froze in flight as balls, teardrops and dumbbells. Most on sale fell across Southeast Asia about 790,000 years ago.
   recognitionTips:
-    - Look for a small piece of black glass with a drop or disk shape and a pitted, grooved skin.
+    - This small piece of black glass has a drop or disk shape and a pitted, grooved skin.
     - A thin edge glows olive brown against a flashlight, and a magnet ignores it.
   localities: ['Khorat Plateau, Thailand', 'Guangdong, China', 'Luzon, Philippines', 'Nullarbor Plain, Australia', 'Texas, USA']
   lookalikes:
@@ -144,7 +144,7 @@
     properties: Thought by enthusiasts to open the mind to ideas from far beyond everyday life.
     symbolism: The meeting of Earth and sky
     chakra: Third eye
-    folklore: More than a thousand years ago, the Chinese writer Liu Xun described black stones found after storms as the ink of the thunder god.
+    folklore: In southern China the black stones have long been known as lei gong mo, the ink of the thunder god.
 
 - name: Moldavite
   aliases: [Vltavín, Bouteillenstein]
@@ -170,11 +170,11 @@
   magnetic: false
   uvFluorescent: false
   hazards: [sharp]
-  summary: About 15 million years ago, the impact that dug Germany's Ries crater showered what is now Czechia with green glass. Groundwater has since etched the pieces into wrinkled sculptures. Molded bottle-glass fakes are very common.
+  summary: About 15 million years ago, the impact that dug Germany's Ries crater showered what is now the Czech Republic with green glass. Groundwater has since etched the pieces into wrinkled sculptures. Molded bottle-glass fakes are very common.
   recognitionTips:
-    - Look for mossy green glass with a sharply wrinkled, matte surface.
+    - The mossy green glass has a sharply wrinkled, matte surface.
     - A lens shows bubbles and wormlike threads inside. Mold seams or a wet-looking gloss suggest a fake.
-  localities: ['Besednice, South Bohemia, Czechia', 'Chlum, South Bohemia, Czechia', 'Třebíč, Moravia, Czechia']
+  localities: ['Besednice, South Bohemia, Czech Republic', 'Chlum, South Bohemia, Czech Republic', 'Třebíč, Moravia, Czech Republic']
   lookalikes:
     sea-glass: Sea glass is evenly frosted and of uniform thickness; moldavite is deeply grooved, with wavy threads inside.
     tektite: 'Hold it to a window: moldavite glows green throughout, and an ordinary tektite stays nearly black.'
@@ -220,7 +220,7 @@
     properties: Modern crystal lore connects it with willpower and the sun.
     symbolism: Sunlight and kingship
     chakra: Solar plexus
-    folklore: The yellow scarab in one of Tutankhamun's pectorals, long taken for chalcedony, was identified as this glass in 1998.
+    folklore: The yellow scarab in one of Tutankhamun's pectorals, long taken for chalcedony, was identified as this glass in the late 1990s.
 
 - name: Impactite
   aliases: [Suevite, Impact breccia, Impact melt rock]
@@ -276,9 +276,9 @@
   magnetic: false
   uvFluorescent: false
   hazards: [sharp]
-  summary: Lightning that strikes sand melts a branching tube of glass along its path in a fraction of a second. One dug up in Florida ran about 16 feet, but they are so fragile that most pieces are finger length.
+  summary: Lightning that strikes sand melts a branching tube of glass along its path in a fraction of a second. One dug up in Florida ran 17 feet, but they are so fragile that most pieces are finger length.
   recognitionTips:
-    - Look for a light, hollow, rootlike tube that is sandy outside and glassy inside.
+    - The light, hollow, rootlike tube is sandy outside and glassy inside.
     - The walls are thin, bubbly and often pinched into ridges.
   localities: ['Sahara, Morocco and Algeria', 'Florida, USA', 'Lake Michigan dunes, USA', 'Mount Thielsen, Oregon, USA']
   lookalikes:

@@ -60,7 +60,7 @@
   uvFluorescent: null
   summary: Copal is resin on its way to becoming amber, usually hundreds or thousands of years old rather than millions. It often teems with insects and is frequently sold as the older gem.
   recognitionTips:
-    - Look for a pale, lemon-colored, very light lump with a finely cracked surface.
+    - A lump is pale lemon yellow and very light, with a finely cracked surface.
     - Brisk rubbing can release a piney scent.
   localities: ['Santander, Colombia', Madagascar, 'Northland, New Zealand', Tanzania]
   lookalikes:
@@ -171,7 +171,7 @@
   uvFluorescent: null
   summary: Gem coral is the branching skeleton of a colony of tiny sea animals that grow very slowly in dim water. Overharvesting has led to trade limits on many kinds. Most inexpensive red beads are bamboo coral that has been dyed.
   recognitionTips:
-    - Look for fine parallel lines along the branch, like the grain of wood.
+    - Fine parallel lines run along the branch, like the grain of wood.
     - White reef coral is pitted with little star-shaped cups.
     - Color pooled in cracks is a sign of dye.
   localities: ['Sardinia, Italy', 'Kōchi, Japan', Taiwan, 'Tabarka, Tunisia']
@@ -210,7 +210,7 @@
   uvFluorescent: null
   summary: Ammolite is the shell of ammonites that swam over Alberta about 70 million years ago, with its layers of aragonite still intact. Those layers split light into intense colors. The film is so thin that it is usually sealed or capped for jewelry.
   recognitionTips:
-    - Look for metallic red and green in a cracked pattern like stained glass.
+    - Metallic red and green shine in a cracked pattern like stained glass.
     - From the edge, the color is a paper-thin skin on brown or gray shale.
   localities: ['St. Mary River, Alberta, Canada', 'Bearpaw Formation, Montana, USA']
   lookalikes:
@@ -247,7 +247,7 @@
   uvFluorescent: null
   summary: The shimmering lining of oyster, mussel and abalone shells is a microscopic brick wall of aragonite tablets mortared with protein. That structure produces the colors and makes the material far tougher than the mineral alone.
   recognitionTips:
-    - Look for soft rainbow colors that ripple across a thin, often curved piece.
+    - Soft rainbow colors ripple across a thin, often curved piece.
     - A lens shows wavy growth lines, and the back may be rough shell.
   localities: ['Broome, Western Australia', French Polynesia, New Zealand, 'Mississippi River, USA']
   lookalikes:

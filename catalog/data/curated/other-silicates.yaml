@@ -23,7 +23,7 @@
   uvFluorescent: false
   summary: Andalusite shares its formula with kyanite and sillimanite and is the one that forms at low pressure, typically in shale baked by granite. Most crystals are cloudy, but cut gems show olive green and reddish brown at the same time.
   recognitionTips:
-    - Look for blunt, pinkish-brown prisms with a nearly square cross section, often coated in mica.
+    - Its blunt, pinkish-brown prisms are nearly square in cross section and often coated in mica.
     - Turn a clear piece and watch it shift between green and reddish brown.
   localities: ['Lisens Alp, Tyrol, Austria', 'Minas Gerais, Brazil', 'Bimbowrie, South Australia', 'Glomel, Brittany, France']
   lookalikes:
@@ -34,7 +34,7 @@
     properties: Called the seeing stone by crystal enthusiasts, who believe it helps in viewing a problem from every side.
     symbolism: Fair judgment
     chakra: Solar plexus
-    folklore: It was named for Andalusia in 1798, although the first specimens probably came from central Spain. Its lore is modern.
+    folklore: It was named for Andalusia in 1798, although the first specimens probably came from central Spain. The nickname seeing stone is recent.
 
 - name: Chiastolite
   aliases: [Cross stone, Lapis crucifer]
@@ -131,7 +131,7 @@
   uvFluorescent: false
   summary: Staurolite crystals often grow right through each other, making natural crosses at 60 or 90 degrees. They form in mica schist and are so durable that they can be picked from the soil after it crumbles. Very neat souvenir crosses have usually been filed to shape.
   recognitionTips:
-    - Look for stubby, dark brown prisms joined in an X or a cross, often in silvery schist.
+    - Stubby, dark brown prisms join in an X or a cross, often in silvery schist.
     - Single crystals have a flattened, six-sided outline and a pitted surface.
   localities: ['Fairy Stone State Park, Virginia, USA', 'Fannin County, Georgia, USA', 'Keivy, Kola Peninsula, Russia', 'Brittany, France', 'Taos, New Mexico, USA']
   lookalikes:
@@ -168,7 +168,7 @@
   uvFluorescent: false
   summary: Tiny brown wedges of titanite hide in many granites, and large green ones grow in Alpine clefts. Jewelers call it sphene, from the Greek for wedge. It splits light into more fire than diamond does but is too soft for daily wear.
   recognitionTips:
-    - Look for flat, sharp-edged crystals shaped like a wedge or an envelope, with a brilliant shine.
+    - The flat, sharp-edged crystals shine brilliantly and are shaped like a wedge or an envelope.
     - In a cut stone, a lens shows the back facets strongly doubled.
   localities: ['Zillertal, Austria', 'Capelinha, Minas Gerais, Brazil', 'Renfrew County, Ontario, Canada', 'Tormiq Valley, Pakistan']
   lookalikes:
@@ -179,7 +179,7 @@
     properties: Crystal enthusiasts believe it sharpens concentration when learning something new.
     symbolism: A bright mind
     chakra: Solar plexus and Third eye
-    folklore: Martin Klaproth named it in 1795 for titanium, which he had named after the Titans. Its lore is modern.
+    folklore: Martin Klaproth named it in 1795 for titanium, which he had named after the Titans. The stone itself plays no part in myth.
 
 - name: Epidote
   aliases: [Pistacite]
@@ -206,7 +206,7 @@
   uvFluorescent: false
   summary: 'Once you know its pistachio green, you will notice epidote everywhere: as veins in granite, coatings on cracks and the green half of unakite. It forms when hot water or mild metamorphism alters calcium-rich rock. Large crystals can look almost black.'
   recognitionTips:
-    - Look for a yellowish pistachio green, in crusts or in glossy prisms grooved lengthwise.
+    - A yellowish pistachio green gives it away, in crusts or in glossy prisms grooved lengthwise.
     - Clear crystals change from green to brown as you rotate them against a light.
   localities: ['Knappenwand, Austria', 'Prince of Wales Island, Alaska, USA', 'Balochistan, Pakistan', 'Ica, Peru']
   lookalikes:
@@ -244,7 +244,7 @@
   uvFluorescent: false
   summary: First described from blocks of baked limestone thrown out by Vesuvius, this mineral is typical of skarns, where it grows beside garnet and diopside. A compact green form called californite passes for jade, and Quebec has produced violet crystals.
   recognitionTips:
-    - Look for glassy olive or brown prisms with a square cross section and beveled corners.
+    - Its glassy olive or brown prisms have a square cross section and beveled corners.
     - The tips are flat or form low, four-sided pyramids.
   localities: ['Monte Somma, Italy', 'Jeffrey Mine, Quebec, Canada', 'Ala Valley, Italy', 'Siskiyou County, California, USA']
   lookalikes:
@@ -282,7 +282,7 @@
   summary: Where magma bakes impure limestone, calcite and quartz react to make wollastonite and release carbon dioxide. Its white, needle-shaped fragments strengthen tiles, plastics and brake pads.
   recognitionTips:
     - Look for bright white, splintery blades in marble, often dotted with garnet or green diopside.
-    - Some pieces glow yellow or orange under shortwave UV.
+    - Some pieces glow yellow or orange under shortwave UV, which calls for goggles and covered skin.
   localities: ['Willsboro, New York, USA', 'Lappeenranta, Finland', 'Franklin, New Jersey, USA', 'Rajasthan, India']
   lookalikes:
     tremolite: With a lens, broken ends look nearly rectangular in wollastonite and diamond-shaped in tremolite.
@@ -343,7 +343,7 @@
   uvFluorescent: false
   summary: Chloritoid is named for its resemblance to chlorite, but it is far harder and its plates are brittle. It appears as dark spangles in phyllite and schist that began as mud rich in iron and aluminum.
   recognitionTips:
-    - Look for glossy, greenish-black plates or rosettes lying at all angles in fine schist.
+    - Glossy, greenish-black plates or rosettes lie at all angles in fine schist.
     - The plates resist a steel nail and snap rather than bend.
   localities: ['Kosoy Brod, Ural Mountains, Russia', 'Groix, France', 'Natick, Rhode Island, USA']
   lookalikes:
@@ -375,7 +375,7 @@
   uvFluorescent: null
   summary: Denim-blue dumortierite is a hard borosilicate of aluminum-rich rocks, once mined to make spark plug porcelain. Most tumbled pieces are really quartz packed with its fibers and weigh less than the pure mineral. Brazil yields clear quartz with blue sprays inside.
   recognitionTips:
-    - Look for a denim or violet-blue stone with fine flecks that a steel nail cannot scratch.
+    - A steel nail cannot scratch this finely flecked, denim or violet-blue stone.
     - Rough surfaces show tiny bundles of fibers under a lens.
   localities: ['Bahia, Brazil', 'Oreana, Nevada, USA', 'Dehesa, California, USA', Madagascar]
   lookalikes:
@@ -411,8 +411,8 @@
   uvFluorescent: true
   summary: California's state gem was mistaken for sapphire when it was found in 1907. Gem crystals come from one small area of San Benito County, where blue triangles sit in white natrolite with black neptunite. Their symmetry had been predicted before any mineral was known to have it.
   recognitionTips:
-    - Look for flat, triangular blue crystals on a snow-white matrix.
-    - Shortwave UV makes it glow a brilliant sky blue; a longwave flashlight does little.
+    - Flat, triangular blue crystals sit on a snow-white matrix.
+    - Shortwave UV makes it glow a brilliant sky blue; a longwave flashlight does little. Shield your eyes and skin from a shortwave lamp.
   localities: ['Dallas Gem Mine, San Benito County, California, USA', 'Itoigawa, Niigata, Japan']
   lookalikes:
     sapphire: A lens shows doubled back facets and rainbow fire in benitoite, but little of either in sapphire.
@@ -442,7 +442,7 @@
   uvFluorescent: null
   summary: Danburite is named for Danbury, Connecticut, although the clear, chisel-tipped crystals in shops mostly come from Mexico. It grows where boron-rich fluids react with limestone. The crystals resemble topaz but lack its easy cleavage.
   recognitionTips:
-    - Look for clear or milky prisms with a diamond-shaped cross section and a chisel tip.
+    - The clear or milky prisms have a diamond-shaped cross section and a chisel tip.
     - Grooves run along the crystal, which is often cloudy at the base and clear at the top.
   localities: ['Charcas, San Luis Potosí, Mexico', 'Dalnegorsk, Russia', 'Mogok, Myanmar', 'Danbury, Connecticut, USA']
   lookalikes:
@@ -512,7 +512,7 @@
   hazards: [radioactive]
   summary: Raspberry-red eudialyte speckles rare, sodium-rich igneous rocks in Greenland, Russia and Canada. It is a potential ore of zirconium and rare earth elements. Traces of uranium and thorium make some pieces mildly radioactive.
   recognitionTips:
-    - Look for glassy crimson patches in a coarse, white or gray rock with black needles.
+    - Glassy crimson patches spot a coarse, white or gray rock with black needles.
     - The red grains are usually irregular and stay dark under UV.
   localities: ['Khibiny and Lovozero massifs, Russia', 'Ilímaussaq, Greenland', 'Kipawa, Quebec, Canada', 'Norra Kärr, Sweden']
   lookalikes:
@@ -549,7 +549,7 @@
   uvFluorescent: null
   summary: 'Weathering zinc ore gives hemimorphite in two guises: bubbly sky-blue crusts and fans of clear blades. The name means half form, because each crystal is blunt at one end and pointed at the other. For centuries it was lumped with smithsonite as calamine.'
   recognitionTips:
-    - Look for sparkling blue, rounded crusts or sprays of glassy blades on rusty rock.
+    - It coats rusty rock with sparkling blue, rounded crusts or sprays of glassy blades.
     - A broken crust shows fine crystals radiating outward.
   localities: ['Mapimí, Durango, Mexico', 'Wenshan, Yunnan, China', 'Sardinia, Italy', 'Kelmis, Belgium']
   lookalikes:
@@ -560,7 +560,7 @@
     properties: Said in crystal lore to foster empathy and honest conversation.
     symbolism: Empathy
     chakra: Throat
-    folklore: Adolph Kenngott gave it its present name in 1853. Its lore is modern.
+    folklore: Adolph Kenngott gave it its present name in 1853. Crystal writers took it up more than a century later.
 
 - name: Willemite
   aliases: [Troostite]
@@ -587,7 +587,7 @@
   uvFluorescent: true
   summary: Plain by day, willemite blazes green under ultraviolet light thanks to a trace of manganese. It was a major zinc ore at Franklin, New Jersey, where it lies in calcite that glows red. A synthetic version lit up early oscilloscope screens.
   recognitionTips:
-    - Under shortwave UV, look for an intense green glow that may linger after the lamp is off.
+    - Under shortwave UV, look for an intense green glow that may linger after the lamp is off. Wear UV goggles and keep the beam off your skin.
     - By daylight, look for tan or greenish grains with black franklinite and red zincite.
   localities: ['Franklin, New Jersey, USA', 'Sterling Hill, New Jersey, USA', 'Tsumeb, Namibia', 'Kelmis, Belgium']
   lookalikes:
@@ -620,7 +620,7 @@
   hazards: [copper]
   summary: Few minerals match the deep blue-green of dioptase, which crystallizes where copper ores weather in deserts. It is too soft and cleaves too easily to wear, so it stays in the collector's cabinet. The name refers to cleavage cracks that can be seen inside the crystals.
   recognitionTips:
-    - Look for short, glassy, intensely blue-green crystals with three-faced tips.
+    - The short, glassy crystals are an intense blue-green, with three-faced tips.
     - They usually form a sparkling crust on white calcite or blue copper minerals.
   localities: ['Tsumeb, Namibia', 'Altyn-Tyube, Kazakhstan', 'Mindouli, Republic of the Congo', 'Kaokoveld, Namibia']
   lookalikes:
@@ -695,7 +695,7 @@
   uvFluorescent: false
   summary: Axinite is named for crystals as thin-edged as an axe head. This small group of boron silicates grows in Alpine clefts and skarns, typically in a clove brown that flashes violet from certain directions.
   recognitionTips:
-    - Look for glassy, lopsided wedges of brown or lilac with very sharp edges.
+    - Its glassy, lopsided wedges of brown or lilac have very sharp edges.
     - Turn a clear crystal against the light to see brown, violet and olive in turn.
   localities: ["Le Bourg-d'Oisans, France", 'Puiva, Ural Mountains, Russia', 'New Melones Lake, California, USA', 'Obira, Japan']
   lookalikes:
@@ -726,7 +726,7 @@
   uvFluorescent: false
   summary: Its name means star leaf, and good specimens look like bronze fireworks in white rock. Astrophyllite is a titanium silicate of alkaline granites and syenites. Many dark, flashy tumbled stones sold under the name are really amphibole rocks.
   recognitionTips:
-    - Look for starbursts of bronze blades with a nearly metallic gleam in a pale matrix.
+    - Starbursts of bronze blades gleam almost like metal in a pale matrix.
     - The blades split like mica but are brittle.
   localities: ['Khibiny Massif, Russia', 'Låven, Langesundsfjord, Norway', 'St. Peters Dome, Colorado, USA', 'Mont Saint-Hilaire, Quebec, Canada']
   lookalikes:
@@ -736,4 +736,4 @@
     properties: In crystal lore it is thought to light the way for someone searching for a purpose.
     symbolism: A guiding star
     chakra: Crown
-    folklore: It was discovered on a Norwegian islet in 1854. Its starry symbolism is modern.
+    folklore: It was found on a Norwegian islet in 1844 and named ten years later. Its starry symbolism is modern.

@@ -62,7 +62,7 @@
   uvFluorescent: false
   summary: Metamorphism can recrystallize dull iron ore into countless tiny mirrors. The result is specularite, a flaky hematite that is also ground up for the rust-resistant paint on bridges.
   recognitionTips:
-    - Look for a heavy, silver-gray stone that sparkles all over and sheds glitter.
+    - Heavy and silver gray, it sparkles all over and sheds glitter.
     - Crushed finely on a tile, the flakes turn red-brown.
   localities: ['Marquette Range, Michigan, USA', 'Itabira, Brazil', 'Elba, Italy']
   lookalikes:
@@ -175,7 +175,7 @@
   uvFluorescent: false
   summary: Goethite is natural rust, formed wherever iron minerals meet air and water. It colors soil brown, but in cavities it builds glossy black bubbles and stalactites, some with a rainbow film. It is named for the poet Goethe, a keen mineral collector.
   recognitionTips:
-    - Look for dark, rounded crusts with radiating fibers inside and ocher in the hollows.
+    - Its dark, rounded crusts have radiating fibers inside and ocher in the hollows.
     - However black the piece, its streak is yellowish brown.
   localities: ['Siegerland, Germany', 'Tharsis, Spain', 'Lake George, Colorado, USA', 'Cornwall, England']
   lookalikes:
@@ -214,7 +214,7 @@
   uvFluorescent: false
   summary: Limonite is a field name for rusty mixtures of iron minerals, mostly very fine goethite. It stains cliffs, collects in bogs and caps ore veins. Sometimes it replaces pyrite so neatly that brown cubes remain.
   recognitionTips:
-    - Look for a dull, rusty yellow-brown mass that may rub off on your fingers.
+    - The dull, rusty yellow-brown mass may rub off on your fingers.
     - Earthy pieces crumble easily, while compact ones resist a coin.
   localities: ['Lorraine, France', 'Roussillon, France', 'Salisbury, Connecticut, USA', 'Pelican Point, Utah, USA']
   lookalikes:
@@ -247,7 +247,7 @@
   uvFluorescent: false
   summary: Most white paint begins as this black mineral, the main ore of titanium. It crystallizes in gabbro and anorthosite and survives weathering to pile up in heavy beach sands. Moon basalts can be rich in it.
   recognitionTips:
-    - Look for heavy black plates or grains that respond only faintly to a strong magnet.
+    - Its heavy black plates or grains respond only faintly to a strong magnet.
     - Weathered grains may have a dull, pale coating.
   localities: ['Ilmen Mountains, Russia', 'Kragerø, Norway', 'Lac Tio, Quebec, Canada']
   lookalikes:
@@ -278,7 +278,7 @@
   uvFluorescent: false
   summary: Rutile is titanium dioxide, blackish red in stout crystals and golden when hair thin. Its needles thread rutilated quartz and create the star in star sapphire.
   recognitionTips:
-    - Look for brilliant, grooved prisms that glow dark red at the edges.
+    - The brilliant, grooved prisms glow dark red at the edges.
     - Twins bend like elbows or cross in a lattice.
   localities: ['Graves Mountain, Georgia, USA', 'Novo Horizonte, Bahia, Brazil', 'Magnet Cove, Arkansas, USA', 'Cavradi, Switzerland']
   lookalikes:
@@ -346,9 +346,9 @@
   uvFluorescent: false
   summary: Nearly all tin comes from cassiterite, which makes it the mineral behind the Bronze Age. It forms in veins around granite and is tough and heavy enough to gather in river gravel.
   recognitionTips:
-    - Look for brilliant brown-black crystals that feel much too heavy for their size.
+    - Its brilliant brown-black crystals feel much too heavy for their size.
     - Twins meet in a notch, and the streak is unexpectedly pale.
-  localities: ['Cornwall, England', 'Viloco, Bolivia', 'Horní Slavkov, Czechia', 'Kinta Valley, Malaysia']
+  localities: ['Cornwall, England', 'Viloco, Bolivia', 'Horní Slavkov, Czech Republic', 'Kinta Valley, Malaysia']
   lookalikes:
     wolframite: Wolframite has flat cleavage and a dark streak; cassiterite breaks unevenly and streaks pale.
     sphalerite: A nail scratches sphalerite but not cassiterite.
@@ -379,7 +379,7 @@
   uvFluorescent: false
   summary: The chromium in stainless steel comes from chromite. It settles out of magma early, forming black seams that in South Africa can be followed for many miles.
   recognitionTips:
-    - Look for pitchy black grains or bands in green serpentine or tan peridotite.
+    - Pitchy black grains or bands run through green serpentine or tan peridotite.
     - The streak is brown, and a magnet has little or no effect.
   localities: ['Bushveld Complex, South Africa', 'Great Dyke, Zimbabwe', 'Stillwater Complex, Montana, USA', 'Guleman, Turkey']
   lookalikes:
@@ -411,7 +411,7 @@
   uvFluorescent: null
   summary: For centuries red spinel passed as ruby, and the two do grow in the same marbles and wash into the same gravels. Chemistry and crystal shape finally separated them in the late 1700s. Red and pink stones glow under ultraviolet light.
   recognitionTips:
-    - Look for sharp, glassy octahedrons, often red or pink in white marble.
+    - Crystals are sharp, glassy octahedrons, often red or pink in white marble.
     - It scratches quartz and keeps the same hue from every direction.
   localities: ['Mogok, Myanmar', 'Luc Yen, Vietnam', 'Mahenge, Tanzania', 'Kuh-i-Lal, Tajikistan']
   lookalikes:
@@ -449,9 +449,9 @@
   uvFluorescent: false
   summary: Pyrolusite is a major manganese ore, usually sooty or made of steely fibers. Solid crystals are hard, but ordinary masses seem as soft as 2. Its name means fire wash, because glassmakers used it to clear the green from their glass.
   recognitionTips:
-    - Look for steel-gray fibers or black masses that leave soot on your fingers.
+    - Its steel-gray fibers or black masses leave soot on your fingers.
     - Black fern patterns on rock are often labeled pyrolusite but are other manganese oxides.
-  localities: ['Ilfeld, Germany', 'Imini, Morocco', 'Horní Blatná, Czechia', 'Lake Valley, New Mexico, USA']
+  localities: ['Ilfeld, Germany', 'Imini, Morocco', 'Horní Blatná, Czech Republic', 'Lake Valley, New Mexico, USA']
   lookalikes:
     manganite: Manganite streaks dark reddish brown, pyrolusite black.
     psilomelane: Psilomelane is smooth and clean to handle; pyrolusite is fibrous and sooty.
@@ -547,7 +547,7 @@
   hazards: [copper]
   summary: Cuprite forms where air and water attack copper ore. Its crystals can look black until a light reveals a deep garnet red inside, and one variety grows as a mat of scarlet hairs.
   recognitionTips:
-    - Look for heavy, dark red octahedrons or masses beside green malachite or native copper.
+    - Heavy, dark red octahedrons or masses sit beside green malachite or native copper.
     - A flashlight brings out red reflections beneath the gray sheen.
   localities: ['Onganja, Namibia', 'Bisbee, Arizona, USA', 'Rubtsovsk, Russia', 'Chessy, France']
   lookalikes:
@@ -617,7 +617,7 @@
   uvFluorescent: false
   summary: Natural zincite, reddened by manganese, is plentiful only at two mines in New Jersey. The clear orange and green spikes in shops grew in the flues of Polish zinc works.
   recognitionTips:
-    - Look for blood-red grains in white calcite, peppered with black franklinite.
+    - Blood-red grains lie in white calcite, peppered with black franklinite.
     - Its orange-yellow streak is unusual among red minerals.
   localities: ['Franklin, New Jersey, USA', 'Sterling Hill, New Jersey, USA']
   lookalikes:
@@ -654,7 +654,7 @@
   summary: Rare almost everywhere else, this zinc relative of magnetite was mined by the millions of tons around Franklin, New Jersey. It supplies the black spots in that district's famous fluorescent rocks.
   recognitionTips:
     - Look for black octahedrons with rounded edges in white calcite.
-    - Under shortwave ultraviolet light it stays dark while its neighbors glow red and green.
+    - Under shortwave ultraviolet light it stays dark while its neighbors glow red and green. Protect your eyes and skin from the lamp.
   localities: ['Franklin, New Jersey, USA', 'Sterling Hill, New Jersey, USA']
   lookalikes:
     magnetite: Magnetite pulls hard on a magnet and streaks black; franklinite usually pulls weakly and streaks browner.
@@ -686,9 +686,9 @@
   hazards: [radioactive]
   summary: Uraninite is the main ore of uranium and the material in which the Curies discovered polonium and radium. The massive form, pitchblende, is less dense than the crystals. It is strongly radioactive and does not belong in a pocket or a bedroom.
   recognitionTips:
-    - Look for a very heavy, pitch-black mass with bright yellow, orange or green crusts.
+    - Bright yellow, orange or green crusts coat a very heavy, pitch-black mass.
     - A Geiger counter identifies it without any handling.
-  localities: ['Jáchymov, Czechia', 'Shinkolobwe, Democratic Republic of the Congo', 'Great Bear Lake, Canada', 'Topsham, Maine, USA']
+  localities: ['Jáchymov, Czech Republic', 'Shinkolobwe, Democratic Republic of the Congo', 'Great Bear Lake, Canada', 'Topsham, Maine, USA']
   lookalikes:
     magnetite: Magnetite attracts a magnet; uraninite does not, but sets a Geiger counter racing.
     psilomelane: A Geiger counter stays quiet over psilomelane and clatters over uraninite.
@@ -783,7 +783,7 @@
   summary: Brucite is a soft magnesium mineral of serpentine veins and altered marble. It was known mainly as pale, pearly plates until lemon-yellow balls from Pakistan reached the market in the 2010s. Fibrous pieces may be mixed with asbestos.
   recognitionTips:
     - Look for pearly plates or waxy, glowing yellow mounds that feel light.
-    - Thin flakes bend and stay bent.
+    - Thin flakes bend and stay bent. Leave fibrous pieces untouched.
   localities: ['Killa Saifullah, Pakistan', 'Lancaster County, Pennsylvania, USA', 'Hoboken, New Jersey, USA']
   lookalikes:
     talc: Talc feels soapy and is far softer; brucite feels clean.

@@ -23,7 +23,7 @@
   uvFluorescent: null
   summary: Your teeth and bones are built from a form of apatite. In rocks it is the most common phosphate and the source of nearly all phosphorus fertilizer. It defines 5 on the Mohs scale.
   recognitionTips:
-    - Look for six-sided prisms, often with slightly melted-looking edges.
+    - Its six-sided prisms often have slightly melted-looking edges.
     - A steel knife just scratches it, unlike the gems it resembles.
   localities: ['Cerro de Mercado, Durango, Mexico', 'Bancroft, Ontario, Canada', 'Panasqueira, Portugal', 'Ipirá, Bahia, Brazil', Madagascar]
   lookalikes:
@@ -61,7 +61,7 @@
   uvFluorescent: null
   summary: Turquoise forms in deserts, where copper-bearing water seeps through aluminum-rich rock. People have mined it for more than 5,000 years. Most on the market is hardened with resin, and much that is cheap is dyed howlite or magnesite.
   recognitionTips:
-    - Look for waxy, opaque sky blue to green, often webbed with brown or black host rock.
+    - The waxy, opaque sky blue to green is often webbed with brown or black host rock.
     - The color runs through the stone, so chips and drill holes are not white.
   localities: ['Nishapur, Iran', 'Sleeping Beauty Mine, Arizona, USA', 'Cerrillos, New Mexico, USA', 'Sinai, Egypt', 'Hubei, China']
   lookalikes:
@@ -99,7 +99,7 @@
   uvFluorescent: false
   summary: Variscite is deposited when phosphate-rich water reacts with aluminous rock near the surface. Its green comes from chromium and vanadium rather than copper. Sliced Utah nodules show pools of it edged with yellow crandallite.
   recognitionTips:
-    - Look for waxy mint to apple green with cream, yellow or brown veins.
+    - Cream, yellow or brown veins cross a waxy mint to apple green.
     - It feels fairly light, and steel scratches it.
   localities: ['Fairfield, Utah, USA', 'Lucin, Utah, USA', 'Woodlands Station, Western Australia', 'Vogtland, Germany']
   lookalikes:
@@ -137,7 +137,7 @@
   hazards: [lead]
   summary: Pyromorphite carpets weathered lead veins with what looks like crystallized moss. Its name means fire form, because early chemists saw a melted drop take on facets as it cooled.
   recognitionTips:
-    - Look for small, grass-green, six-sided barrels with a resinous shine.
+    - Its small, grass-green, six-sided barrels shine like resin.
     - The ends are often hollow, and clusters feel heavy.
   localities: ['Daoping Mine, Guangxi, China', 'Bunker Hill Mine, Idaho, USA', 'Les Farges, France', 'Bad Ems, Germany']
   lookalikes:
@@ -202,7 +202,7 @@
   hazards: [lead]
   summary: Vanadinite forms glossy red hexagons in lead deposits that have weathered in a desert climate. Morocco supplies most specimens, often on white barite. It is a toxic ore of vanadium and lead, meant for the shelf and not the pocket.
   recognitionTips:
-    - Look for short, bright red, six-sided crystals with flat tops.
+    - The short, bright red crystals have six sides and flat tops.
     - Larger crystals may be stepped or hollow at the ends.
   localities: ['Mibladen, Morocco', 'Apache Mine, Arizona, USA', 'Los Lamentos, Chihuahua, Mexico', 'Zimapán, Hidalgo, Mexico']
   lookalikes:
@@ -240,7 +240,7 @@
   hazards: [radioactive]
   summary: Autunite forms as uranium minerals weather in granite and pegmatite, and few things glow more fiercely under ultraviolet light. It is radioactive and sheds flakes as it dries, so it needs a sealed, labeled box away from living areas.
   recognitionTips:
-    - Look for lemon to lime-colored square flakes, stacked in fans.
+    - Square flakes of lemon to lime yellow are stacked in fans.
     - An ultraviolet flashlight turns it a blazing green, with no need to touch it.
   localities: ['Autun, France', 'Daybreak Mine, Washington, USA', 'Assunção Mine, Portugal']
   lookalikes:
@@ -273,7 +273,7 @@
   hazards: [radioactive]
   summary: The emerald squares of torbernite tell prospectors that uranium is near. In dry air they lose water and cloud over into metatorbernite. Specimens are radioactive and release radon, so they should not be kept in living spaces.
   recognitionTips:
-    - Look for deep green, square plates stacked like tiny books on granite.
+    - Deep green, square plates are stacked like tiny books on granite.
     - It registers strongly on a Geiger counter but does not fluoresce.
   localities: ['Musonoi Mine, Democratic Republic of the Congo', 'Margabal Mine, Aveyron, France', 'Gunnislake, Cornwall, England']
   lookalikes:
@@ -370,7 +370,7 @@
   uvFluorescent: false
   summary: Vivianite is nearly colorless underground, then light turns it green, blue and finally black. It grows in ore veins and in airless mud, even inside fossil shells and bones. Collectors keep it in the dark.
   recognitionTips:
-    - Look for dark blades that glow bottle green or blue when backlit.
+    - Backlight the dark blades, and they glow bottle green or blue.
     - It is soft enough for a fingernail and splits into bendable leaves.
   localities: ['Huanuni, Bolivia', 'Kerch, Crimea', 'Anloua, Cameroon', 'Blackbird Mine, Idaho, USA']
   lookalikes:
@@ -380,7 +380,7 @@
     properties: Modern crystal lore ties it to compassion and reflection.
     symbolism: Change brought to light
     chakra: Heart
-    folklore: Peoples of the Pacific Northwest coast painted masks and other carvings with its blue-green earth.
+    folklore: Peoples of the Pacific Northwest coast painted masks and other carvings with its blue earth.
 
 - name: Wavellite
   stoneType: mineral
@@ -406,7 +406,7 @@
   uvFluorescent: null
   summary: From outside, wavellite is a crust of dull little balls. Broken open, each one is a shining green starburst. It grows in cracks in aluminum-rich rock, most famously in Arkansas.
   recognitionTips:
-    - Look for coin-sized wheels of green needles radiating from a point.
+    - Green needles radiate from a point to make coin-sized wheels.
     - Many wheels have rings of lighter and darker color, like an iris.
   localities: ['Mauldin Mountain, Arkansas, USA', 'Garland County, Arkansas, USA', 'High Down Quarry, Devon, England', 'Llallagua, Bolivia']
   lookalikes:
@@ -444,7 +444,7 @@
   hazards: [arsenic]
   summary: Adamite brightens the rusty cavities of weathered zinc ore with fans and pinwheels of yellow-green crystals. Traces of uranium make many glow neon green, while copper deepens the color and switches the glow off.
   recognitionTips:
-    - Look for glassy, lime-yellow fans on crumbly brown limonite.
+    - Glassy, lime-yellow fans sit on crumbly brown limonite.
     - Yellow specimens usually fluoresce bright green.
   localities: ['Ojuela Mine, Durango, Mexico', 'Lavrion, Greece', 'Tsumeb, Namibia', 'Chañarcillo, Chile']
   lookalikes:
@@ -487,7 +487,7 @@
   localities: ['Bou Azzer, Morocco', 'Schneeberg, Germany', 'Cobalt, Ontario, Canada', 'Mount Cobalt, Queensland, Australia']
   lookalikes:
     cobaltoan-calcite: A lens shows blocky crystals on cobaltoan calcite and thin blades on erythrite.
-    kammererite: Kammererite forms six-sided crystals on black chromite; erythrite forms blades on silvery ore.
+    kammererite: Kämmererite forms six-sided crystals on black chromite; erythrite forms blades on silvery ore.
 
 - name: Lazulite
   stoneType: mineral
@@ -617,7 +617,7 @@
   uvFluorescent: false
   summary: The name simply lists its ingredients, phosphorus and iron. Crystals are tiny and form as other phosphates break down, but South America yields solid, orchid-colored masses that are cut into beads and palm stones.
   recognitionTips:
-    - Look for an even, opaque orchid purple crossed by thin yellowish veins.
+    - Thin yellowish veins cross an even, opaque orchid purple.
     - It has no glitter or fibers, and a nail scratches it.
   localities: [Chile, Argentina, 'Hagendorf, Bavaria, Germany', 'Mangualde, Portugal']
   lookalikes:
@@ -653,7 +653,7 @@
   uvFluorescent: false
   summary: Purpurite forms in pegmatites when weathering strips the lithium from an older phosphate, so it never grows crystals of its own. Natural surfaces are brownish black, and the brightest pieces have usually had an acid bath. Many are really its iron-rich relative, heterosite.
   recognitionTips:
-    - Look for a satiny, royal purple sheen broken by black patches.
+    - Black patches break up a satiny, royal purple sheen.
     - Its streak is dark purplish red, where most purple stones streak white.
   localities: ['Sandamap, Erongo, Namibia', 'Kings Mountain, North Carolina, USA', 'Black Hills, South Dakota, USA']
   lookalikes:
@@ -691,7 +691,7 @@
   hazards: [arsenic, copper]
   summary: Conichalcite spreads over weathered copper ore like fresh moss. It forms when arsenic-bearing sulfides such as enargite break down in the presence of limestone.
   recognitionTips:
-    - Look for tiny, glossy, grass-green beads crowded on brown limonite.
+    - Tiny, glossy, grass-green beads crowd together on brown limonite.
     - The color is a yellower green than that of most copper minerals.
   localities: ['Gold Hill, Utah, USA', 'Ojuela Mine, Durango, Mexico', 'Bisbee, Arizona, USA', 'Tsumeb, Namibia']
   lookalikes:

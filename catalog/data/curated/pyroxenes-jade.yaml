@@ -120,7 +120,7 @@
   uvFluorescent: false
   summary: When magma bakes a sandy dolomite, it grows diopside, the calcium and magnesium pyroxene. It is white when pure and greener with every bit of iron. A black kind from India holds needles of magnetite that reflect a four-rayed star.
   recognitionTips:
-    - Look for pale to bottle-green prisms with a nearly square cross section, often in marble.
+    - Its pale to bottle-green prisms are nearly square in cross section and often sit in marble.
     - Crystals tend to part in flat steps across their length.
   localities: ["De Kalb, New York, USA", "Ala Valley, Piedmont, Italy", "Bancroft, Ontario, Canada", "Badakhshan, Afghanistan"]
   lookalikes:
@@ -130,7 +130,7 @@
     properties: Said to support learning and a sense of care for the land.
     symbolism: Humility
     chakra: Heart
-    folklore: Gem dealers call the starred kind the Black Star of India. Its crystal meanings are modern.
+    folklore: Gem dealers call the starred kind the Black Star of India. Like its meanings, that name is modern.
 
 - name: Chrome diopside
   aliases: [Chromian diopside, Russian diopside]
@@ -193,7 +193,7 @@
   fizzesVinegar: false
   magnetic: false
   uvFluorescent: false
-  summary: Swap the magnesium in diopside for iron and the result is dark, dense hedenbergite. It forms in skarns alongside ores of iron, zinc and lead. Fine needles of it color the green quartz of Serifos.
+  summary: Swap the magnesium in diopside for iron and the result is dark, dense hedenbergite. It forms in skarns alongside ores of iron, zinc and lead. On the Greek island of Serifos, it is the host of famous green quartz crystals.
   recognitionTips:
     - Blackish green columns and radiating sheaves grow among garnet and metallic ores.
     - Weathered surfaces turn rusty brown.
@@ -375,7 +375,7 @@
   recognitionTips:
     - Its flat, lengthwise-grooved crystals split into splinters like old wood.
     - It feels heavier than the feldspar around it.
-  localities: ["Greenbushes, Western Australia", "Etta mine, South Dakota, USA", "Kings Mountain, North Carolina, USA", "Nuristan, Afghanistan"]
+  localities: ["Greenbushes, Western Australia", "Etta Mine, South Dakota, USA", "Kings Mountain, North Carolina, USA", "Nuristan, Afghanistan"]
   lookalikes:
     feldspar: Look at a break. Feldspar makes blocks; spodumene makes long splinters and is a fifth heavier.
     scapolite: Compare cross sections. Scapolite is square; spodumene is a flattened lath.

@@ -186,7 +186,7 @@
     properties: Said to unite the calm of amethyst with the focus of white quartz, and favored for meditation.
     symbolism: Looking inward
     chakra: Third eye
-    folklore: Its lore is modern. The name comes from the V-shaped stripe of coats of arms and uniforms.
+    folklore: Named for the V-shaped stripe of coats of arms and uniforms, it borrows its modern lore from amethyst.
 
 - name: Ametrine
   aliases: [Bolivianite, Trystine]
@@ -216,7 +216,7 @@
   recognitionTips:
     - Hold it over white paper and look for purple and golden zones meeting along a straight boundary.
     - Neon colors, or blue and green zones, point to a synthetic stone or glass.
-  localities: ["Anahí mine, Santa Cruz, Bolivia", "Yuruty mine, Santa Cruz, Bolivia"]
+  localities: ["Anahí Mine, Santa Cruz, Bolivia", "Yuruty Mine, Santa Cruz, Bolivia"]
   lookalikes:
     fluorite: Purple and yellow fluorite is scratched by a steel nail; ametrine is not.
     amethyst: Use a lens. Any yellow in amethyst is rust on cracks or surfaces; in ametrine it fills clear crystal.
@@ -444,7 +444,7 @@
   uvFluorescent: false
   summary: Halfway between citrine and smoky quartz lies a golden brown that gem dealers name after drinks. Beer quartz is a trade name rather than a natural variety, and its color usually comes from irradiation and heat.
   recognitionTips:
-    - Look for a clear, evenly colored gem the shade of amber ale.
+    - This clear, evenly colored gem is the shade of amber ale.
     - Despite the name, it should hold no round bubbles. Those indicate glass.
   localities: ["Minas Gerais, Brazil", "Bahia, Brazil"]
   lookalikes:
@@ -563,7 +563,7 @@
     properties: Enthusiasts connect it with vivid dreams and with bonds between people who are far apart.
     symbolism: Attunement
     chakra: Third eye and Crown
-    folklore: It is named for Herkimer County, where the crystals have been collected since at least the late 1700s.
+    folklore: It is named for Herkimer County, where the crystals have been collected for two centuries or more.
 
 - name: Spirit quartz
   aliases: [Cactus quartz, Cactus amethyst]
@@ -593,7 +593,7 @@
   recognitionTips:
     - One clean point rises from a sleeve of hundreds of sparkling little ones.
     - A rainbow metallic finish is an artificial coating.
-  localities: ["Boekenhouthoek, Mpumalanga, South Africa", "Mkobola district, Mpumalanga, South Africa"]
+  localities: ["Boekenhouthoek, Mpumalanga, South Africa", "Mathys Zyn Loop, Mpumalanga, South Africa"]
   lookalikes:
     amethyst: Feel the sides of a point. Ordinary amethyst is smooth; spirit quartz is prickly with small crystals.
     aura-quartz: Tilt it. Aura quartz has an oil-slick film on every face; untreated spirit quartz has a plain glassy sparkle.
@@ -601,7 +601,7 @@
     properties: Its many points on one body make it a token of harmony in families and groups.
     symbolism: Community
     chakra: Crown
-    folklore: It reached the market around 2001, so all of its lore is recent.
+    folklore: It reached the market around 2000, so all of its lore is recent.
 
 - name: Strawberry quartz
   stoneType: variety
@@ -781,7 +781,7 @@
   uvFluorescent: false
   summary: Iron oxides stain this fine-grained quartz rock the color of butter or honey, and a little mica lends a faint shimmer. The name is used loosely. Many beads are plain yellow quartzite with no sparkle, and some are dyed.
   recognitionTips:
-    - Look for a soft, cloudy yellow with a sugary grain and an occasional glint.
+    - The soft, cloudy yellow has a sugary grain and an occasional glint.
     - Color that collects in cracks or drill holes is dye.
   localities: [India, Brazil]
   lookalikes:
@@ -817,7 +817,7 @@
   fizzesVinegar: false
   magnetic: false
   uvFluorescent: false
-  summary: Parallel fibers of crocidolite, locked in quartz and weathered to golden iron oxide, reflect a ribbon of light that slides as the stone moves. It forms thin seams in ancient ironstone. Red pieces have usually been heated, and bright green or pink ones are dyed.
+  summary: Parallel fibers of crocidolite, locked in quartz and weathered to golden iron oxide, reflect a ribbon of light that slides as the stone moves. It forms thin seams in ancient ironstone. Red pieces have usually been heated, and bright green or pink ones are dyed. It is safe to handle, but should not be sawed or ground at home.
   recognitionTips:
     - Rock it under a light. The silky gold and brown stripes trade places.
     - Rough pieces show straight fibers running across a seam between dark crusts.

@@ -60,7 +60,7 @@
   uvFluorescent: false
   summary: Arkose is sandstone in which at least a quarter of the grains are feldspar. Because feldspar rots quickly, it tells of granite mountains that eroded fast and close by. Uluru in Australia and the Flatirons of Colorado are made of it.
   recognitionTips:
-    - Look for coarse, reddish sandstone with angular pink grains that flash when tilted.
+    - Tilt the coarse, reddish sandstone, and its angular pink grains flash.
     - Small pebbles and rough layering are common.
   localities: ['Uluru, Northern Territory, Australia', 'Flatirons, Colorado, USA', 'Torridon, Scotland', 'Connecticut Valley, USA']
   lookalikes:
@@ -92,7 +92,7 @@
   uvFluorescent: false
   summary: Undersea avalanches dump sand and mud together, and the mixture hardens into this tough, dark sandstone. Greywacke forms the backbone of New Zealand's mountains. Many gray beach pebbles ringed with white quartz veins are made of it.
   recognitionTips:
-    - Look for a hard gray rock with angular grains of mixed sizes in a dark, muddy matrix.
+    - Angular grains of mixed sizes sit in the dark, muddy matrix of a hard gray rock.
     - White quartz veins and little chips of black shale are typical.
   localities: ['Southern Alps, New Zealand', 'Harz Mountains, Germany', 'Coast Ranges, California, USA', 'Southern Uplands, Scotland']
   lookalikes:
@@ -155,7 +155,7 @@
   uvFluorescent: false
   summary: Mudstone is hardened clay and silt that breaks into lumps instead of sheets, often because burrowing animals stirred away its layers. Together with shale it is the most abundant sedimentary rock, and a fine place to hunt for fossils.
   recognitionTips:
-    - Look for a dull, very fine rock that crumbles into blocky pieces and scratches easily.
+    - Dull and very fine, it crumbles into blocky pieces and scratches easily.
     - It smells earthy when damp and may fall apart after soaking.
   localities: ['Jurassic Coast, Dorset, England', 'Badlands, South Dakota, USA', 'Painted Desert, Arizona, USA']
   lookalikes:
@@ -187,7 +187,7 @@
   uvFluorescent: false
   summary: As mud is buried, its flat clay particles line up, and the result is a rock that splits like pastry. Black shale is rich in organic matter and is the source of most oil and gas. Opening its layers can reveal ferns, fish or trilobites.
   recognitionTips:
-    - Look for a soft, dull rock that splits into thin, brittle flakes.
+    - This soft, dull rock splits into thin, brittle flakes.
     - A nail scratches it easily, and it smells like mud when wet.
   localities: ['Burgess Shale, British Columbia, Canada', 'Marcellus, New York, USA', 'House Range, Utah, USA', 'Holzmaden, Germany']
   lookalikes:
@@ -287,7 +287,7 @@
   uvFluorescent: false
   summary: Part clay and part lime, marl settles in lakes and calm seas. Farmers have spread it on sour soil since Roman times, and it is a ready-mixed raw material for cement. The Channel Tunnel follows a bed of chalk marl for most of its length.
   recognitionTips:
-    - Look for a soft, pale, crumbly rock that both smells of clay and fizzes in vinegar.
+    - Soft, pale and crumbly, it both smells of clay and fizzes in vinegar.
     - Small shells are common, and weathered faces break into little blocks.
   localities: ['Folkestone, England', 'Scala dei Turchi, Sicily, Italy', 'Jura Mountains, France']
   lookalikes:
@@ -318,7 +318,7 @@
   uvFluorescent: false
   summary: Conglomerate is gravel turned to stone. Its pebbles were rounded by a fast river or by surf, and each is a sample of some older rock. The Curiosity rover found conglomerate on Mars, evidence that streams once ran there.
   recognitionTips:
-    - Look for rounded pebbles of different kinds cemented in a sandy matrix.
+    - Rounded pebbles of different kinds are cemented in a sandy matrix.
     - Test pebbles and matrix separately, since their hardness can differ greatly.
   localities: ['Montserrat, Spain', 'Meteora, Greece', 'Kata Tjuta, Northern Territory, Australia', 'Shawangunk Ridge, New York, USA']
   lookalikes:
@@ -351,7 +351,7 @@
   uvFluorescent: false
   summary: A conglomerate earns this name when its pebbles stand out like fruit in a Christmas pudding. England's has flint in a pale silica cement; the kind that glaciers scattered over Michigan has red jasper in white quartzite more than two billion years old.
   recognitionTips:
-    - Look for round red, brown or black pebbles in a much paler, very hard matrix.
+    - Round red, brown or black pebbles stand out from a much paler, very hard matrix.
     - The best-known kinds break straight through the pebbles and take a high polish.
   localities: ['Hertfordshire, England', 'Drummond Island, Michigan, USA', 'St. Joseph Island, Ontario, Canada', 'Roxbury, Massachusetts, USA']
   lookalikes:
@@ -387,7 +387,7 @@
   uvFluorescent: false
   summary: The fragments in breccia never traveled far enough to lose their corners. They piled up below a cliff, fell from a cave roof or were crushed along a fault, and were then cemented where they lay. Colorful kinds have been polished for columns since antiquity.
   recognitionTips:
-    - Look for sharp-cornered pieces of rock locked in a finer matrix, like a rough mosaic.
+    - Sharp-cornered pieces of rock are locked in a finer matrix, like a rough mosaic.
     - Neighboring pieces sometimes fit together like a jigsaw puzzle.
   localities: ['Titus Canyon, Death Valley, California, USA', 'Serra da Arrábida, Portugal', 'Seravezza, Italy']
   lookalikes:
@@ -423,7 +423,7 @@
   localities: ['Bedford, Indiana, USA', 'The Burren, Ireland', 'Guilin, China', 'Yorkshire Dales, England']
   lookalikes:
     dolostone: Vinegar raises small bubbles on limestone within a minute, but almost none on dolostone.
-    marble: 'Break a corner: marble sparkles like sugar, while limestone is dull and may hold fossils.'
+    marble: 'Look at a broken corner: marble sparkles like sugar, while limestone is dull and may hold fossils.'
     chert: A steel nail scratches limestone and only leaves a metal line on chert.
 
 - name: Fossiliferous limestone
@@ -588,7 +588,7 @@
   uvFluorescent: null
   summary: Coquina is little more than broken seashells, sorted by surf and lightly cemented. The Spanish fort at St. Augustine, Florida, is built of it, and its spongy walls swallowed cannonballs instead of shattering.
   recognitionTips:
-    - Look for a light, crumbly mass of shell pieces, like a granola bar.
+    - Shell pieces make a light, crumbly mass, like a granola bar.
     - Open gaps show between the shells, and vinegar makes it fizz.
   localities: ['Anastasia Island, Florida, USA', 'Shark Bay, Western Australia', 'Kure Beach, North Carolina, USA']
   lookalikes:
@@ -620,7 +620,7 @@
   uvFluorescent: null
   summary: Spring water, often hot, loses carbon dioxide as it surfaces and lays down terraces of travertine. The Romans quarried it at Tivoli to build the Colosseum. In floor tiles its natural holes are usually filled with resin or cement.
   recognitionTips:
-    - Look for wavy cream and tan bands with rows of small, flattened holes.
+    - Rows of small, flattened holes follow wavy cream and tan bands.
     - A nail scratches it, and vinegar fizzes on it and dulls its polish.
   localities: ['Tivoli, Italy', 'Pamukkale, Turkey', 'Mammoth Hot Springs, Wyoming, USA', 'Huanglong, China']
   lookalikes:
@@ -653,7 +653,7 @@
   uvFluorescent: null
   summary: Cool, limy water coats moss, twigs and algae with calcite, and when they rot a stony sponge remains. The towers of California's Mono Lake grew where springs rose through the lake bed. Despite the similar name, it is unrelated to volcanic tuff.
   recognitionTips:
-    - Look for a light, knobby, pale rock full of irregular holes and tubes.
+    - Light, knobby and pale, it is full of irregular holes and tubes.
     - Imprints of stems and leaves are common, and it fizzes briskly in vinegar.
   localities: ['Mono Lake, California, USA', 'Pyramid Lake, Nevada, USA', 'Plitvice Lakes, Croatia']
   lookalikes:
@@ -685,7 +685,7 @@
   uvFluorescent: null
   summary: In dry country, rain carries lime a short way into the soil and leaves it there. Over thousands of years it cements sand and gravel into a layer that can stop a shovel. Chile's nitrate ore goes by the same name but is a different material.
   recognitionTips:
-    - Look for chalky, off-white lumps or crusts binding sand and pebbles in desert soil.
+    - Chalky, off-white lumps or crusts bind sand and pebbles in desert soil.
     - It often coats only the undersides of stones, and it fizzes in vinegar.
   localities: ['Llano Estacado, Texas, USA', 'Mormon Mesa, Nevada, USA', 'Tucson, Arizona, USA', 'Kalahari, Botswana']
   lookalikes:
@@ -716,7 +716,7 @@
   uvFluorescent: false
   summary: Most dolostone is former limestone, changed to dolomite by magnesium-rich water. The change blurs its fossils and leaves small, crystal-lined holes. It forms the lip of Niagara Falls and the peaks of Italy's Dolomites.
   recognitionTips:
-    - Look for a buff or gray, finely sugary rock that a nail scratches but vinegar barely affects.
+    - A nail scratches this buff or gray, finely sugary rock, but vinegar barely affects it.
     - Weathered faces are often crisscrossed with grooves, like elephant skin.
   localities: ['Dolomites, Italy', 'Niagara Escarpment, Ontario, Canada', 'Door County, Wisconsin, USA', 'Durham coast, England']
   lookalikes:
@@ -747,7 +747,7 @@
   uvFluorescent: false
   summary: Chert is quartz in crystals too small to see, much of it recycled from the skeletons of sponges and plankton. It forms lumps in limestone and ribbonlike beds on the deep sea floor. It outlasts the rock around it, so creek gravel is often full of it.
   recognitionTips:
-    - Look for a smooth, dull or waxy stone with curved chips and sharp edges.
+    - The stone is smooth and dull or waxy, with curved chips and sharp edges.
     - It scratches glass, and a steel nail leaves only a silver line on it.
   localities: ['Marin Headlands, California, USA', 'Flint Hills, Kansas, USA', 'Ozarks, Missouri, USA', 'Rhynie, Scotland']
   lookalikes:
@@ -781,7 +781,7 @@
   hazards: [sharp]
   summary: Flint is the fine, dark chert that grows as knobby lumps in chalk and limestone. It flakes so predictably that people made tools of it for hundreds of thousands of years, and later used it with steel to light fires and fire muskets.
   recognitionTips:
-    - Look for a smooth, dark, waxy interior inside a white, chalky rind.
+    - A white, chalky rind surrounds a smooth, dark, waxy interior.
     - Breaks are curved and rippled like a shell, with very sharp edges.
   localities: ["Grime's Graves, Norfolk, England", 'Spiennes, Belgium', 'Stevns Klint, Denmark', 'Flint Ridge, Ohio, USA', 'Krzemionki, Poland']
   lookalikes:
@@ -818,7 +818,7 @@
   uvFluorescent: false
   summary: Diatomite is made of the glassy shells of single-celled algae, each one full of tiny holes. That makes it a superb filter for pools and drinks. Alfred Nobel used it to soak up nitroglycerin when he invented dynamite.
   recognitionTips:
-    - Look for a white, powdery rock so light that it may float until it soaks through.
+    - This white, powdery rock is so light that it may float until it soaks through.
     - It looks like chalk but does not fizz. Avoid breathing the dust.
   localities: ['Lompoc, California, USA', 'Lovelock, Nevada, USA', 'Fur, Denmark', 'Lüneburg Heath, Germany']
   lookalikes:
@@ -850,7 +850,7 @@
   hazards: [soluble]
   summary: When a sea dries up it leaves beds of halite, sometimes thousands of feet thick. Buried salt flows like a slow glacier and rises in great domes. The pink kind sold as Himalayan salt is mined in Pakistan's Salt Range and colored by iron oxide.
   recognitionTips:
-    - Look for a translucent, coarsely crystalline mass whose grains break in square steps.
+    - The grains of this translucent, coarsely crystalline mass break in square steps.
     - It feels slick in humid air, and its edges slowly round off.
   localities: ['Khewra, Pakistan', 'Wieliczka, Poland', 'Goderich, Ontario, Canada', 'Winsford, Cheshire, England']
   lookalikes:
@@ -888,7 +888,7 @@
   hazards: [soluble]
   summary: Evaporating seawater drops gypsum before it drops salt, building thick, pale beds. They are quarried for plaster and drywall, so most modern homes contain tons of this rock. Rain slowly dissolves it, carving grooves and caves.
   recognitionTips:
-    - Look for a pale, sugary rock that your fingernail can scratch.
+    - Your fingernail can scratch this pale, sugary rock.
     - Dark, wispy seams may form a chicken-wire pattern, and silky veins are common.
   localities: ['Fort Dodge, Iowa, USA', 'Gloss Mountains, Oklahoma, USA', 'Paris Basin, France', 'Sorbas, Spain', 'Nova Scotia, Canada']
   lookalikes:
@@ -920,7 +920,7 @@
   uvFluorescent: false
   summary: Ironstone is sediment cemented or replaced by iron minerals such as siderite, goethite and hematite. It fed the furnaces of the Industrial Revolution. Its dark, heavy lumps are often mistaken for meteorites, and some split open to show fossil ferns.
   recognitionTips:
-    - Look for a heavy, rusty brown stone that sheds curved shells or is packed with tiny beads.
+    - Heavy and rusty brown, it sheds curved shells or is packed with tiny beads.
     - It leaves a brown, ocher or red streak and hardly attracts a magnet.
   localities: ['Cleveland Hills, England', 'Lorraine, France', 'Red Mountain, Alabama, USA', 'Mazon Creek, Illinois, USA']
   lookalikes:
@@ -951,7 +951,7 @@
   uvFluorescent: false
   summary: These stripes of iron oxide and chert settled from the oceans mostly between 3.8 and 1.8 billion years ago, when seawater was rich in dissolved iron and early microbes helped to rust it out. Most of the world's steel starts as this rock.
   recognitionTips:
-    - Look for thin, steel-gray bands alternating with red or pale chert in a very heavy rock.
+    - Thin, steel-gray bands alternate with red or pale chert in a very heavy rock.
     - The bands are often folded, and those with magnetite attract a magnet.
   localities: ['Hamersley Range, Western Australia', 'Jasper Knob, Michigan, USA', 'Mesabi Range, Minnesota, USA', 'Minas Gerais, Brazil']
   lookalikes:
@@ -983,7 +983,7 @@
   uvFluorescent: false
   summary: "Three stones share each piece of tiger iron: golden tiger's eye, red jasper and silvery hematite, folded together in ribbons. It is a banded iron formation from Western Australia, well over two billion years old."
   recognitionTips:
-    - Look for wavy red, metallic gray and golden bands, with the gold shimmering as you tilt it.
+    - Red, metallic gray and golden bands wave through it, and the gold shimmers as you tilt it.
     - It feels heavier than other tumbled stones of its size.
   localities: ['Ord Ranges, Pilbara, Western Australia', 'Hamersley Range, Western Australia']
   lookalikes:
@@ -1019,7 +1019,7 @@
   uvFluorescent: false
   summary: Nearly all aluminum comes from bauxite, the residue left when tropical rain leaches almost everything else out of a rock. It is a mixture of gibbsite and related minerals, stained by iron, and is named for Les Baux in Provence.
   recognitionTips:
-    - Look for pea-sized, ringed balls in a dull red, tan or cream matrix.
+    - Pea-sized, ringed balls sit in a dull red, tan or cream matrix.
     - It is fairly light and soft, and smells of clay when damp.
   localities: ['Les Baux-de-Provence, France', 'Weipa, Queensland, Australia', 'Sangarédi, Guinea', 'Saline County, Arkansas, USA', Jamaica]
   lookalikes:
@@ -1050,7 +1050,7 @@
   uvFluorescent: false
   summary: Deep tropical weathering leaves this rusty crust of iron oxides and clay. Fresh laterite can be cut with a spade and then hardens in the air, so it was named from the Latin for brick. The temples of Angkor stand on blocks of it.
   recognitionTips:
-    - Look for a brick-red, blotchy rock riddled with wormlike holes.
+    - Wormlike holes riddle a blotchy, brick-red rock.
     - It stains the fingers and leaves a rusty streak.
   localities: ['Angadipuram, Kerala, India', 'Angkor, Cambodia', Burkina Faso, 'Darling Range, Western Australia']
   lookalikes:
@@ -1112,11 +1112,11 @@
   uvFluorescent: false
   summary: Coal is swamp vegetation that was buried before it could rot. Time and heat drive it through a series of ranks, from brown lignite to bituminous coal to shiny anthracite. So much formed about 300 million years ago that the period is called the Carboniferous.
   recognitionTips:
-    - Look for a black rock that feels surprisingly light and leaves a black or brown mark.
+    - This black rock feels surprisingly light and leaves a black or brown mark.
     - It often breaks into blocks with alternating bright and dull layers.
   localities: ['Appalachian Basin, USA', 'Powder River Basin, Wyoming, USA', 'Shanxi, China', 'Ruhr, Germany', 'Hunter Valley, Australia']
   lookalikes:
-    jet: Jet is tough, clean to handle and streaks ginger brown. Most coal is brittle and streaks nearly black.
+    jet: Jet is tough, clean to handle and streaks brown. Most coal is brittle and streaks nearly black.
     obsidian: A steel nail digs into coal, but hardly marks heavier, glassy obsidian.
     shale: 'Heft both: black shale weighs nearly twice as much as coal and has a paler streak.'
   traditions:
@@ -1150,7 +1150,7 @@
   uvFluorescent: false
   summary: One step beyond peat, lignite is the lowest rank of coal, and you can often still see the wood in it. A third or more of its fresh weight is water, so specimens crack and crumble as they dry.
   recognitionTips:
-    - Look for a light, dull, dark brown lump with woody grain or plant fragments.
+    - Woody grain or plant fragments show in a light, dull, dark brown lump.
     - It leaves a brown streak and develops a network of drying cracks.
   localities: ['Rhineland, Germany', 'North Dakota, USA', 'Latrobe Valley, Victoria, Australia', 'Bełchatów, Poland']
   lookalikes:
@@ -1182,7 +1182,7 @@
   uvFluorescent: false
   summary: This middle rank of coal drove steam engines and still makes the coke used in steelmaking. Its glossy bands were once wood and bark, and its sooty ones include charcoal from ancient wildfires. Pieces are common along old railroad lines.
   recognitionTips:
-    - Look for light, black, squarish blocks with shiny and dull bands.
+    - Shiny and dull bands cross its light, black, squarish blocks.
     - It blackens your fingers, and may show brassy films of pyrite.
   localities: ['West Virginia, USA', 'Illinois Basin, USA', 'Upper Silesia, Poland', 'Bowen Basin, Queensland, Australia']
   lookalikes:
@@ -1214,7 +1214,7 @@
   uvFluorescent: false
   summary: Squeezed and warmed during mountain building, coal becomes anthracite, which is around nine-tenths carbon and on the verge of being a metamorphic rock. It makes up only about one percent of the world's coal.
   recognitionTips:
-    - Look for a light, jet-black stone with an almost metallic shine and curved breaks.
+    - Light and jet black, it has an almost metallic shine and curved breaks.
     - It leaves your fingers clean but gives a black streak on tile.
   localities: ['Northeastern Pennsylvania, USA', South Wales, 'Donets Basin, Ukraine', 'Quảng Ninh, Vietnam']
   lookalikes:
@@ -1246,7 +1246,7 @@
   uvFluorescent: null
   summary: A log buried in volcanic ash or river mud can be filled and replaced by silica so gently that its cells survive. Iron adds reds and yellows, and carbon or manganese adds black. The famous logs of Arizona are more than 200 million years old.
   recognitionTips:
-    - Look for bark, grain, knots or growth rings in something as cold and heavy as stone.
+    - Bark, grain, knots or growth rings appear in something as cold and heavy as stone.
     - A lens often shows rows of tiny cells on the end grain, and it scratches glass.
   localities: ['Petrified Forest, Arizona, USA', 'Mahajanga, Madagascar', 'Lesbos, Greece', 'Vantage, Washington, USA', 'Santa Cruz, Argentina']
   lookalikes:
@@ -1256,7 +1256,7 @@
     properties: Believed by crystal enthusiasts to teach patience and strengthen ties to ancestors.
     symbolism: Slow transformation
     chakra: Root
-    folklore: In Navajo tradition the stone logs are the bones of the giant Yé'iitsoh, and the Paiute saw them as arrow shafts of the thunder god.
+    folklore: In Navajo tradition the stone logs are the bones of the giant Yé'iitsoh.
 
 - name: Septarian
   aliases: [Septarian nodule, Septaria, Turtle stone, Lightning stone]
@@ -1283,7 +1283,7 @@
   uvFluorescent: true
   summary: A septarian is a ball of hardened sea-floor mud that cracked from the inside and then had its cracks filled with crystals. In the popular Utah stones, yellow calcite is edged with brown in gray limestone. Why the cracks open is still debated.
   recognitionTips:
-    - Look for angular yellow or white veins with brown borders, dividing gray stone like a turtle's shell.
+    - Angular yellow or white veins with brown borders divide gray stone like a turtle's shell.
     - The veins are widest near the center and often glow under UV.
   localities: ['Orderville, Utah, USA', 'Mahajanga, Madagascar', 'Moeraki, New Zealand', 'Lake Michigan shore, Michigan, USA']
   lookalikes:
@@ -1319,7 +1319,7 @@
   uvFluorescent: null
   summary: Drab outside and glittering within, a geode forms when groundwater lines a hollow in lava or limestone with crystals. Most are quartz inside a shell of chalcedony, though some hold calcite. Hot pink, bright blue and metallic ones have been dyed or coated.
   recognitionTips:
-    - Look for a round, lumpy shell around a hollow lined with inward-pointing crystals.
+    - A round, lumpy shell encloses a hollow lined with inward-pointing crystals.
     - An unopened one feels light for its size and occasionally rattles.
   localities: ['Keokuk, Iowa, USA', 'Chihuahua, Mexico', 'Rio Grande do Sul, Brazil', 'Dugway, Utah, USA', 'Atlas Mountains, Morocco']
   lookalikes:
@@ -1391,7 +1391,7 @@
   uvFluorescent: false
   summary: Mats of microbes build stromatolites one film of sediment at a time. At about 3.5 billion years, the oldest are among the earliest signs of life, and living ones still grow in Shark Bay, Australia. Some fossils are soft limestone, others hard chert.
   recognitionTips:
-    - Look for fine, crinkly layers stacked into domes or columns, like a sliced cabbage.
+    - Fine, crinkly layers stack into domes or columns, like a sliced cabbage.
     - From above, the layers appear as clusters of irregular rings.
   localities: ['Pilbara, Western Australia', 'Glacier National Park, Montana, USA', 'Saratoga Springs, New York, USA', 'Cochabamba, Bolivia']
   lookalikes:
@@ -1464,7 +1464,7 @@
   uvFluorescent: false
   summary: Minerals in groundwater sometimes cement one spot in a sediment, often around a shell or leaf, making a hard lump that outlasts its surroundings. Concretions range from peas to boulders and are regularly mistaken for dinosaur eggs, cannonballs and meteorites.
   recognitionTips:
-    - Look for an oddly regular ball, disk or blob made of cemented sand or mud.
+    - Cemented sand or mud makes an oddly regular ball, disk or blob.
     - A broken one is usually solid, with onionlike shells or a fossil at the center.
   localities: ['Bowling Ball Beach, California, USA', 'Rock City, Kansas, USA', 'Southern Utah, USA', 'Torysh, Kazakhstan', 'Harricana River, Quebec, Canada']
   lookalikes:
@@ -1474,7 +1474,7 @@
     properties: Their sculpted shapes have led people in many places to keep them as protective charms.
     symbolism: Good fortune
     chakra: Root
-    folklore: The smooth fairy stones of Quebec's Harricana River are said to have been carried by Algonquin hunters and fishers for luck.
+    folklore: The smooth, gray ones found along Quebec's Harricana River are known as fairy stones.
 
 - name: Claystone
   stoneType: rock
@@ -1500,7 +1500,7 @@
   uvFluorescent: false
   summary: Claystone is the finest of the mud rocks, with hardly any silt to roughen it. It settles in very still water or forms from weathered volcanic ash. Water passes through it so slowly that some countries have chosen it to seal away nuclear waste.
   recognitionTips:
-    - Look for a soft, blocky rock that feels smooth, almost soapy, with no grit at all.
+    - Soft and blocky, it feels smooth, almost soapy, with no grit at all.
     - A nail leaves a shiny groove in it.
   localities: ['Painted Hills, Oregon, USA', 'Mont Terri, Switzerland', 'Bald Hill, New South Wales, Australia']
   lookalikes:
@@ -1564,7 +1564,7 @@
   uvFluorescent: false
   summary: A glacier drops mud, sand and boulders all together, and tillite is that jumble turned to rock. Matching beds in Africa, India, Australia and South America helped to show that those lands were once joined under one ice sheet.
   recognitionTips:
-    - Look for stones of every size and kind floating far apart in a dark, unlayered matrix.
+    - Stones of every size and kind float far apart in a dark, unlayered matrix.
     - Some pebbles have flat faces with parallel scratches made by the ice.
   localities: ['Karoo, South Africa', 'Gowganda, Ontario, Canada', 'Varanger, Norway', 'Port Askaig, Islay, Scotland']
   lookalikes:

@@ -22,7 +22,7 @@
   uvFluorescent: false
   summary: Most of the glitter in rocks and river sand is mica. The minerals of this group are built of strong atomic sheets only weakly held together, so a crystal peels apart like the pages of a book. Ground up, they add the shimmer to cosmetics and car paint.
   recognitionTips:
-    - Look for mirror-bright flakes that peel into thin, see-through sheets.
+    - Its mirror-bright flakes peel into thin, see-through sheets.
     - Bend a flake gently and it springs back flat.
   localities: ['Jharkhand, India', 'Spruce Pine, North Carolina, USA', 'Minas Gerais, Brazil', 'Ontario, Canada']
   lookalikes:
@@ -61,7 +61,7 @@
   uvFluorescent: false
   summary: The common pale mica sparkles in granite and schist, and in pegmatites it builds stacks of sheets, called books, that can be yards across. Clear and heatproof, it once served as the windows of stoves and lanterns.
   recognitionTips:
-    - Look for silvery stacks that peel into clear, nearly colorless, springy sheets.
+    - Silvery stacks peel into clear, nearly colorless, springy sheets.
     - Whole crystals have a six-sided or diamond outline, and twins can form stars.
   localities: ['Minas Gerais, Brazil', 'Nellore, India', 'Black Hills, South Dakota, USA', 'Karelia, Russia']
   lookalikes:
@@ -100,7 +100,7 @@
   uvFluorescent: false
   summary: Biotite is the field name for the dark, iron-bearing micas that pepper granite, gneiss and schist. Weathering turns the flakes bronze, and in a sunny stream they have fooled many gold panners. The name honors the French physicist Jean-Baptiste Biot.
   recognitionTips:
-    - Look for glossy black flakes that a pin can lift in thin, flexible layers.
+    - A pin lifts its glossy black flakes in thin, flexible layers.
     - A single sheet looks smoky brown or greenish against the light.
   localities: ['Bancroft, Ontario, Canada', 'Evje, Norway', 'Mount Vesuvius, Italy', 'Ilmen Mountains, Russia']
   lookalikes:
@@ -172,9 +172,9 @@
   uvFluorescent: null
   summary: Lilac lepidolite is a mica of lithium-rich pegmatites, where it keeps company with pink tourmaline. It is an ore of lithium, though the color comes from manganese. Bunsen and Kirchhoff discovered the element rubidium in it in 1861.
   recognitionTips:
-    - Look for lilac or rose-colored scales that glitter as you turn the stone.
+    - Lilac or rose-colored scales glitter as you turn the stone.
     - Even polished pieces show tiny silvery flakes, and a steel nail marks them easily.
-  localities: ['Minas Gerais, Brazil', 'Pala, California, USA', 'Rožná, Czechia', 'Bikita, Zimbabwe']
+  localities: ['Minas Gerais, Brazil', 'Pala, California, USA', 'Rožná, Czech Republic', 'Bikita, Zimbabwe']
   lookalikes:
     amethyst: A steel nail scratches flaky lepidolite and slides off glassy amethyst.
     charoite: Under a lens, charoite is a swirl of silky fibers and lepidolite is a mass of sparkling scales.
@@ -211,7 +211,7 @@
   uvFluorescent: false
   summary: A little chromium turns muscovite into sparkling green fuchsite. Its flakes give green aventurine both its color and its glitter, and in southern India it encloses red corundum in the carving stone sold as ruby in fuchsite.
   recognitionTips:
-    - Look for a mint to emerald green stone covered in fine, silvery sparkle.
+    - Fine, silvery sparkle covers a mint to emerald green stone.
     - Rough pieces are soft and leave glitter on your fingers.
   localities: ['Bahia, Brazil', 'Karnataka, India', 'Zillertal, Austria']
   lookalikes:
@@ -283,7 +283,7 @@
   uvFluorescent: false
   summary: Calcium binds the sheets of margarite more tightly than potassium binds those of ordinary mica, making it harder and brittle. It is a regular companion of corundum in emery deposits. The name comes from the Greek for pearl.
   recognitionTips:
-    - Look for pearly, grayish-pink plates that snap instead of bending.
+    - Its pearly, grayish-pink plates snap instead of bending.
     - A copper coin will not scratch it, which is unusual for a mica.
   localities: ['Chester, Massachusetts, USA', 'Naxos, Greece', 'Zillertal, Austria']
   lookalikes:
@@ -315,7 +315,7 @@
   uvFluorescent: false
   summary: When a rock looks dull green, chlorite is the usual reason. These soft, flaky minerals replace biotite, pyroxene and amphibole during mild metamorphism, and they form the mossy gardens inside quartz crystals. The name means green; there is no chlorine in them.
   recognitionTips:
-    - Look for dark green scales soft enough to scratch with a fingernail.
+    - The dark green scales are soft enough to scratch with a fingernail.
     - The flakes feel slightly soapy and bend without springing back.
   localities: ['Zillertal, Austria', 'Zermatt, Switzerland', 'Chester County, Pennsylvania, USA', 'Ural Mountains, Russia']
   lookalikes:
@@ -326,7 +326,7 @@
     properties: Crystal enthusiasts think of it as a cleansing stone, especially when it is enclosed in quartz.
     symbolism: Growth and a bond with nature
     chakra: Heart
-    folklore: Its lore is modern. Alpine crystal hunters know it as the green sand that fills many quartz pockets.
+    folklore: It has no old lore, but Alpine crystal hunters know it as the green sand that fills many quartz pockets.
 
 - name: Seraphinite
   aliases: [Serafinite]
@@ -354,7 +354,7 @@
   uvFluorescent: false
   summary: Silver plumes seem to move across this forest-green stone as it tilts. Seraphinite is the trade name for a feathery form of clinochlore, a chlorite, from an iron deposit in eastern Siberia. It is too soft for everyday rings.
   recognitionTips:
-    - Look for shimmering, silvery feathers on a deep green ground.
+    - Silvery feathers shimmer on a deep green ground.
     - Slices often show the plumes fanning out from a center.
   localities: ['Korshunovskoye deposit, Irkutsk Oblast, Russia', 'Angara-Ilim iron district, Siberia, Russia']
   lookalikes:
@@ -395,7 +395,7 @@
     - Some deposits also hold asbestos, so avoid the dust and leave fibrous pieces alone.
   localities: ['Trimouns, France', 'Ludlow, Vermont, USA', 'Liaoning, China', 'Zillertal, Austria']
   lookalikes:
-    gypsum: 'Rub it with your thumb: talc is greasy and comes off on the skin, while gypsum feels dry.'
+    gypsum: 'Touch it lightly: talc feels greasy, while gypsum feels dry.'
     pyrophyllite: Starbursts of blades point to pyrophyllite and leafy green masses to talc. Compact pieces need a laboratory test.
     muscovite: A flake of muscovite is springy; a flake of talc is limp.
 
@@ -455,7 +455,7 @@
   uvFluorescent: false
   summary: Feldspar that rots in a warm, wet climate ends up as this white clay. Kaolinite is the key ingredient of porcelain and gives glossy paper its coating. It is named for Gaoling, the hill that supplied China's imperial kilns at Jingdezhen.
   recognitionTips:
-    - Look for a soft, white, powdery lump that smells earthy when damp.
+    - The soft, white, powdery lump smells earthy when damp.
     - With a little water it turns smooth and moldable, without swelling much.
   localities: ['Gaoling, Jiangxi, China', 'St Austell, Cornwall, England', 'Sandersville, Georgia, USA']
   lookalikes:
@@ -469,7 +469,7 @@
   chemicalClass: silicate
   formula: Mg₃Si₂O₅(OH)₄
   formation: [metamorphic, hydrothermal]
-  mohs: [2.5, 4]
+  mohs: [2.5, 6]
   density: [2.5, 2.65]
   streak: White
   streakColors: [white]
@@ -488,7 +488,7 @@
   hazards: [asbestos]
   summary: Water reacting with olivine produces serpentine, a group of waxy green minerals mottled like snakeskin. It carves easily and is often sold as new jade, though it is not jade at all. Solid polished pieces are fine to handle, but silky veins may be asbestos.
   recognitionTips:
-    - Look for a blotchy olive or yellow-green stone with a waxy, slightly slippery surface.
+    - Blotchy olive or yellow-green, it has a waxy, slightly slippery surface.
     - Thin edges glow against a light, and it feels lighter than jade.
   localities: ['The Lizard, Cornwall, England', 'Xiuyan, Liaoning, China', 'Val Antigorio, Italy', 'Snarum, Norway']
   lookalikes:
@@ -561,7 +561,7 @@
   hazards: [asbestos]
   summary: Atlantisite is a trade name for lime-green serpentine spotted with purple stichtite, from western Tasmania. The spots grew where grains of chromite were altered by carbonate-bearing water. Like other serpentine, rough pieces may carry thin veins of asbestos.
   recognitionTips:
-    - Look for soft-edged lilac blobs in a waxy, yellow-green stone.
+    - Soft-edged lilac blobs spot a waxy, yellow-green stone.
     - A lens often shows a black speck of chromite within the purple.
   localities: ['Stichtite Hill, Dundas, Tasmania, Australia', 'Tunnel Hill, Tasmania, Australia']
   lookalikes:
@@ -634,7 +634,7 @@
   uvFluorescent: false
   summary: Brilliant clusters of apophyllite line old gas pockets in India's Deccan basalts, usually with peach-colored stilbite. Shops often call it a zeolite, but it is a sheet silicate. Traces of vanadium produce the prized mint-green crystals.
   recognitionTips:
-    - Look for very bright crystals with a square cross section and flat or four-sided pointed tips.
+    - Its very bright crystals are square in cross section, with flat or four-sided pointed tips.
     - The flat end or a broken base looks pearly, while the sides look glassy.
   localities: ['Pune, India', 'Jalgaon, India', 'Paterson, New Jersey, USA', 'Rio Grande do Sul, Brazil']
   lookalikes:
@@ -671,7 +671,7 @@
   uvFluorescent: false
   summary: 'The name spells out the recipe: calcium, vanadium, silicon. Cavansite was first found in Oregon in the 1960s, but nearly every specimen on sale comes from basalt quarries near Pune, India, where its electric-blue balls perch on pale zeolites.'
   recognitionTips:
-    - Look for pea-sized, intensely blue rosettes on white or cream stilbite.
+    - Pea-sized, intensely blue rosettes perch on white or cream stilbite.
     - A lens shows that each ball is made of tiny, glassy, blunt-tipped blades.
   localities: ['Wagholi, Pune, India', 'Owyhee Dam, Oregon, USA']
   lookalikes:
@@ -705,6 +705,7 @@
   fizzesVinegar: false
   magnetic: false
   uvFluorescent: false
+  hazards: [sharp]
   summary: Okenite looks just like cotton balls tucked inside a hollow rock. Each puff is thousands of hair-thin crystals that grew in a cavity in basalt. Brightly colored ones have been dyed.
   recognitionTips:
     - Look for fluffy white balls of fine, straight needles in a dark basalt pocket.
@@ -747,7 +748,7 @@
   recognitionTips:
     - Look for small cranberry or violet crystals and scales on heavy, dark chromite.
     - It is very soft and splits into pearly flakes.
-  localities: ['Kop Krom mine, Erzurum, Turkey', 'Saranovskoye, Ural Mountains, Russia', 'Lancaster County, Pennsylvania, USA']
+  localities: ['Kop Krom Mine, Erzurum, Turkey', 'Saranovskoye, Ural Mountains, Russia', 'Lancaster County, Pennsylvania, USA']
   lookalikes:
     lepidolite: 'Check the host: kämmererite coats dark chromite, while paler lepidolite grows with white feldspar and quartz.'
     stichtite: A lens shows sparkling crystal faces on kämmererite but only a waxy mass in stichtite.

@@ -29,7 +29,7 @@
   localities: ['Naica, Chihuahua, Mexico', 'White Sands, New Mexico, USA', 'Montmartre, Paris, France', 'Sicily, Italy']
   lookalikes:
     calcite: A fingernail scratches gypsum easily but leaves no mark on calcite.
-    talc: Rub it between your fingers. Talc feels soapy, gypsum dry.
+    talc: To a light touch, talc feels soapy and gypsum dry.
     anhydrite: A fingernail marks gypsum but not the heavier anhydrite.
   traditions:
     properties: Considered a lucky, protective stone in modern crystal lore.
@@ -64,7 +64,7 @@
   hazards: [soluble]
   summary: Selenite is gypsum in clear crystals, which in Mexico's Naica cave grew more than 30 feet long. The white, silky wands and towers sold under this name are strictly satin spar, another form of the same mineral. Soaking dulls both.
   recognitionTips:
-    - Look for glass-clear blades or sheets that a fingernail can scratch.
+    - A fingernail can scratch its glass-clear blades or sheets.
     - Twinned crystals often end in a notch like a fish's tail.
   localities: ['Naica, Chihuahua, Mexico', 'Great Salt Plains, Oklahoma, USA', 'Winnipeg, Manitoba, Canada', 'Pulpí, Spain']
   lookalikes:
@@ -143,7 +143,7 @@
   hazards: [soluble]
   summary: Where salty groundwater evaporates beneath desert sand, gypsum grows in crossing disks that trap the grains around them. The clusters look like stone flowers and take the color of the local sand. Barite makes similar but heavier roses.
   recognitionTips:
-    - Look for a ball of thin, sandy petals cutting through one another.
+    - Thin, sandy petals cut through one another to make a ball.
     - The edges are fragile and a fingernail marks them.
   localities: ['Chott el Djerid, Tunisia', 'El Oued, Algeria', 'Chihuahua, Mexico', Qatar]
   lookalikes:
@@ -153,7 +153,7 @@
     properties: Said to build confidence and perseverance.
     symbolism: Beauty out of hardship
     chakra: Crown
-    folklore: It is an emblem of Qatar, whose national museum is built in the shape of one.
+    folklore: The National Museum of Qatar is built in the shape of one.
 
 - name: Alabaster
   aliases: [Gypsum alabaster]
@@ -221,7 +221,7 @@
   hazards: [soluble]
   summary: 'The name means without water, and anhydrite is just that: gypsum with its water driven off by burial. When groundwater reaches it again it changes back and swells, with enough force to lift streets.'
   recognitionTips:
-    - Look for cleavage in three directions at right angles, making boxy fragments.
+    - It cleaves in three directions at right angles, making boxy fragments.
     - Unlike gypsum, it resists a fingernail, and it feels noticeably heavier.
   localities: ['Naica, Chihuahua, Mexico', 'Simplon Tunnel, Switzerland', 'Hall in Tirol, Austria', 'Stassfurt, Germany']
   lookalikes:
@@ -256,7 +256,7 @@
   hazards: [soluble]
   summary: Angelite is the trade name for compact, gray-blue anhydrite found as nodules in Peru. Water slowly turns its surface to white gypsum, so clean it with a dry cloth.
   recognitionTips:
-    - Look for an even, opaque periwinkle blue with white flecks or rusty specks.
+    - White flecks or rusty specks dot an even, opaque periwinkle blue.
     - Whole nodules have a chalky white rind.
   localities: [Peru, Mexico]
   lookalikes:
@@ -294,7 +294,7 @@
   uvFluorescent: null
   summary: Barite looks like any pale spar until you lift it. The name is from the Greek for heavy, and most of what is mined goes to weigh down the mud in oil wells. It is common in lead and zinc veins and as rosettes in sandstone.
   recognitionTips:
-    - Look for flat, pale tablets or crested blades that feel almost as heavy as iron ore.
+    - Its flat, pale tablets or crested blades feel almost as heavy as iron ore.
     - A nail scratches it, and vinegar has no effect.
   localities: ['Cumbria, England', 'Elk Creek, South Dakota, USA', 'Cerro Warihuayn, Peru', 'Mibladen, Morocco', 'Noble, Oklahoma, USA']
   lookalikes:
@@ -332,7 +332,7 @@
   uvFluorescent: false
   summary: Celestine is named for its heavenly blue, best seen in the sparkling geodes of Madagascar. It is the main source of strontium, which makes fireworks red. Strong sunlight can fade the color.
   recognitionTips:
-    - Look for clear, pale gray-blue crystals in a cluster that is surprisingly heavy.
+    - A cluster of its clear, pale gray-blue crystals is surprisingly heavy.
     - The tips are shaped like chisels rather than six-sided points.
   localities: ['Sakoany, Madagascar', 'South Bass Island, Ohio, USA', 'Sicily, Italy', 'Machów, Poland']
   lookalikes:
@@ -369,7 +369,7 @@
   magnetic: false
   uvFluorescent: true
   hazards: [lead]
-  summary: Anglesite is often the first thing galena turns into as it weathers, and gray masses may still hide a metallic core. It is named for the Welsh island of Anglesey. Some amber-red Moroccan crystals were colored with bleach.
+  summary: Anglesite is often the first thing galena turns into as it weathers, and gray masses may still hide a metallic core. It is named for the Welsh island of Anglesey.
   recognitionTips:
     - Look for very heavy, brilliant, chisel-shaped crystals in cavities in galena.
     - Many glow yellowish under ultraviolet light.
@@ -536,7 +536,7 @@
   summary: Prospectors hunt this tungsten ore at night, because shortwave ultraviolet light makes it shine sky blue. By day it is easy to walk past in the skarns and quartz veins where it forms.
   recognitionTips:
     - Look for heavy, cream to orange double pyramids with an oily brilliance.
-    - It glows blue-white under a shortwave lamp; a common longwave flashlight does little.
+    - It glows blue-white under a shortwave lamp; a common longwave flashlight does little. Shortwave light burns, so cover your eyes and skin.
   localities: ['Mount Xuebaoding, Sichuan, China', 'Tae Hwa Mine, South Korea', 'Bishop, California, USA', 'Traversella, Italy']
   lookalikes:
     quartz: Quartz stays dark under shortwave ultraviolet; scheelite glows and is over twice as dense.
@@ -567,9 +567,9 @@
   uvFluorescent: false
   summary: Wolframite is a series running from iron-rich ferberite to manganese-rich hübnerite, and the reason tungsten has the symbol W. It forms thick blades in quartz veins near granite, often beside tin ore.
   recognitionTips:
-    - Look for very heavy, black, grooved blades set in white quartz.
+    - Very heavy, black, grooved blades are set in white quartz.
     - It splits cleanly in one direction, leaving a mirrorlike face.
-  localities: ['Panasqueira, Portugal', 'Yaogangxian, Hunan, China', 'Cínovec, Czechia', 'Tasna, Bolivia']
+  localities: ['Panasqueira, Portugal', 'Yaogangxian, Hunan, China', 'Cínovec, Czech Republic', 'Tasna, Bolivia']
   lookalikes:
     cassiterite: Cassiterite scratches glass and streaks pale; wolframite is softer and streaks dark.
     schorl: Schorl is glassy and breaks unevenly, while wolframite is over twice as dense and cleaves flat.
@@ -605,7 +605,7 @@
   hazards: [lead]
   summary: Wulfenite grows in thin, square plates the color of butterscotch, in the weathered parts of desert lead deposits. It is the state mineral of Arizona. The crystals are so fragile that they are best moved by their box.
   recognitionTips:
-    - Look for square, wafer-thin tablets in bright orange or yellow.
+    - The square, wafer-thin tablets are bright orange or yellow.
     - The edges are often beveled, and the thinnest plates are clear as windows.
   localities: ['Red Cloud Mine, Arizona, USA', 'Los Lamentos, Chihuahua, Mexico', 'Bleiberg, Austria', 'Mežica, Slovenia']
   lookalikes:
@@ -615,7 +615,7 @@
     properties: Crystal enthusiasts connect it with artistic inspiration.
     symbolism: Creative spark
     chakra: Sacral
-    folklore: It honors Franz Xaver von Wulfen, a Jesuit naturalist who described it in 1785. Its lore is modern.
+    folklore: It honors Franz Xaver von Wulfen, a Jesuit naturalist who published an illustrated study of it in 1785. Its meanings are far more recent.
 
 - name: Crocoite
   aliases: [Red lead ore, Siberian red lead]
@@ -643,7 +643,7 @@
   hazards: [lead, chromate]
   summary: Crocoite needs lead ore and chromium-bearing rock to weather side by side, which seldom happens. The element chromium was discovered in it in 1797. It is toxic and very brittle, so display it under cover.
   recognitionTips:
-    - Look for a jumble of long, fiery red-orange rods on dark, rusty rock.
+    - Long, fiery red-orange rods lie jumbled on dark, rusty rock.
     - Many crystals are hollow at the tip.
   localities: ['Dundas, Tasmania, Australia', 'Berezovsk, Ural Mountains, Russia', 'Callenberg, Germany']
   lookalikes:

@@ -23,7 +23,7 @@
   uvFluorescent: false
   summary: Fool's gold is the most common sulfide, at home in ore veins, slate, coal and even fossils. Its cubes can be so exact that people assume they were machined. Keep it dry, because damp air slowly rots it.
   recognitionTips:
-    - Look for pale brassy cubes or five-sided faces, often ruled with fine parallel lines.
+    - Its pale brassy cubes or five-sided faces are often ruled with fine parallel lines.
     - It scratches glass and leaves a greenish black streak.
   localities: ['Navajún, Spain', 'Huanzalá, Peru', 'Elba, Italy', 'Sparta, Illinois, USA']
   lookalikes:
@@ -61,9 +61,9 @@
   uvFluorescent: false
   summary: Marcasite has the chemistry of pyrite in a less stable structure, and grows from cool, acidic water in clay, chalk and ore deposits. In humid air it can crumble to an acidic powder. The marcasite of vintage jewelry is really pyrite.
   recognitionTips:
-    - Look for pale, slightly greenish brass crystals shaped like spearheads or a rooster's comb.
+    - Crystals of pale, slightly greenish brass are shaped like spearheads or a rooster's comb.
     - White powder and a scorched-looking label are signs of decay.
-  localities: ['Cap Blanc-Nez, France', 'Joplin, Missouri, USA', 'Folkestone, England', 'Sokolov, Czechia']
+  localities: ['Cap Blanc-Nez, France', 'Joplin, Missouri, USA', 'Folkestone, England', 'Sokolov, Czech Republic']
   lookalikes:
     pyrite: Pyrite is yellower and blocky, where marcasite is pale with flattened, toothed crystals.
     arsenopyrite: In daylight, arsenopyrite is steel white with diamond-shaped ends; marcasite tarnishes brassy.
@@ -94,7 +94,7 @@
   hazards: [lead]
   summary: 'Pick up galena and the weight gives it away: it is about 87 percent lead. This chief ore of the metal often carries enough silver to be mined for that too. Early crystal radios used a chip of it as the detector.'
   recognitionTips:
-    - Look for very heavy, silver-gray blocks with mirror-bright steps at right angles.
+    - The very heavy, silver-gray blocks have mirror-bright steps at right angles.
     - Old faces dull to the gray of a lead pipe. Wash your hands after handling.
   localities: ['Viburnum Trend, Missouri, USA', 'Madan, Bulgaria', 'Dalnegorsk, Russia', 'Freiberg, Germany']
   lookalikes:
@@ -132,7 +132,7 @@
   uvFluorescent: null
   summary: The main ore of zinc runs from honey yellow to black as its iron content rises. Its name is Greek for deceiving, because miners mistook it for galena and got no lead. Clear pieces split light more strongly than diamond.
   recognitionTips:
-    - Look for a bright, resinlike flash from cleavage faces tilted in many directions.
+    - Cleavage faces tilted in many directions give a bright, resinlike flash.
     - The streak is paler than the stone and smells faintly of rotten eggs.
   localities: ['Elmwood, Tennessee, USA', 'Áliva, Spain', 'Trepča, Kosovo', 'Joplin, Missouri, USA']
   lookalikes:
@@ -172,7 +172,7 @@
   hazards: [lead]
   summary: German for shell ore, schalenblende is fine-grained sphalerite laid down in rippling layers with wurtzite, galena and marcasite. It formed quickly from cool brines in limestone cavities and is usually sold as polished slices.
   recognitionTips:
-    - Look for scalloped cream and brown bands trimmed with bright metal.
+    - Bright metal trims its scalloped cream and brown bands.
     - A slice is noticeably heavier than agate of the same size.
   localities: ['Olkusz, Poland', 'Kelmis, Belgium', 'Stolberg, Germany']
   lookalikes:
@@ -204,7 +204,7 @@
   uvFluorescent: false
   summary: Most of the world's copper comes from this deep brass-yellow ore. It tarnishes to soft rainbow tints by itself, but the electric blue and purple pieces sold as peacock ore have usually been treated with chemicals.
   recognitionTips:
-    - Look for a rich, slightly greenish brass yellow with patches of iridescent tarnish.
+    - The color is a rich, slightly greenish brass yellow with patches of iridescent tarnish.
     - A steel nail scratches it easily, raising dark powder.
   localities: ['Cornwall, England', 'Cavnic, Romania', 'Zacatecas, Mexico', 'Sweetwater Mine, Missouri, USA']
   lookalikes:
@@ -215,7 +215,7 @@
     properties: Said to invite abundance and help find what has been lost.
     symbolism: Hidden riches
     chakra: Solar plexus
-    folklore: The name joins the Greek words for copper and fire. Its reputation as a lucky stone is modern.
+    folklore: The name means copper pyrite, from the Greek chalkos. Its reputation as a lucky stone is modern.
 
 - name: Bornite
   aliases: [Peacock ore, Purple copper ore]
@@ -242,7 +242,7 @@
   uvFluorescent: false
   summary: Freshly broken bornite is pinkish bronze, but air soon turns it purple and blue. It is a rich ore, about 63 percent copper. Much of the peacock ore in gift shops is treated chalcopyrite instead.
   recognitionTips:
-    - Look for a deep purple and blue tarnish over a bronze-brown interior.
+    - A deep purple and blue tarnish covers a bronze-brown interior.
     - It comes in heavy lumps, and crystals are rare.
   localities: ['Butte, Montana, USA', 'Dzhezkazgan, Kazakhstan', 'Cornwall, England', 'Bristol, Connecticut, USA']
   lookalikes:
@@ -381,7 +381,7 @@
   hazards: [arsenic]
   summary: Golden orpiment forms around hot springs and in low-temperature veins, nearly always with red realgar. It was a painter's yellow for thousands of years despite being poisonous. Keep it in a closed box.
   recognitionTips:
-    - Look for golden yellow sheets with a pearly glow on their flat faces.
+    - Its golden yellow sheets have a pearly glow on their flat faces.
     - Specks of red realgar are a strong clue.
   localities: ['Twin Creeks Mine, Nevada, USA', 'Shimen, Hunan, China', 'Quiruvilca, Peru']
   lookalikes:
@@ -419,7 +419,7 @@
   hazards: [arsenic]
   summary: Realgar is a vivid red arsenic sulfide from hot springs and shallow veins. Light slowly turns it into a poisonous yellow dust, so collectors store it sealed and in the dark.
   recognitionTips:
-    - Look for glowing orange-red crystals with yellow powder on or around them.
+    - Yellow powder lies on or around its glowing orange-red crystals.
     - The short prisms are grooved lengthwise and often sit on white calcite.
   localities: ['Shimen, Hunan, China', 'Getchell Mine, Nevada, USA', 'Baia Sprie, Romania', 'Allchar, North Macedonia']
   lookalikes:
@@ -496,7 +496,7 @@
   hazards: [antimony]
   summary: Stibnite grows in sprays of steely swords, some as long as an arm. The chief ore of antimony is far softer than it looks, and its crystals are sometimes naturally bent or twisted.
   recognitionTips:
-    - Look for long, silver-gray blades with deep lengthwise grooves.
+    - Deep grooves run the length of its long, silver-gray blades.
     - Split faces are mirror bright and finely wrinkled crosswise.
   localities: ['Ichinokawa, Japan', 'Wuning, Jiangxi, China', 'Xikuangshan, Hunan, China', 'Baia Sprie, Romania']
   lookalikes:
@@ -533,7 +533,7 @@
   uvFluorescent: false
   summary: Like scraps of foil pressed into quartz, molybdenite forms soft, bendable flakes in and around granite. It is the main ore of molybdenum, and its slippery sheets make a good dry lubricant.
   recognitionTips:
-    - Look for bluish silver, six-sided flakes that feel greasy and bend easily.
+    - The bluish silver, six-sided flakes feel greasy and bend easily.
     - It leaves a blue-gray mark on paper.
   localities: ['Climax, Colorado, USA', 'Moly Hill, Quebec, Canada', 'Kingsgate, New South Wales, Australia']
   lookalikes:
@@ -598,7 +598,7 @@
   uvFluorescent: false
   summary: Pyrrhotite is an iron sulfide with some of its iron missing, and those gaps make it magnetic. It is abundant in dark igneous rocks and nickel ores. Builders dread it, since it swells as it weathers and cracks concrete.
   recognitionTips:
-    - Look for bronze-colored metal that tugs at a magnet, sometimes only weakly.
+    - This bronze-colored ore tugs at a magnet, sometimes only weakly.
     - Crystals are six-sided plates, and old surfaces turn rusty brown.
   localities: ['Sudbury, Ontario, Canada', 'Dalnegorsk, Russia', 'Santa Eulalia, Mexico', 'Trepča, Kosovo']
   lookalikes:
@@ -635,7 +635,7 @@
   localities: ['Sudbury, Ontario, Canada', 'Norilsk, Russia', 'Kambalda, Western Australia']
   lookalikes:
     pyrrhotite: Pyrrhotite is darker and magnetic, while pure pentlandite is not attracted.
-    pyrite: A steel nail scratches pentlandite but not pyrite.
+    pyrite: In daylight, pentlandite is bronze and shows no crystals; pyrite is pale brass and often forms cubes.
 
 - name: Bournonite
   aliases: [Cogwheel ore]
@@ -794,7 +794,7 @@
   hazards: [antimony]
   summary: Its name means fire silver. The darker and more common of the two ruby silvers, pyrargyrite forms late in cool veins and helped make the mines of Mexico and Germany rich.
   recognitionTips:
-    - Look for almost black prisms that glow deep red in front of a flashlight.
+    - Its almost black prisms glow deep red in front of a flashlight.
     - Calcite, galena and other silver ores are its usual neighbors.
   localities: ['St. Andreasberg, Germany', 'Fresnillo, Mexico', 'Hiendelaencina, Spain', 'Colquechaca, Bolivia']
   lookalikes:

@@ -178,7 +178,7 @@
   recognitionTips:
     - Grooved pink or red rods often lie in white quartz or lilac mica.
     - The color is deeper when you look down the length of the crystal.
-  localities: ["Jonas mine, Minas Gerais, Brazil", "Pala, California, USA", "Malkhan, Russia", Madagascar]
+  localities: ["Jonas Mine, Minas Gerais, Brazil", "Pala, California, USA", "Malkhan, Russia", Madagascar]
   lookalikes:
     ruby: Under UV light, ruby glows red and rubellite stays nearly dark.
     kunzite: Compare shapes. Kunzite is a flat blade with cleavage; rubellite is a three-sided rod without it.

@@ -97,7 +97,7 @@
   uvFluorescent: false
   summary: Collectors know heulandite by its outline, which is widest at the shoulders like an old-fashioned coffin. It is colorless when pure. Specks of hematite turn it brick red, and celadonite turns it green.
   recognitionTips:
-    - Look for coffin-shaped tablets with one strikingly pearly face.
+    - Each coffin-shaped tablet has one strikingly pearly face.
     - Crystals often stack into slightly curved fans.
   localities: ["Nashik, Maharashtra, India", "Teigarhorn, Iceland", "Paterson, New Jersey, USA", "Val di Fassa, Italy"]
   lookalikes:
@@ -107,7 +107,7 @@
     properties: Used in meditation by people who want to break old habits.
     symbolism: Looking back to move on
     chakra: Third eye and Heart
-    folklore: It was named in 1822 for Henry Heuland, a London mineral dealer. Its lore is modern.
+    folklore: It was named in 1822 for Henry Heuland, a London mineral dealer. Its use in meditation is recent.
 
 - name: Natrolite
   stoneType: mineral

@@ -1,6 +1,13 @@
 import type { Habit, HomeTest, StreakColor } from '@lapidex/domain';
-import { compact, intersection, lowerFirst, round } from 'es-toolkit';
-import { formatHardness, getVisibleCleavage, HABIT_NOUNS, isSafeToTest, type StoneFacts } from './wording.ts';
+import { compact, intersection, lowerFirst } from 'es-toolkit';
+import {
+  formatDensity,
+  formatHardness,
+  getVisibleCleavage,
+  HABIT_NOUNS,
+  isSafeToTest,
+  type StoneFacts,
+} from './wording.ts';
 
 /** Returns a sentence on how `lookalike` differs from `stone`, or undefined when the test does not separate them. */
 type Comparison = (stone: StoneFacts, lookalike: StoneFacts) => string | undefined;
@@ -54,7 +61,7 @@ function compareStreak(stone: StoneFacts, lookalike: StoneFacts): string | undef
 function compareDensity(stone: StoneFacts, lookalike: StoneFacts): string | undefined {
   const ratio = lookalike.densityGcc / stone.densityGcc;
   if (Math.max(ratio, 1 / ratio) < MINIMUM_DENSITY_RATIO) return undefined;
-  const values = `${round(lookalike.densityGcc, 1)} against ${round(stone.densityGcc, 1)} g/cm³`;
+  const values = `${formatDensity(lookalike)} against ${formatDensity(stone)} g/cm³`;
   return `For its size, ${lowerFirst(lookalike.name)} is ${ratio > 1 ? 'heavier' : 'lighter'} than ${lowerFirst(stone.name)}: ${values}.`;
 }
 

@@ -12,16 +12,17 @@ import {
   type StoneFacts,
 } from './wording.ts';
 
-const MAXIMUM_TIP_COUNT = 3;
+const MAXIMUM_OBSERVATION_COUNT = 3;
 const MAXIMUM_LISTED_COUNTS = { colors: 3, habit: 2, luster: 2 };
 const DENSITY_THRESHOLDS = { light: 2.1, heavy: 3.5, veryHeavy: 6 };
 const QUARTZ_DENSITY = 2.65;
 
 const TRANSPARENCY_TIPS: Record<Transparency, string> = {
   transparent: 'The best pieces are clear enough to see through.',
-  translucent: 'Held up to a lamp, it lets some light through.',
+  translucent: 'Lit from behind, it lets some light through.',
   opaque: 'It lets no light through.',
 };
+const BLACK_TRANSPARENCY_TIP = 'Although it looks black, a thin piece lets some light through.';
 const CLEAVAGE_TIPS: Partial<Record<Cleavage, string>> = {
   perfect: 'Broken pieces show smooth, flat faces (perfect cleavage).',
   good: 'Broken pieces show fairly flat faces (good cleavage).',
@@ -78,22 +79,29 @@ function describeWeight({ densityGcc }: StoneFacts): string | undefined {
   return `A solid piece is ${weight} for its size, about ${ratio === 2 ? 'twice' : `${ratio} times`} as heavy as quartz.`;
 }
 
+function describeTransparency({
+  transparency: [transparency],
+  colors: [color],
+}: StoneFacts): string | undefined {
+  if (!transparency) return undefined;
+  return color === 'black' && transparency !== 'opaque'
+    ? BLACK_TRANSPARENCY_TIP
+    : TRANSPARENCY_TIPS[transparency];
+}
+
 function describeTransparencyAndCleavage(stone: StoneFacts): string {
-  const [transparency] = stone.transparency;
   const cleavage = getVisibleCleavage(stone);
-  return compact([transparency && TRANSPARENCY_TIPS[transparency], cleavage && CLEAVAGE_TIPS[cleavage]]).join(
-    ' ',
-  );
+  return compact([describeTransparency(stone), cleavage && CLEAVAGE_TIPS[cleavage]]).join(' ');
 }
 
 /** The tips for a hazardous stone need only eyes, a lamp or a magnet. */
 export function composeRecognitionTips(stone: StoneFacts): string[] {
-  return compact([
+  const observations = compact([
     describeAppearance(stone),
     isSafeToTest(stone) && describeHardnessAndStreak(stone),
     describeHomeTests(stone),
     describeWeight(stone),
     describeTransparencyAndCleavage(stone),
-    stone.rarity === 'very-rare' && VERY_RARE_TIP,
-  ]).slice(0, MAXIMUM_TIP_COUNT);
+  ]).slice(0, MAXIMUM_OBSERVATION_COUNT);
+  return stone.rarity === 'very-rare' ? [...observations, VERY_RARE_TIP] : observations;
 }

@@ -49,6 +49,7 @@ const HARMFUL_DUST_ELEMENTS = ['Be', 'Se', 'Te', 'V', 'Ni', 'Co', 'Ba'];
 
 const CONJUNCTION_FORMAT = new Intl.ListFormat('en-US', { type: 'conjunction' });
 const DISJUNCTION_FORMAT = new Intl.ListFormat('en-US', { type: 'disjunction' });
+const DENSITY_FORMAT = new Intl.NumberFormat('en-US', { minimumFractionDigits: 1, maximumFractionDigits: 1 });
 
 export function joinWithAnd(items: string[]): string {
   return CONJUNCTION_FORMAT.format(items);
@@ -62,12 +63,19 @@ export function formatHardness({ mohsMin, mohsMax }: StoneFacts): string {
   return mohsMin === mohsMax ? `${mohsMin}` : `${mohsMin}–${mohsMax}`;
 }
 
+export function formatDensity({ densityGcc }: StoneFacts): string {
+  return DENSITY_FORMAT.format(densityGcc);
+}
+
+function hasHarmfulDust({ chemicalClass, formula, habit, parentId }: StoneFacts): boolean {
+  // Any fibrous silicate can shed respirable fibers, and any serpentine can be intergrown with chrysotile.
+  if (chemicalClass === 'silicate') return habit.includes('fibrous') || parentId === 'serpentine';
+  return listElements(formula ?? '').some((symbol) => HARMFUL_DUST_ELEMENTS.includes(symbol));
+}
+
 /** Whether a tip may suggest scratching, streaking or wetting `stone`. */
-export function isSafeToTest({ hazards, formula, chemicalClass }: StoneFacts): boolean {
-  const hasHarmfulElement = listElements(formula ?? '').some((symbol) =>
-    HARMFUL_DUST_ELEMENTS.includes(symbol),
-  );
-  return hazards.length === 0 && (chemicalClass === 'silicate' || !hasHarmfulElement);
+export function isSafeToTest(stone: StoneFacts): boolean {
+  return stone.hazards.length === 0 && !hasHarmfulDust(stone);
 }
 
 /** Cleavage cannot be seen in a stone that typically has no distinct crystals. */
