@@ -72,6 +72,7 @@ pigeonite: { environments: [mafic-rock, meteorite] }
 # Usually hold enough thorium or uranium to be radioactive, although the ideal formula has neither.
 allanite-ce: { hazards: [radioactive] }
 allanite-la: { hazards: [radioactive] }
+allanite-nd: { hazards: [radioactive] }
 allanite-y: { hazards: [radioactive] }
 gadolinite-y: { hazards: [radioactive] }
 steenstrupine-ce: { hazards: [radioactive] }
@@ -85,3 +86,7 @@ illite: { formula: '(K,H₃O)(Al,Mg,Fe)₂(Si,Al)₄O₁₀(OH)₂', environment
 pyrochlore: { formula: '(Na,Ca)₂Nb₂O₆(OH,F)', environments: [alkaline-rock, carbonatite], hazards: [radioactive] }
 tennantite: { formula: '(Cu,Fe,Zn)₁₂As₄S₁₃', environments: [ore-vein] }
 zinnwaldite: { formula: 'KLiFeAl(AlSi₃)O₁₀(F,OH)₂', strunzCode: 9.EC.20, environments: [pegmatite, hydrothermal-alteration] }
+
+# Commonly intergrown with chrysotile.
+antigorite: { hazards: [asbestos] }
+lizardite: { hazards: [asbestos] }

@@ -15,7 +15,7 @@ const WEIGHTS = {
   family: 1,
   chemicalClass: 0.5,
   density: 2,
-  occurrence: 1.5,
+  occurrence: 3.5,
 };
 
 /** Returns 0 to 1: half for the same most typical value, and half for the share of values in common. */
