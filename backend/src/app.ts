@@ -1,6 +1,6 @@
+import { MAX_BODY_BYTES } from '@lapidex/domain';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import { MAX_BODY_BYTES } from './config/limits.ts';
 import type { Dependencies } from './dependencies.ts';
 import { disableCaching } from './middleware/cache.middleware.ts';
 import { attachDependencies } from './middleware/dependencies.middleware.ts';

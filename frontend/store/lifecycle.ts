@@ -10,12 +10,12 @@ import { selectUserId } from './sessionStore';
  * sign-in. A step that fails keeps its local state and runs again next time.
  */
 export async function synchronizeWithBackend(application: Application): Promise<void> {
-  const { services, api, stores, scanQueue } = application;
+  const { services, api, stores, scanQueue, collectionSync } = application;
   await Promise.allSettled([
     stores.entitlement.getState().refreshEntitlement(),
     stores.catalog.getState().checkForUpdate(),
     scanQueue.processPendingScans(),
-    application.collectionSync.synchronizeItems(),
+    collectionSync.synchronizeItems(),
     revokeQueuedToken(services.secureStore, api),
   ]);
 }

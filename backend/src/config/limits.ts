@@ -1,8 +1,6 @@
 import { MAX_COLLECTION_ITEMS, MAX_MEDIA_BYTES_PER_USER, REQUEST_TIMEOUT_MS } from '@lapidex/domain';
 import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants';
 
-export const MAX_BODY_BYTES = 64 * 1024;
-
 /** The part of the app's timeout that is reserved for storing and sending a scan's result. */
 const SCAN_RESPONSE_MARGIN_MS = 5000;
 

@@ -1,4 +1,4 @@
-import { collectionItemPayloadSchema, collectionQuerySchema } from '@lapidex/domain';
+import { collectionBatchSchema, collectionItemPayloadSchema, collectionQuerySchema } from '@lapidex/domain';
 import type { Request, Response } from 'express';
 import { requireSession } from '../requests/caller.ts';
 import { parseInput } from '../requests/input.ts';
@@ -21,5 +21,12 @@ export async function putItem(request: Request<{ id: string }>, response: Respon
       field: 'id',
     });
   }
-  response.json(await collectionService.putItem(request.dependencies, userId, item));
+  const [winningItem] = await collectionService.putItems(request.dependencies, userId, [item]);
+  response.json(winningItem);
+}
+
+export async function putBatch(request: Request, response: Response): Promise<void> {
+  const { userId } = await requireSession(request);
+  const { items } = parseInput(collectionBatchSchema, request.body);
+  response.json({ items: await collectionService.putItems(request.dependencies, userId, items) });
 }

@@ -1,7 +1,6 @@
-import { ERROR_STATUSES, type ErrorResponse } from '@lapidex/domain';
+import { MAX_BODY_BYTES, ERROR_STATUSES, type ErrorResponse } from '@lapidex/domain';
 import type { NextFunction, Request, Response } from 'express';
 import { z } from 'zod';
-import { MAX_BODY_BYTES } from '../config/limits.ts';
 import { isConnectionError, isDeletedUserError } from '../database/postgresErrors.ts';
 import { ApiError, createInvalidSessionError } from '../utils/apiError.ts';
 import { logError } from '../utils/logger.ts';

@@ -1,4 +1,5 @@
 import type { CollectionItemPayload } from '@lapidex/domain';
+import { sql } from 'kysely';
 import type { QueryBuilder } from '../database/tables.ts';
 
 export interface ItemRecord extends Omit<CollectionItemPayload, 'updatedAt'> {
@@ -21,8 +22,9 @@ export interface CollectionRecord {
 export interface CollectionModel {
   findCollection(userId: string): Promise<CollectionRecord | undefined>;
   saveCollection(collection: CollectionRecord): Promise<void>;
-  findItem(userId: string, id: string): Promise<ItemRecord | undefined>;
-  saveItem(item: ItemRecord): Promise<void>;
+  findItems(userId: string, ids: string[]): Promise<ItemRecord[]>;
+  /** Inserts or replaces `records`, which must not be empty. */
+  saveItems(records: readonly ItemRecord[]): Promise<void>;
   /** Orders by `syncedAt`. A null `limit` returns every match. */
   listItemsSyncedAfter(userId: string, since: Date, limit: number | null): Promise<ItemRecord[]>;
   listUserIdsWithTombstonesBefore(cutoff: Date): Promise<string[]>;
@@ -44,14 +46,22 @@ export function createCollectionModel(queryBuilder: QueryBuilder): CollectionMod
         .execute();
     },
 
-    findItem: (userId, id) =>
-      items.selectAll().where('userId', '=', userId).where('id', '=', id).executeTakeFirst(),
+    findItems: (userId, ids) =>
+      items
+        .selectAll()
+        .where('userId', '=', userId)
+        .where('id', '=', sql<string>`any(${ids})`)
+        .execute(),
 
-    async saveItem(item) {
+    async saveItems(records) {
+      const columns = Object.keys(records[0]);
+      const insertedValues = Object.fromEntries(
+        columns.map((column) => [column, sql.ref(`excluded.${column}`)]),
+      );
       await queryBuilder
         .insertInto('collectionItems')
-        .values(item)
-        .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(item))
+        .values(records)
+        .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(insertedValues))
         .execute();
     },
 

@@ -1,5 +1,5 @@
+import { MAX_BODY_BYTES } from '@lapidex/domain';
 import { Router, urlencoded } from 'express';
-import { MAX_BODY_BYTES } from '../config/limits.ts';
 import * as authController from '../controllers/auth.controller.ts';
 import { limitByAddress } from '../middleware/rateLimit.middleware.ts';
 import { APPLE_CALLBACK_PATH } from '../verifiers/identityVerifier.ts';

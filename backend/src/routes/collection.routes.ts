@@ -6,3 +6,4 @@ export const collectionRoutes = Router();
 
 collectionRoutes.get('/collection', compression(), collectionController.listChanges);
 collectionRoutes.put('/collection/:id', collectionController.putItem);
+collectionRoutes.post('/collection/batch', compression(), collectionController.putBatch);

@@ -1,4 +1,5 @@
 import { MAX_CLOCK_SKEW_MS, type CollectionItemPayload, type CollectionPage } from '@lapidex/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { max as getLatestDate } from 'date-fns/max';
 import type { Dependencies } from '../dependencies.ts';
 import type { CollectionModel, CollectionRecord, ItemRecord } from '../models/collection.model.ts';
@@ -20,14 +21,17 @@ function assertNotInFuture(updatedAt: string, now: Date): void {
   }
 }
 
-/** Marks the previous version's photos too, so that the retention period of a detached photo starts now. */
+/** Marks the replaced versions' photos too, so that the retention period of a detached photo starts now. */
 async function attachPhotos(
   media: MediaModel,
-  item: ItemRecord,
-  previousKeys: readonly string[],
+  items: readonly ItemRecord[],
+  replacedItems: readonly ItemRecord[],
 ): Promise<void> {
-  const ownedKeys = await media.markUsed(item.userId, [...item.photoKeys, ...previousKeys], item.syncedAt);
-  const unknownKeys = item.photoKeys.filter((key) => !ownedKeys.includes(key));
+  const [{ userId, syncedAt }] = items;
+  const attachedKeys = items.flatMap(({ photoKeys }) => photoKeys);
+  const previousKeys = replacedItems.flatMap(({ photoKeys }) => photoKeys);
+  const ownedKeys = new Set(await media.markUsed(userId, [...attachedKeys, ...previousKeys], syncedAt));
+  const unknownKeys = attachedKeys.filter((key) => !ownedKeys.has(key));
   if (unknownKeys.length > 0) {
     throw new ApiError('unknown_photo_key', 'photoKeys has keys that this account does not own.', {
       field: 'photoKeys',
@@ -36,36 +40,56 @@ async function attachPhotos(
   }
 }
 
-function countLiveItem(item: ItemRecord | undefined): number {
-  return item && !item.deleted ? 1 : 0;
+function countLiveItems(items: readonly ItemRecord[]): number {
+  return items.filter(({ deleted }) => !deleted).length;
 }
 
-/** Stores `payload` when its `updatedAt` is later than the stored version's, and returns the winning version. */
-export function putItem(
+function isLaterVersion(payload: CollectionItemPayload, storedItem: ItemRecord | undefined): boolean {
+  return !storedItem || new Date(payload.updatedAt) > storedItem.updatedAt;
+}
+
+/**
+ * Stores each of `payloads` whose `updatedAt` is later than its stored version's, and returns the winning
+ * versions in the same order. An error stores none of them. The ids must be unique.
+ */
+export function putItems(
   { database, limits, getCurrentTime }: Dependencies,
   userId: string,
-  payload: CollectionItemPayload,
-): Promise<CollectionItemPayload> {
+  payloads: readonly CollectionItemPayload[],
+): Promise<CollectionItemPayload[]> {
   // The lock makes commits follow the order of `syncedAt`, so a cursor never skips a write.
   return database.runExclusive([userId], async ({ collections, media }) => {
     const now = getCurrentTime();
-    assertNotInFuture(payload.updatedAt, now);
-    const storedItem = await collections.findItem(userId, payload.id);
-    if (storedItem && storedItem.updatedAt >= new Date(payload.updatedAt))
-      return convertToPayload(storedItem);
+    for (const { updatedAt } of payloads) assertNotInFuture(updatedAt, now);
+    const ids = payloads.map(({ id }) => id);
+    const itemsById = new Map((await collections.findItems(userId, ids)).map((item) => [item.id, item]));
+    const laterPayloads = payloads.filter((payload) => isLaterVersion(payload, itemsById.get(payload.id)));
 
-    const collection = await loadCollection(collections, userId);
-    const syncedAt = getLatestDate([now, collection.lastSyncedAt.getTime() + 1]);
-    const item = convertToRecord(payload, userId, syncedAt);
-    const itemCount = collection.itemCount + countLiveItem(item) - countLiveItem(storedItem);
-    if (itemCount > limits.collectionItemsPerUser) {
-      throw new ApiError('storage_limit_exceeded', 'Your collection is full. Delete a stone to add another.');
+    if (laterPayloads.length > 0) {
+      const collection = await loadCollection(collections, userId);
+      const firstSyncedAt = getLatestDate([now, addMilliseconds(collection.lastSyncedAt, 1)]);
+      const items = laterPayloads.map((payload, index) =>
+        convertToRecord(payload, userId, addMilliseconds(firstSyncedAt, index)),
+      );
+      const replacedItems = items.flatMap(({ id }) => itemsById.get(id) ?? []);
+      const itemCount = collection.itemCount + countLiveItems(items) - countLiveItems(replacedItems);
+      if (itemCount > limits.collectionItemsPerUser) {
+        throw new ApiError(
+          'storage_limit_exceeded',
+          'Your collection is full. Delete a stone to add another.',
+        );
+      }
+
+      await attachPhotos(media, items, replacedItems);
+      await collections.saveItems(items);
+      await collections.saveCollection({
+        ...collection,
+        itemCount,
+        lastSyncedAt: items[items.length - 1].syncedAt,
+      });
+      for (const item of items) itemsById.set(item.id, item);
     }
-
-    await attachPhotos(media, item, storedItem?.photoKeys ?? []);
-    await collections.saveItem(item);
-    await collections.saveCollection({ ...collection, itemCount, lastSyncedAt: syncedAt });
-    return convertToPayload(item);
+    return ids.flatMap((id) => itemsById.get(id) ?? []).map(convertToPayload);
   });
 }
 

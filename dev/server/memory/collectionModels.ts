@@ -8,9 +8,9 @@ export function createMemoryCollectionModel({ collections, items }: MemoryTables
 
     saveCollection: async (collection) => collections.saveRow(collection),
 
-    findItem: async (userId, id) => items.findRow(userId, id),
+    findItems: async (userId, ids) => ids.flatMap((id) => items.findRow(userId, id) ?? []),
 
-    saveItem: async (item) => items.saveRow(item),
+    saveItems: async (records) => records.forEach((record) => items.saveRow(record)),
 
     listItemsSyncedAfter: async (userId, since, limit) =>
       items

@@ -24,6 +24,13 @@ export const collectionPageSchema = z.object({
 });
 export type CollectionPage = z.infer<typeof collectionPageSchema>;
 
+/** The request and the response of `POST /collection/batch`. */
+export const collectionBatchSchema = z.object({
+  items: z
+    .array(collectionItemPayloadSchema)
+    .refine((items) => new Set(items.map(({ id }) => id)).size === items.length, 'items has a repeated id.'),
+});
+
 /** The response of `POST /media`. The same user's repeated upload of a photo returns the same key. */
 export const mediaResponseSchema = z.object({ key: z.string() });
 export type MediaResponse = z.infer<typeof mediaResponseSchema>;

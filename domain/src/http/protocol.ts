@@ -3,6 +3,9 @@ export const INSTALLATION_ID_HEADER = 'X-Installation-Id';
 /** The scan's UUID. `POST /scan` replays the stored result of a repeated key. */
 export const IDEMPOTENCY_KEY_HEADER = 'Idempotency-Key';
 
+/** The server refuses a larger JSON or form body. */
+export const MAX_BODY_BYTES = 64 * 1024;
+
 /** The multipart field names of `POST /scan` and `POST /media`. */
 export const SCAN_PHOTOS_FIELD = 'photos';
 export const MEDIA_PHOTO_FIELD = 'photo';

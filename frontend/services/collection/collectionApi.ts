@@ -1,4 +1,5 @@
 import {
+  collectionBatchSchema,
   type CollectionItemPayload,
   collectionItemPayloadSchema,
   type CollectionPage,
@@ -17,6 +18,8 @@ export interface CollectionApi {
   fetchChanges: (cursor: string | null) => Promise<CollectionPage>;
   /** Resolves to the winning version, which is another phone's when that one is later. */
   putItem: (item: CollectionItemPayload) => Promise<CollectionItemPayload>;
+  /** Like `putItem` for each of `items`, but stores all of them or none. */
+  putBatch: (items: CollectionItemPayload[]) => Promise<CollectionItemPayload[]>;
   /** Resolves to the photo's key. */
   uploadPhoto: (path: string) => Promise<string>;
   downloadPhoto: (key: string, path: string) => Promise<void>;
@@ -52,6 +55,11 @@ export function createCollectionApi(
     async putItem(item) {
       const body = await sendRequest({ method: 'put', url: `/collection/${item.id}`, data: item });
       return collectionItemPayloadSchema.parse(body);
+    },
+
+    async putBatch(items) {
+      const body = await sendRequest({ method: 'post', url: '/collection/batch', data: { items } });
+      return collectionBatchSchema.parse(body).items;
     },
 
     async uploadPhoto(path) {

@@ -4,12 +4,12 @@ import type { LocalItem } from './localItem';
 import { mergeServerItems } from './mergeServerItems';
 import { isItemRejection, recordRejection } from './rejections';
 import type { ServerClock } from './serverClock';
+import { splitIntoBatches } from './splitIntoBatches';
 import type { SyncContext } from './syncContext';
 import { findPhotoToUpload, uploadItemPhotos } from './transferPhotos';
 
-const ITEM_CONCURRENCY = 4;
 /** Photos share a weak connection's bandwidth, and each has to finish within the request timeout. */
-const PHOTO_UPLOAD_CONCURRENCY = 2;
+const UPLOAD_CONCURRENCY = 2;
 
 function convertToPayload(item: LocalItem): CollectionItemPayload {
   const { photos, syncState, serverUpdatedAt, rejection, ...fields } = item;
@@ -56,11 +56,27 @@ async function pushItem(
   }
 }
 
+function pushIndividually(context: SyncContext, items: readonly { id: string }[]): Promise<void> {
+  return forEachConcurrently(items, UPLOAD_CONCURRENCY, ({ id }) => pushItem(context, id));
+}
+
+/** One invalid item gets its whole batch rejected. Individual requests then isolate it. */
+async function pushBatch(context: SyncContext, batch: CollectionItemPayload[]): Promise<void> {
+  if (batch.length === 1) return pushIndividually(context, batch);
+  try {
+    await mergeServerItems(context.collection, await context.api.putBatch(batch));
+  } catch (error) {
+    if (!isItemRejection(error)) throw error;
+    await pushIndividually(context, batch);
+  }
+}
+
 /** Sends the pending items, those with new photos last. Rejects on an outage, but not on an item's rejection. */
 export async function pushChanges(context: SyncContext): Promise<void> {
   const pendingItems = context.collection.listItems().filter(({ syncState }) => syncState === 'pending');
   const itemsWithoutUploads = pendingItems.filter((item) => !findPhotoToUpload(item));
-  const itemsWithUploads = pendingItems.filter(findPhotoToUpload);
-  await forEachConcurrently(itemsWithoutUploads, ITEM_CONCURRENCY, ({ id }) => pushItem(context, id));
-  await forEachConcurrently(itemsWithUploads, PHOTO_UPLOAD_CONCURRENCY, ({ id }) => pushItem(context, id));
+  for (const batch of splitIntoBatches(itemsWithoutUploads.map(convertToPayload))) {
+    await pushBatch(context, batch);
+  }
+  await pushIndividually(context, pendingItems.filter(findPhotoToUpload));
 }

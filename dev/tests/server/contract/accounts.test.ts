@@ -111,7 +111,7 @@ describeContract('accounts', (harness) => {
 
     const { users, collections, media } = harness.server.dependencies.database.models;
     expect(await users.findById(user.id)).toBeUndefined();
-    expect(await collections.findItem(user.id, item.id)).toBeUndefined();
+    expect(await collections.findItems(user.id, [item.id])).toEqual([]);
     expect(await media.findMedia(user.id, photoKey)).toBeUndefined();
   });
 
