@@ -1,0 +1,129 @@
+import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { getRejectionMessage, MAX_REJECTION_COUNT } from '@/services/collection/rejections';
+import { SYNC_RETRY_INTERVAL_MS } from '@/store/collectionSync';
+import { connectStores } from '@/store/lifecycle';
+import { createPhotos } from './support/coloredPhotos';
+import { delayResponseUntil, dropRequest } from './support/requestFaults';
+import { startSyncEnvironment, syncInOrder } from './support/syncEnvironment';
+import type { TestPhone } from './support/testPhone';
+
+const { backend, createPhonePair } = await startSyncEnvironment({ collectionItemsPerUser: 1 });
+
+afterEach(() => {
+  backend.setSwitches({ refusing: false });
+  vi.useRealTimers();
+});
+
+async function exhaustAttempts(phone: TestPhone) {
+  for (let attempt = 0; attempt < MAX_REJECTION_COUNT; attempt++) await phone.runSync();
+}
+
+describe('an item past the account limit', () => {
+  async function arrangeFullAccount() {
+    const { firstPhone: phone } = await createPhonePair();
+    const acceptedId = await phone.addItem();
+    await phone.runSync();
+    return { phone, acceptedId, rejectedId: await phone.addItem() };
+  }
+
+  test('stays pending after one rejection', async () => {
+    const { phone, rejectedId } = await arrangeFullAccount();
+
+    await phone.runSync();
+
+    expect(phone.getItem(rejectedId).syncState).toBe('pending');
+  });
+
+  test('gets an error that says why after repeated rejections', async () => {
+    const { phone, rejectedId } = await arrangeFullAccount();
+
+    await exhaustAttempts(phone);
+
+    expect(phone.getItem(rejectedId).syncState).toBe('error');
+    expect(getRejectionMessage(phone.getItem(rejectedId))).toMatch(/account is full/);
+  });
+
+  test('syncs on a retry once there is room', async () => {
+    const { phone, acceptedId, rejectedId } = await arrangeFullAccount();
+    await exhaustAttempts(phone);
+    await phone.deleteItem(acceptedId);
+    await phone.runSync();
+
+    await phone.getState().retryRejectedItems();
+    await phone.runSync();
+
+    expect(phone.getItem(rejectedId).syncState).toBe('synced');
+  });
+});
+
+test('rejected items do not block the one behind them', async () => {
+  const { firstPhone, secondPhone } = await createPhonePair();
+  const { fileContents } = firstPhone.device;
+  await Promise.all(Array.from({ length: 5 }, () => firstPhone.addItem({ photos: createPhotos('red') })));
+  for (const path of fileContents.keys()) fileContents.set(path, Uint8Array.of(0));
+  const validId = await firstPhone.addItem({ photos: createPhotos('blue') });
+
+  await syncInOrder(firstPhone, secondPhone);
+
+  expect(secondPhone.listItems()).toMatchObject([{ id: validId }]);
+});
+
+test.each(['service_unavailable', 'rate_limited'] as const)(
+  '%s never sets the error state',
+  async (refusalCode) => {
+    const { firstPhone } = await createPhonePair();
+    await firstPhone.addItem();
+    backend.setSwitches({ refusing: true, refusalCode });
+
+    await exhaustAttempts(firstPhone);
+
+    expect(firstPhone.listItems()).toMatchObject([{ syncState: 'pending', rejection: null }]);
+  },
+);
+
+describe('the running app synchronizes', () => {
+  async function createConnectedPhone() {
+    const { firstPhone } = await createPhonePair();
+    onTestFinished(connectStores(firstPhone.application));
+    return firstPhone;
+  }
+
+  function waitForItem(phone: TestPhone, expectedFields: object) {
+    return expect.poll(phone.listItems, { timeout: 10_000 }).toMatchObject([expectedFields]);
+  }
+
+  test('again after an edit that is made during an upload', async () => {
+    const phone = await createConnectedPhone();
+    const itemId = await phone.addItem();
+
+    phone.interceptRequest(
+      'itemUpload',
+      delayResponseUntil(() => phone.editItem(itemId, { notes: 'second' })),
+    );
+
+    await waitForItem(phone, { notes: 'second', syncState: 'synced' });
+  });
+
+  test('on reconnect', async () => {
+    const phone = await createConnectedPhone();
+    phone.device.setOnline(false);
+    await phone.addItem();
+    await phone.runSync();
+
+    phone.device.setOnline(true);
+
+    await waitForItem(phone, { syncState: 'synced' });
+  });
+
+  test('at the retry interval after a failure', async () => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    const phone = await createConnectedPhone();
+    phone.interceptRequest('itemUpload', dropRequest);
+    await phone.addItem();
+    await vi.waitUntil(() => phone.getState().syncFailureMessage, { timeout: 10_000 });
+
+    vi.advanceTimersByTime(SYNC_RETRY_INTERVAL_MS);
+
+    await waitForItem(phone, { syncState: 'synced' });
+  });
+});

@@ -1,0 +1,46 @@
+import { getField } from '../support/accountActions.ts';
+import { getButton, launchApp } from '../support/appActions.ts';
+import {
+  addItemPhoto,
+  getItemTile,
+  getSyncStatus,
+  signInToCollection,
+} from '../support/collectionActions.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+test.beforeEach(async ({ page }) => {
+  await launchApp(page);
+  await signInToCollection(page);
+  await getButton(page, 'Add a stone').click();
+  await getField(page, 'Name').fill('Banded pebble');
+});
+
+test('check 10: an item appears on a second phone with its photo and note', async ({ page, otherPage }) => {
+  await addItemPhoto(page, 'agate');
+  await getField(page, 'Notes').fill('found at beach');
+  await getButton(page, 'Save').click();
+  await expect(getSyncStatus(page)).toHaveText('Synced');
+
+  await launchApp(otherPage);
+  await signInToCollection(otherPage);
+  await getItemTile(otherPage, 'Banded pebble').click();
+
+  await expect(getField(otherPage, 'Notes')).toHaveValue('found at beach');
+  await expect(getButton(otherPage, 'View photo 1').locator('img')).toHaveJSProperty('naturalHeight', 1440);
+});
+
+test('check 11: an offline edit is pending, and synced after reconnecting', async ({ page, context }) => {
+  await getButton(page, 'Save').click();
+  await expect(getSyncStatus(page)).toHaveText('Synced');
+
+  await context.setOffline(true);
+  await getItemTile(page, 'Banded pebble').click();
+  await getField(page, 'Notes').fill('Edited offline');
+  await getButton(page, 'Save').click();
+  await expect(getSyncStatus(page)).toHaveText('1 pending');
+  await expect(getItemTile(page, 'Banded pebble')).toHaveAccessibleName(/Edited offline, Pending$/);
+
+  await context.setOffline(false);
+  await expect(getSyncStatus(page)).toHaveText('Synced');
+  await expect(getItemTile(page, 'Banded pebble')).toHaveAccessibleName(/Edited offline, Synced$/);
+});

@@ -1,0 +1,120 @@
+import { putItems } from '@lapidex/backend/services/collection.service';
+import type { CollectionItemPayload } from '@lapidex/domain';
+import type { APIRequestContext } from '@playwright/test';
+import { TEST_LOGINS } from '../../dev/server/shared/testLogins.ts';
+import type { TestBackend } from '../../dev/server/startTestBackend.ts';
+import { buildItem } from '../../dev/tests/server/support/buildItem.ts';
+import { getField } from '../support/accountActions.ts';
+import { getButton, getVisibleText, launchWithCatalog, selectTab } from '../support/appActions.ts';
+import { captureScreenshot, scrollScreen } from '../support/captureScreenshot.ts';
+import {
+  addItemPhoto,
+  getItemTile,
+  getSyncStatus,
+  signInToCollection,
+} from '../support/collectionActions.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+const SAMPLE_ITEMS: Partial<CollectionItemPayload>[] = [
+  { stoneId: 'agate', customName: 'Beach agate', foundPlace: 'Whitby', foundDate: '2025-08-14' },
+  { stoneId: 'malachite', customName: '', foundPlace: '', giftFrom: 'Grandma Rosa', foundDate: '2025-06-02' },
+  { stoneId: 'citrine', customName: 'Citrine cluster', foundPlace: 'Tucson show', foundDate: '2025-02-09' },
+  {
+    stoneId: 'pyrite',
+    customName: 'The very shiny one that Theo was sure was real gold',
+    foundPlace: 'Ampliación a Victoria mine, Navajún, La Rioja, Spain',
+    foundDate: '2024-07-21',
+  },
+  { stoneId: 'sandstone', customName: 'Trail stone', foundPlace: 'Moab', foundDate: '2024-04-05' },
+  { stoneId: null, customName: 'Mystery pebble', foundPlace: '', giftFrom: '', foundDate: '2023-10-30' },
+];
+
+/** Resolves to the id of the account that owns the items. */
+async function seedSampleItems(backend: TestBackend, request: APIRequestContext) {
+  const response = await request.post(`${backend.url}/auth/login`, { data: TEST_LOGINS.free });
+  const { user } = await response.json();
+  await putItems(backend.dependencies, user.id, SAMPLE_ITEMS.map(buildItem));
+  return user.id;
+}
+
+test('collection', async ({ page, backend, request, context }) => {
+  const userId = await seedSampleItems(backend, request);
+  await launchWithCatalog(page);
+  await selectTab(page, 'Collection');
+  await captureScreenshot(page, 'collection-guest');
+  await page.route(`${backend.url}/collection`, (route) => route.abort());
+  await signInToCollection(page);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreenshot(page, 'collection-first-pull-failed');
+  await page.unrouteAll();
+  await expect(getSyncStatus(page)).toHaveText('Synced');
+  await captureScreenshot(page, 'collection');
+  await page.getByPlaceholder('Search your stones').fill('emerald');
+  await captureScreenshot(page, 'collection-no-match');
+  await getButton(page, 'Clear search').click();
+
+  await context.setOffline(true);
+  await getItemTile(page, 'Beach agate').click();
+  await getField(page, 'Notes').fill('Polished by hand');
+  await getButton(page, 'Save').click();
+  await captureScreenshot(page, 'collection-offline');
+
+  backend.dependencies.limits.collectionItemsPerUser = 1;
+  await context.setOffline(false);
+  // Each visit to the tab is one more rejected attempt.
+  await expect(async () => {
+    await selectTab(page, 'History');
+    await selectTab(page, 'Collection');
+    await expect(getSyncStatus(page)).toHaveText('Sync error', { timeout: 1000 });
+  }).toPass();
+  await captureScreenshot(page, 'collection-error');
+  await getItemTile(page, 'Beach agate').click();
+  await captureScreenshot(page, 'item-error');
+  await getButton(page, 'Delete stone').click();
+  await captureScreenshot(page, 'item-delete');
+
+  await backend.dependencies.database.models.sessions.deleteByUser(userId);
+  await getButton(page, 'Delete').click();
+  await expect(getVisibleText(page, 'Sign in again to sync')).toBeVisible();
+  await captureScreenshot(page, 'collection-session-expired');
+});
+
+test('item editor', async ({ page }) => {
+  await launchWithCatalog(page);
+  await signInToCollection(page);
+  await captureScreenshot(page, 'collection-empty');
+  await getButton(page, 'Add your first stone').click();
+  await captureScreenshot(page, 'item-new');
+
+  await addItemPhoto(page, 'agate', '#B9A88C');
+  await addItemPhoto(page, 'lake-superior-agate');
+  await getButton(page, /^Stone:/).click();
+  await page.getByRole('searchbox').fill('agate');
+  await page.getByTestId('stone-row-agate').click();
+  await getField(page, 'Name').fill('Beach agate');
+  await getField(page, 'Where found').fill('Whitby, North Yorkshire');
+  await scrollScreen(page, -2000);
+  await captureScreenshot(page, 'item-editor');
+  await getButton(page, 'View photo 2').click();
+  await captureScreenshot(page, 'item-photo-viewer');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, /^Date found:/).click();
+  await getField(page, 'Date found').fill('2025-08-14');
+  await getButton(page, 'Done').click();
+  await getButton(page, /^Currency:/).click();
+  await captureScreenshot(page, 'item-currency');
+  await page.getByRole('radio', { name: /^GBP/ }).click();
+  await getField(page, 'Cost').fill('1,250');
+  await getField(page, 'Notes').fill('Found at low tide after the storm, under the abbey cliffs. '.repeat(3));
+  await getButton(page, 'Save').click();
+  await captureScreenshot(page, 'item-ambiguous-cost');
+  await getButton(page, 'Back').click();
+  await captureScreenshot(page, 'item-discard');
+  await getButton(page, 'Keep editing').click();
+
+  await getField(page, 'Cost').fill('12,50');
+  await getButton(page, 'Save').click();
+  await expect(getSyncStatus(page)).toHaveText('Synced');
+  await captureScreenshot(page, 'collection-item-added');
+});

@@ -1,0 +1,27 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { TEST_LOGINS } from '../../dev/server/shared/testLogins.ts';
+import { signInWithPassword } from './accountActions.ts';
+import { getButton, pickLibraryPhoto, selectTab } from './appActions.ts';
+import { createStonePhoto } from './samplePhotos.ts';
+
+export function getSyncStatus(page: Page): Locator {
+  return page.getByTestId('sync-status');
+}
+
+export function getItemTile(page: Page, title: string): Locator {
+  return page.getByTestId('item-tile').filter({ hasText: title });
+}
+
+/** From a tab of a guest without scans, signs in and waits for the Collection. */
+export async function signInToCollection(page: Page): Promise<void> {
+  await selectTab(page, 'Collection');
+  await getButton(page, 'Sign in').click();
+  await signInWithPassword(page, TEST_LOGINS.free);
+  await expect(getButton(page, 'Add a stone')).toBeVisible();
+}
+
+/** In the open editor, adds a photo of the illustration `imageKey` from the library. */
+export async function addItemPhoto(page: Page, imageKey: string, background?: string): Promise<void> {
+  await pickLibraryPhoto(getButton(page, 'Library'), await createStonePhoto(imageKey, background));
+  await expect(getButton(page, 'Save')).toBeEnabled();
+}
