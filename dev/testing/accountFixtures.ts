@@ -2,8 +2,8 @@ import { createEmptyDraft } from '@/services/collection/localItem';
 import { signIn, signUp } from '@/store/accountActions';
 import type { Application } from '@/store/application';
 import { describeStone } from '@/store/describeStone';
-import { selectUserId } from '@/store/sessionStore';
 import { synchronizeWithBackend } from '@/store/lifecycle';
+import { selectUserId } from '@/store/sessionStore';
 import type { RunningServer } from '../server/startServer';
 import { createSamplePhotoUri } from './simulatedDevice';
 

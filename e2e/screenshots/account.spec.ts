@@ -69,4 +69,20 @@ test('sign-in errors and an expired session', async ({ page, backend }) => {
   await launchApp(page, '/settings');
   await expect(getVisibleText(page, 'Sign in again to sync')).toBeVisible();
   await captureScreenshot(page, 'settings-session-expired');
+  await getButton(page, 'Remove from this phone').click();
+  await captureScreenshot(page, 'remove-local-account');
+});
+
+test('an unsaved recovery code', async ({ page }) => {
+  await launchApp(page, '/sign-in');
+  await selectTab(page, 'Create account');
+  await getField(page, 'Email').fill('mara@example.com');
+  await getField(page, 'Password').fill('banded-agate-7');
+  await getButton(page, 'Create account').click();
+  await expect(getVisibleText(page, 'Save this code')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  await captureScreenshot(page, 'settings-unsaved-code');
+  await getButton(page, 'Sign out').click();
+  await captureScreenshot(page, 'sign-out-warning');
 });

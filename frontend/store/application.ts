@@ -28,7 +28,7 @@ export async function createApplication(services: Services): Promise<Application
     getToken: () => session.getState().token,
     onSessionExpired() {
       const { showToast, showError } = stores.toast.getState();
-      showToast('Your sign-in expired. Open Settings to sign back in.');
+      showToast('Your sign-in expired. Renew it in Settings.');
       session.getState().expireSession().catch(showError);
     },
     onUnreachable: () => services.network.refreshReachability(),

@@ -113,6 +113,21 @@ describe('sign-in', () => {
     expect(await screen.findByText('Signed in with email')).toBeOnTheScreen();
   });
 
+  test('closes no other screen when the response arrives after the user has left', async () => {
+    const { server } = await renderSignIn(createSignedOutAccount);
+    const { users } = server.dependencies.database.models;
+    const { findBySubject } = users;
+    let releaseRequest = () => {};
+    const releasePromise = new Promise<void>((resolve) => (releaseRequest = resolve));
+    users.findBySubject = (...parameters) => releasePromise.then(() => findBySubject(...parameters));
+    await submitCredentials('Sign in');
+    await pressButton('Back');
+
+    releaseRequest();
+
+    expect(await screen.findByText('Signed in with email')).toBeOnTheScreen();
+  });
+
   test('carries the typed address to the reset form', async () => {
     await renderSignIn();
     await typeText('Email', CREDENTIALS.email);
@@ -120,6 +135,19 @@ describe('sign-in', () => {
     await pressButton('Forgot password?');
 
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(CREDENTIALS.email);
+  });
+
+  test('returns a guest to the new item after the recovery code and the merge offer', async () => {
+    const { device } = await createTestEnvironment();
+    const scanId = await prepareDevice(device, addSampleScan);
+    await renderApp(device, `/scan/${scanId}`);
+    await pressButton(/to collection/);
+    await submitCredentials('Create account');
+    await pressButton("I've saved my code");
+
+    await pressButton('Add to my history');
+
+    expect(await screen.findByLabelText('Notes')).toBeOnTheScreen();
   });
 
   test('signs in with Google', async () => {
@@ -166,7 +194,7 @@ describe('sign-in', () => {
 describe('the recovery code', () => {
   test.each([
     { buttonName: 'Copy', serviceName: 'copyText' },
-    { buttonName: 'Save to…', serviceName: 'shareText' },
+    { buttonName: 'Save', serviceName: 'shareText' },
   ] as const)('is passed to $serviceName', async ({ buttonName, serviceName }) => {
     const { device } = await renderSignIn();
     const serviceSpy = jest.spyOn(device.services, serviceName);
@@ -304,7 +332,7 @@ describe('Settings', () => {
 
     await pressButton('Delete account');
 
-    expect(screen.getByText(/Cancel it in the store/)).toBeOnTheScreen();
+    expect(screen.getByText(/cancel it in the store/)).toBeOnTheScreen();
   });
 
   test('deletes the account after confirmation', async () => {

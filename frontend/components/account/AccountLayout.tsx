@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { AppText } from '@/components/ui/AppText';
@@ -9,7 +9,7 @@ import { HeroBackground } from '@/components/ui/HeroBackground';
 import { IconButton } from '@/components/ui/IconButton';
 import { LightStatusBar } from '@/components/ui/LightStatusBar';
 import { ARTWORK, type ArtworkName } from '@/constants/artwork';
-import { spacing } from '@/constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/constants/theme';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
@@ -33,6 +33,8 @@ export function AccountLayout({
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactHeight();
   const artworkSize = isCompact ? 84 : 132;
+  // Large text needs the header's full width.
+  const hasArtwork = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE_LIMIT;
   useHardwareBack(onBack);
 
   return (
@@ -68,11 +70,13 @@ export function AccountLayout({
                 {message}
               </AppText>
             </View>
-            <Image
-              source={ARTWORK[artwork]}
-              contentFit="contain"
-              style={{ width: artworkSize, height: artworkSize, alignSelf: 'flex-end' }}
-            />
+            {hasArtwork && (
+              <Image
+                source={ARTWORK[artwork]}
+                contentFit="contain"
+                style={{ width: artworkSize, height: artworkSize, alignSelf: 'flex-end' }}
+              />
+            )}
           </View>
           <View
             className="grow gap-4 rounded-t-sheet bg-surface px-gutter pt-5"

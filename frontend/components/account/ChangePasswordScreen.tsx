@@ -1,12 +1,11 @@
 import { changePasswordRequestSchema } from '@lapidex/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
 import { TextButton } from '@/components/ui/TextButton';
 import { useApplication } from '@/hooks/useApplication';
 import { postPasswordChange } from '@/services/account/accountApi';
 import { AccountLayout } from './AccountLayout';
-import { FormErrorBanner } from './FormErrorBanner';
+import { NewPasswordSection } from './NewPasswordSection';
 import { PasswordField } from './PasswordField';
 import { SessionExpiredBanner } from './SessionExpiredBanner';
 import { useAccountForm } from './useAccountForm';
@@ -15,7 +14,7 @@ import { useCloseScreen } from './useCloseScreen';
 export function ChangePasswordScreen(): ReactElement {
   const { api, stores } = useApplication();
   const closeScreen = useCloseScreen();
-  const { control, setFocus, submitForm, isSubmitting, formError } = useAccountForm(
+  const form = useAccountForm(
     changePasswordRequestSchema,
     { currentPassword: '', newPassword: '' },
     async (request) => {
@@ -33,23 +32,15 @@ export function ChangePasswordScreen(): ReactElement {
     >
       <SessionExpiredBanner />
       <PasswordField
-        control={control}
+        control={form.control}
         name="currentPassword"
         label="Current password"
         autoComplete="current-password"
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus('newPassword')}
+        onSubmitEditing={() => form.setFocus('newPassword')}
       />
-      <PasswordField
-        control={control}
-        name="newPassword"
-        label="New password"
-        autoComplete="new-password"
-        onSubmitEditing={submitForm}
-      />
-      <FormErrorBanner message={formError} />
-      <Button label="Change password" size="large" isLoading={isSubmitting} onPress={submitForm} />
+      <NewPasswordSection form={form} name="newPassword" submitLabel="Change password" />
       <TextButton
         label="Forgot your current password?"
         size="small"

@@ -7,7 +7,11 @@ import { ProviderSignIn } from './ProviderSignIn';
 import { PROVIDER_NAMES } from './providerNames';
 
 const HEADERS = {
-  signIn: { title: 'Welcome back', message: 'Your collection, on every phone you use.', artwork: 'amethyst' },
+  signIn: {
+    title: 'Your collection',
+    message: 'Sign in to have your finds on every phone you use.',
+    artwork: 'amethyst',
+  },
   signUp: {
     title: 'Start collecting',
     message: 'Keep your finds safe with a free account.',

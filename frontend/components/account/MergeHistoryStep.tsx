@@ -24,7 +24,11 @@ export function MergeHistoryStep({ onAnswered }: { onAnswered: () => void }): Re
   }
 
   return (
-    <AccountLayout title="You're signed in" message="One last thing before you go on." artwork="emerald">
+    <AccountLayout
+      title="You're signed in"
+      message="Bring along what you found as a guest."
+      artwork="emerald"
+    >
       <View className="grow items-center justify-center gap-2">
         <View className="mb-3 flex-row gap-2.5">
           {guestScans.slice(0, MAX_THUMBNAIL_COUNT).map((scan) => (
@@ -32,10 +36,10 @@ export function MergeHistoryStep({ onAnswered }: { onAnswered: () => void }): Re
           ))}
         </View>
         <AppText role="heading" variant="heading" className="text-center">
-          Keep your {formatCount(guestScans.length, 'guest scan')}?
+          Add {formatCount(guestScans.length, 'guest scan')}?
         </AppText>
         <AppText tone="secondary" className="text-center">
-          History stays on this phone. Guest scans are hidden while you are signed in, unless you add them.
+          History always stays on this phone. Scans you don&apos;t add are hidden while you&apos;re signed in.
         </AppText>
       </View>
       <View className="gap-2">

@@ -62,18 +62,9 @@ export function RecoveryCodeStep({ recoveryCode, onSaved }: RecoveryCodeStepProp
           onPress={copyCode}
           className="grow basis-28"
         />
-        <Button
-          label="Save to…"
-          icon={Share}
-          variant="outline"
-          onPress={shareCode}
-          className="grow basis-28"
-        />
+        <Button label="Save" icon={Share} variant="outline" onPress={shareCode} className="grow basis-28" />
       </View>
-      <Banner
-        icon={KeyRound}
-        message="You won't see it again, and we can't email it. Keep it private, like a password."
-      />
+      <Banner icon={KeyRound} message="You won't see it again. Keep it private, like a password." />
       <Button label="I've saved my code" size="large" onPress={confirmSaved} className="mt-auto" />
     </AccountLayout>
   );

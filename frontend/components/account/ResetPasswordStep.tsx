@@ -1,20 +1,18 @@
 import { resetPasswordRequestSchema } from '@lapidex/domain';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useApplication } from '@/hooks/useApplication';
 import { resetPassword } from '@/store/accountActions';
 import { AccountLayout } from './AccountLayout';
 import { EmailField } from './EmailField';
-import { FormErrorBanner } from './FormErrorBanner';
-import { PasswordField } from './PasswordField';
+import { NewPasswordSection } from './NewPasswordSection';
 import { useAccountForm } from './useAccountForm';
 import type { SignInFlow } from './useSignInFlow';
 
 export function ResetPasswordStep({ flow }: { flow: SignInFlow }): ReactElement {
   const application = useApplication();
-  const { control, getValues, setFocus, submitForm, isSubmitting, formError } = useAccountForm(
+  const form = useAccountForm(
     resetPasswordRequestSchema,
     { email: flow.email, recoveryCode: '', newPassword: '' },
     async (request) => {
@@ -29,13 +27,13 @@ export function ResetPasswordStep({ flow }: { flow: SignInFlow }): ReactElement 
   return (
     <AccountLayout
       title="Reset password"
-      message="Use the recovery code you saved."
+      message="Use the recovery code that you saved for this account."
       artwork="fluorite"
-      onBack={flow.isInitialStep ? undefined : () => flow.showForm('signIn', getValues('email'))}
+      onBack={flow.isInitialStep ? undefined : () => flow.showForm('signIn', form.getValues('email'))}
     >
-      <EmailField control={control} name="email" onSubmitEditing={() => setFocus('recoveryCode')} />
+      <EmailField control={form.control} name="email" onSubmitEditing={() => form.setFocus('recoveryCode')} />
       <FormTextField
-        control={control}
+        control={form.control}
         name="recoveryCode"
         label="Recovery code"
         hint="Dashes and capitals don't matter."
@@ -44,17 +42,9 @@ export function ResetPasswordStep({ flow }: { flow: SignInFlow }): ReactElement 
         autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus('newPassword')}
+        onSubmitEditing={() => form.setFocus('newPassword')}
       />
-      <PasswordField
-        control={control}
-        name="newPassword"
-        label="New password"
-        autoComplete="new-password"
-        onSubmitEditing={submitForm}
-      />
-      <FormErrorBanner message={formError} />
-      <Button label="Reset password" size="large" isLoading={isSubmitting} onPress={submitForm} />
+      <NewPasswordSection form={form} name="newPassword" submitLabel="Reset password" />
       <AppText variant="small" tone="secondary" className="text-center">
         Lapidex sends no email, so the code is the only way to reset a password. Look for it in your password
         manager, notes or screenshots.

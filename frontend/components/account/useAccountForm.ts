@@ -10,7 +10,7 @@ import type { z } from 'zod';
 import { ApiError } from '@/services/api/apiError';
 import { getErrorMessage } from '@/services/errorMessages';
 
-interface AccountForm<Values extends FieldValues> extends Pick<
+export interface AccountForm<Values extends FieldValues> extends Pick<
   UseFormReturn<Values, unknown, Values>,
   'control' | 'getValues' | 'setFocus'
 > {

@@ -12,7 +12,7 @@ import { useAppStore } from '@/hooks/useApplication';
 import { selectIsSessionExpired } from '@/store/sessionStore';
 
 function describeSession(user: User | null, isSessionExpired: boolean): string {
-  if (!user) return 'Sign in to keep a collection that follows you to any phone.';
+  if (!user) return 'Sign in to keep a collection and sync it to any phone.';
   if (isSessionExpired) return 'Your sign-in has expired';
   return `Signed in with ${user.provider === 'password' ? 'email' : PROVIDER_NAMES[user.provider]}`;
 }
@@ -21,10 +21,10 @@ export function AccountBanner(): ReactElement {
   const user = useAppStore('session', (state) => state.user);
   const isSessionExpired = useAppStore('session', selectIsSessionExpired);
   return (
-    <View className="gap-4 overflow-hidden rounded-hero p-5">
+    <View className="gap-4 overflow-hidden rounded-hero px-4 py-5">
       <HeroBackground centerX="12%" centerY="30%" />
-      <View className="flex-row items-center gap-3.5">
-        <View aria-hidden className="h-14 w-14 items-center justify-center rounded-full bg-accent">
+      <View className="flex-row items-center gap-3">
+        <View aria-hidden className="h-12 w-12 items-center justify-center rounded-full bg-accent">
           {user?.email ? (
             <AppText variant="heading" tone="primary" allowFontScaling={false}>
               {user.email.charAt(0).toUpperCase()}
@@ -34,7 +34,7 @@ export function AccountBanner(): ReactElement {
           )}
         </View>
         <View className="flex-1 gap-0.5">
-          <AppText variant="section" tone="inverse">
+          <AppText variant="section" tone="inverse" numberOfLines={1} ellipsizeMode="middle">
             {user ? (user.email ?? 'Your account') : 'Guest'}
           </AppText>
           <AppText variant="small" tone="inverseSecondary">

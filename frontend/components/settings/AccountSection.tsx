@@ -24,7 +24,7 @@ function GuestScansRow(): ReactElement | null {
   return (
     <SettingsRow
       icon={History}
-      title="Add guest scans to history"
+      title="Add guest scans"
       description={`${formatCount(guestScanCount, 'scan')} made while signed out`}
       trailingIcon={null}
       onPress={mergeScans}

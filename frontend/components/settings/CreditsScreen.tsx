@@ -13,7 +13,7 @@ import { useAppStore } from '@/hooks/useApplication';
 import { DATA_CREDIT_SECTIONS, type DataCredit } from './dataCredits';
 import { SettingsSection } from './SettingsSection';
 
-function CreditCard({ name, description, license, url }: DataCredit): ReactElement {
+function DataCreditCard({ name, description, license, url }: DataCredit): ReactElement {
   const showError = useAppStore('toast', (state) => state.showError);
   return (
     <Card className="flex-row items-center gap-3">
@@ -39,7 +39,7 @@ function CreditCard({ name, description, license, url }: DataCredit): ReactEleme
 
 export function CreditsScreen(): ReactElement {
   return (
-    <Screen hasMotif>
+    <Screen>
       <ScreenHeader title="Data credits" />
       <ScreenScrollView>
         <AppText tone="secondary">
@@ -48,7 +48,7 @@ export function CreditsScreen(): ReactElement {
         {DATA_CREDIT_SECTIONS.map(({ title, credits }) => (
           <SettingsSection key={title} title={title}>
             {credits.map((credit) => (
-              <CreditCard key={credit.name} {...credit} />
+              <DataCreditCard key={credit.name} {...credit} />
             ))}
           </SettingsSection>
         ))}

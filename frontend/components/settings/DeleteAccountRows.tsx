@@ -45,7 +45,7 @@ export function DeleteAccountRows(): ReactElement {
         >
           <Banner
             icon={CreditCard}
-            message="This doesn't end a subscription. Cancel it in the store where you bought it."
+            message="Any subscription keeps renewing until you cancel it in the store."
           />
         </DeletionDialog>
       )}
