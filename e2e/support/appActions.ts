@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { createStonePhoto } from './samplePhotos.ts';
 
-const CATALOG_DOWNLOAD_TIMEOUT_MS = 90_000;
+export const CATALOG_DOWNLOAD_TIMEOUT_MS = 90_000;
 
 /** Launches the app at the route `url`. Its storage persists between launches on one page. */
 export async function launchApp(page: Page, url = '/'): Promise<void> {

@@ -1,7 +1,7 @@
 import { type CatalogStone, getHomeTestResult, MOHS_MAXIMUM, MOHS_MINIMUM } from '../catalog/catalogStone.ts';
-import { type HardnessRange, hasHardnessOverlap } from '../catalog/hardness.ts';
+import { FULL_HARDNESS_RANGE, type HardnessRange, hasHardnessOverlap } from '../catalog/hardness.ts';
 import { HOME_TESTS, type HomeTest } from '../catalog/vocabulary.ts';
-import { type FIELD_VOCABULARIES, getFieldValues } from '../catalog/vocabularyFields.ts';
+import type { FIELD_VOCABULARIES } from '../catalog/vocabularyFields.ts';
 
 /** The fields that are filtered by selecting values of their vocabulary. */
 export const FILTER_FIELDS = [
@@ -34,8 +34,9 @@ export function toggleFilterValue(filters: StoneFilters, field: FilterField, val
   return { ...filters, [field]: selectedValues.includes(value) ? otherValues : [...otherValues, value] };
 }
 
-/** A `range` that covers the whole scale removes the filter. */
-export function setHardnessFilter(filters: StoneFilters, range: HardnessRange): StoneFilters {
+/** Changes one or both ends of the hardness range. A range that covers the whole scale removes the filter. */
+export function setHardnessFilter(filters: StoneFilters, change: Partial<HardnessRange>): StoneFilters {
+  const range = { ...FULL_HARDNESS_RANGE, ...filters.hardness, ...change };
   const isFullRange = range.mohsMin === MOHS_MINIMUM && range.mohsMax === MOHS_MAXIMUM;
   return { ...filters, hardness: isFullRange ? undefined : range };
 }
@@ -51,10 +52,13 @@ export function createFilterPredicates(filters: StoneFilters): FilterPredicate[]
   const { hardness } = filters;
   if (hardness) predicates.push(({ stone }) => hasHardnessOverlap(stone, hardness));
   for (const field of FILTER_FIELDS) {
-    const selectedValues = getSelectedValues(filters, field);
-    if (selectedValues.length === 0) continue;
-    const isSelected = (value: string): boolean => selectedValues.includes(value);
-    predicates.push(({ stone }) => getFieldValues(stone, field).some(isSelected));
+    const selectedValues = new Set(getSelectedValues(filters, field));
+    if (selectedValues.size === 0) continue;
+    const isSelected = (value: string): boolean => selectedValues.has(value);
+    predicates.push(({ stone }) => {
+      const fieldValue = stone[field] ?? [];
+      return typeof fieldValue === 'string' ? selectedValues.has(fieldValue) : fieldValue.some(isSelected);
+    });
   }
   return predicates;
 }

@@ -7,5 +7,5 @@ export {
   toggleFilterValue,
 } from './filters.ts';
 export { createSearchIndex, type SearchIndex, type StoneOrder } from './searchIndex.ts';
-export * from './searchStones.ts';
+export { type SearchCriteria, type SearchResult, searchStones } from './searchStones.ts';
 export * from './suggestSpellings.ts';

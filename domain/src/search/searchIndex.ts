@@ -24,6 +24,8 @@ export interface SearchEntry {
   stone: CatalogStone;
   /** The search key of the name, followed by that of each alias. */
   keys: readonly string[];
+  /** All of `keys` in one string, with which a single call rejects most entries. */
+  joinedKeys: string;
 }
 
 /** The same entries in each order. */
@@ -53,9 +55,9 @@ function sortByFamiliarity(entries: readonly SearchEntry[]): SearchEntry[] {
 
 /** An id is the slug of the name, so `stonesSortedById` is also in alphabetical order. */
 export function createSearchIndex(stonesSortedById: readonly CatalogStone[]): SearchIndex {
-  const entries = stonesSortedById.map((stone) => ({
-    stone,
-    keys: [stone.name, ...stone.aliases].map(createSearchKey),
-  }));
+  const entries = stonesSortedById.map((stone) => {
+    const keys = [stone.name, ...stone.aliases].map(createSearchKey);
+    return { stone, keys, joinedKeys: keys.join(' ') };
+  });
   return { name: entries, familiarity: sortByFamiliarity(entries) };
 }

@@ -1,5 +1,6 @@
 import { distance as getEditDistance } from 'fastest-levenshtein';
 import { createSearchKey, type SearchIndex } from './searchIndex.ts';
+import { createSearchResult, type SearchResult } from './searchStones.ts';
 
 const MAX_SUGGESTION_COUNT = 3;
 const MIN_QUERY_LENGTH = 4;
@@ -11,7 +12,7 @@ const WELL_KNOWN_FREQUENCY = 0.8;
 const PREFIX_PENALTY = 0.5;
 
 interface Suggestion {
-  name: string;
+  result: SearchResult;
   distance: number;
 }
 
@@ -23,8 +24,8 @@ function measureDistance(queryKey: string, key: string, maxDistance: number): nu
   return Math.min(fullDistance, getEditDistance(queryKey, key.slice(0, queryKey.length)) + PREFIX_PENALTY);
 }
 
-/** Returns the names and aliases spelled most like `query`, nearest first and at most one for each stone. */
-export function suggestSpellings(index: SearchIndex, query: string): string[] {
+/** Returns the stones whose name or alias is spelled most like `query`, nearest first. */
+export function suggestSpellings(index: SearchIndex, query: string): SearchResult[] {
   const queryKey = createSearchKey(query);
   if (queryKey.length < MIN_QUERY_LENGTH) return [];
   const maxDistance = Math.min(MAX_EDIT_DISTANCE, Math.floor(queryKey.length / CHARACTERS_PER_EDIT));
@@ -36,10 +37,10 @@ export function suggestSpellings(index: SearchIndex, query: string): string[] {
     const distances = keys.map((key) => measureDistance(queryKey, key, maxDistance));
     const distance = Math.min(...distances);
     if (distance > maxDistance) continue;
-    suggestions.push({ name: [stone.name, ...stone.aliases][distances.indexOf(distance)], distance });
+    suggestions.push({ result: createSearchResult(stone, distances.indexOf(distance)), distance });
   }
   return suggestions
     .sort((first, second) => first.distance - second.distance)
     .slice(0, MAX_SUGGESTION_COUNT)
-    .map(({ name }) => name);
+    .map(({ result }) => result);
 }

@@ -72,7 +72,8 @@ export function CatalogBrowser({ searchIndex }: { searchIndex: SearchIndex }): R
         <CatalogNoMatches
           searchIndex={searchIndex}
           query={query}
-          onChangeQuery={setQuery}
+          onSelect={selectStone}
+          onClearQuery={() => setQuery('')}
           onClearFilters={() => setFilters({})}
         />
       )}

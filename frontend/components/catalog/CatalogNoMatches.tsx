@@ -1,4 +1,4 @@
-import { type SearchIndex, searchStones, suggestSpellings } from '@lapidex/domain';
+import { type CatalogStone, type SearchIndex, searchStones, suggestSpellings } from '@lapidex/domain';
 import type { ReactElement } from 'react';
 import { useTabBarClearance } from '@/components/navigation/useTabBarClearance';
 import { formatCount } from '@/utils/format';
@@ -7,7 +7,8 @@ import { NoMatchesState, UNKNOWN_NAME_MESSAGE } from './NoMatchesState';
 interface CatalogNoMatchesProps {
   searchIndex: SearchIndex;
   query: string;
-  onChangeQuery: (query: string) => void;
+  onSelect: (stone: CatalogStone) => void;
+  onClearQuery: () => void;
   onClearFilters: () => void;
 }
 
@@ -15,7 +16,8 @@ interface CatalogNoMatchesProps {
 export function CatalogNoMatches({
   searchIndex,
   query,
-  onChangeQuery,
+  onSelect,
+  onClearQuery,
   onClearFilters,
 }: CatalogNoMatchesProps): ReactElement {
   const unfilteredCount = searchStones(searchIndex, { query }).length;
@@ -23,7 +25,7 @@ export function CatalogNoMatches({
 
   function clearCriteria(): void {
     onClearFilters();
-    if (isUnknownName) onChangeQuery('');
+    if (isUnknownName) onClearQuery();
   }
 
   return (
@@ -33,8 +35,8 @@ export function CatalogNoMatches({
           ? UNKNOWN_NAME_MESSAGE
           : `Remove a filter, or clear them all to see ${formatCount(unfilteredCount, 'stone')}.`
       }
-      spellings={isUnknownName ? suggestSpellings(searchIndex, query) : []}
-      onSelectSpelling={onChangeQuery}
+      suggestions={isUnknownName ? suggestSpellings(searchIndex, query) : []}
+      onSelect={onSelect}
       action={{ label: 'Clear filters', onPress: clearCriteria }}
       bottomPadding={useTabBarClearance()}
     />

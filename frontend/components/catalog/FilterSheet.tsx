@@ -52,7 +52,7 @@ export function FilterSheet({
       return (
         <HardnessFilter
           range={filters.hardness}
-          onChange={(range) => changeFilters(setHardnessFilter(filters, range))}
+          onChange={(change) => changeFilters((currentFilters) => setHardnessFilter(currentFilters, change))}
         />
       );
     }

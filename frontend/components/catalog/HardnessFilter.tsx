@@ -11,7 +11,7 @@ const MOHS_SCALE = { minimum: MOHS_MINIMUM, maximum: MOHS_MAXIMUM, step: 0.5 };
 
 interface HardnessFilterProps {
   range?: HardnessRange;
-  onChange: (range: HardnessRange) => void;
+  onChange: (change: Partial<HardnessRange>) => void;
 }
 
 export function HardnessFilter({ range = FULL_HARDNESS_RANGE, onChange }: HardnessFilterProps): ReactElement {
@@ -27,12 +27,12 @@ export function HardnessFilter({ range = FULL_HARDNESS_RANGE, onChange }: Hardne
         scale={MOHS_SCALE}
         lowerThumb={{
           value: range.mohsMin,
-          onChange: (mohsMin) => onChange({ ...range, mohsMin }),
+          onChange: (mohsMin) => onChange({ mohsMin }),
           accessibilityLabel: 'Lowest hardness',
         }}
         thumb={{
           value: range.mohsMax,
-          onChange: (mohsMax) => onChange({ ...range, mohsMax }),
+          onChange: (mohsMax) => onChange({ mohsMax }),
           accessibilityLabel: 'Highest hardness',
         }}
       />

@@ -1,38 +1,57 @@
+import type { CatalogStone, SearchResult } from '@lapidex/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ButtonProps } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { AppText } from '@/components/ui/AppText';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { StoneRow } from './StoneRow';
+
+const TITLE = 'No stones match';
+export const UNKNOWN_NAME_MESSAGE = 'Check the spelling, or try a shorter name.';
 
 interface NoMatchesStateProps {
-  /** Shown when `spellings` is empty. */
+  /** Shown when `suggestions` is empty. */
   message: string;
-  spellings: readonly string[];
-  onSelectSpelling: (spelling: string) => void;
+  suggestions: readonly SearchResult[];
+  onSelect: (stone: CatalogStone) => void;
   action?: ButtonProps;
   bottomPadding?: number;
 }
 
-export const UNKNOWN_NAME_MESSAGE = 'Check the spelling, or try a shorter name.';
-
+/** Suggestions replace the picture and start at the top, where the keyboard does not cover them. */
 export function NoMatchesState({
   message,
-  spellings,
-  onSelectSpelling,
-  ...emptyStateProps
+  suggestions,
+  onSelect,
+  action,
+  bottomPadding,
 }: NoMatchesStateProps): ReactElement {
+  if (suggestions.length === 0) {
+    return (
+      <EmptyState
+        artwork="basalt"
+        title={TITLE}
+        message={message}
+        action={action}
+        bottomPadding={bottomPadding}
+      />
+    );
+  }
   return (
-    <EmptyState
-      artwork="basalt"
-      title="No stones match"
-      message={spellings.length > 0 ? 'Did you mean:' : message}
-      {...emptyStateProps}
-    >
-      <View className="flex-row flex-wrap justify-center gap-x-2">
-        {spellings.map((spelling) => (
-          <Chip key={spelling} label={spelling} onPress={() => onSelectSpelling(spelling)} />
+    <ScreenScrollView bottomPadding={bottomPadding}>
+      <View className="pt-2">
+        <AppText role="heading" variant="section">
+          {TITLE}
+        </AppText>
+        <AppText tone="secondary">Did you mean:</AppText>
+      </View>
+      <View className="-mx-gutter -mt-2">
+        {suggestions.map((suggestion) => (
+          <StoneRow key={suggestion.stone.id} {...suggestion} onSelect={onSelect} />
         ))}
       </View>
-    </EmptyState>
+      {action && <Button variant="muted" {...action} />}
+    </ScreenScrollView>
   );
 }

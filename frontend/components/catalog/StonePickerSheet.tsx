@@ -29,8 +29,8 @@ function StonePicker({ searchIndex, onSelect }: StonePickerProps): ReactElement 
       ) : (
         <NoMatchesState
           message={UNKNOWN_NAME_MESSAGE}
-          spellings={suggestSpellings(searchIndex, query)}
-          onSelectSpelling={setQuery}
+          suggestions={suggestSpellings(searchIndex, query)}
+          onSelect={onSelect}
         />
       )}
     </View>

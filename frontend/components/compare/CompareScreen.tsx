@@ -1,10 +1,8 @@
-import { findLookalikeTip, getLockedSections, type PremiumSection, PROPERTY_GROUPS } from '@lapidex/domain';
+import { getLockedSections, type PremiumSection, PROPERTY_GROUPS } from '@lapidex/domain';
 import { useLocalSearchParams } from 'expo-router';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ExplanationProvider } from '@/components/profile/ExplanationProvider';
-import { IconList } from '@/components/profile/IconList';
 import { LockedSections } from '@/components/profile/LockedSections';
 import { HazardWarning } from '@/components/stone/HazardWarning';
 import { StoneNotFound } from '@/components/stone/StoneNotFound';
@@ -15,8 +13,8 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { useStone } from '@/hooks/useCatalog';
 import { ComparedNames, ComparedPictures, type StonePair } from './ComparedStones';
 import { ComparedTips } from './ComparedTips';
+import { ComparisonAdvice } from './ComparisonAdvice';
 import { ComparisonTable } from './ComparisonTable';
-import { QuickestTestCard } from './QuickestTestCard';
 
 const COMPARED_SECTIONS: readonly PremiumSection[] = ['properties', 'homeTests', 'lookalikes'];
 
@@ -33,7 +31,6 @@ function Comparison({ stones }: { stones: StonePair }): ReactElement {
     ...(isUnlocked('properties') ? PROPERTY_GROUPS.properties : []),
     ...(isUnlocked('homeTests') ? PROPERTY_GROUPS.homeTests : []),
   ];
-  const lookalikeTip = isUnlocked('lookalikes') ? findLookalikeTip(...stones) : null;
 
   return (
     <ScrollView stickyHeaderIndices={[1]} showsVerticalScrollIndicator={false}>
@@ -41,8 +38,7 @@ function Comparison({ stones }: { stones: StonePair }): ReactElement {
       <ComparedNames stones={stones} />
       <View className="gap-3 px-gutter pt-3" style={{ paddingBottom: bottomInset }}>
         <HazardWarning stones={stones} />
-        {isUnlocked('properties') && isUnlocked('homeTests') && <QuickestTestCard stones={stones} />}
-        {lookalikeTip !== null && <IconList icon={Lightbulb} items={[lookalikeTip]} />}
+        {lockedSections.length === 0 && <ComparisonAdvice stones={stones} />}
         <ComparisonTable stones={stones} properties={visibleProperties} />
         <ComparedTips stones={stones} />
         <LockedSections title="See every difference, and the quickest test" sections={lockedSections} />

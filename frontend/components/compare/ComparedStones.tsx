@@ -38,7 +38,7 @@ export function ComparedNames({ stones }: { stones: StonePair }): ReactElement {
           key={columnIndex}
           role="link"
           onPress={() => openStoneProfile(stone.id)}
-          className="flex-1 py-2 active:opacity-60"
+          className="flex-1 py-2 pl-3 active:opacity-60"
         >
           <AppText variant="section" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
             {stone.name}

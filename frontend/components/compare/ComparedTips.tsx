@@ -14,7 +14,7 @@ export function ComparedTips({ stones }: { stones: StonePair }): ReactElement {
             key={columnIndex}
             accessible
             aria-label={`${stone.name}: ${stone.recognitionTips.join(' ')}`}
-            className="flex-1 gap-2"
+            className="flex-1 gap-2 rounded-card bg-surface-subtle p-3"
           >
             {stone.recognitionTips.map((tip) => (
               <AppText key={tip} variant="small">

@@ -12,7 +12,7 @@ import type { StonePair } from './ComparedStones';
 function ComparisonCell({ stone, property }: { stone: CatalogStone; property: StoneProperty }): ReactElement {
   const terms = describeProperty(stone, property);
   return (
-    <View className="flex-1 gap-0.5">
+    <View className="flex-1 gap-0.5 pr-1.5">
       {terms.length === 0 && <AppText tone="secondary">Not recorded</AppText>}
       {terms.map((term) => (
         <PropertyValue key={term.label} term={term} />
@@ -40,16 +40,15 @@ function ComparisonGroup({
   if (properties.length === 0) return null;
   return (
     <ProfileSection title={title} testID={isHighlighted ? 'differences' : 'similarities'}>
-      {/* The rows extend into the margins, so that their columns line up with the names above. */}
-      <View className="-mx-2.5 gap-1.5">
+      <View className="gap-1.5">
         {properties.map((property) => (
           <ExplainButton
             key={property}
             property={property}
-            className={`gap-1 rounded-tile p-2.5 ${isHighlighted ? 'bg-accent-tint' : 'bg-surface-subtle'}`}
+            className={`gap-1 rounded-card py-2.5 pl-3 ${isHighlighted ? 'bg-accent-tint' : 'bg-surface-subtle'}`}
           >
             <PropertyLabel property={property} />
-            <View className="flex-row gap-3">
+            <View className="flex-row gap-6">
               <ComparisonCell stone={stones[0]} property={property} />
               <ComparisonCell stone={stones[1]} property={property} />
             </View>

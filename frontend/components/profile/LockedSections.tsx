@@ -19,9 +19,9 @@ interface LockedSectionsProps {
 export function LockedSections({ title, sections }: LockedSectionsProps): ReactElement | null {
   if (sections.length === 0) return null;
   return (
-    <View className="-mx-gutter min-h-80 justify-center px-10 py-[72px]">
+    <View className="-mx-gutter min-h-80 items-center justify-center px-gutter py-[72px]">
       <BlurredPlaceholder />
-      <View className="gap-3 rounded-hero bg-surface p-5" style={shadows.floating}>
+      <View className="w-full max-w-[310px] gap-3 rounded-hero bg-surface p-5" style={shadows.floating}>
         <AppText role="heading" variant="section" className="text-center">
           {title}
         </AppText>

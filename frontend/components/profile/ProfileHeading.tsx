@@ -10,13 +10,14 @@ import { useStone } from '@/hooks/useCatalog';
 
 export function ProfileHeading({ stone }: { stone: CatalogStone }): ReactElement {
   const parentStone = useStone(stone.parentId);
+  const typeLabel = STONE_TYPE_TERMS[stone.stoneType].label;
   return (
     <View className="items-start gap-0.5">
       <AppText role="heading" variant="title" className="max-w-full">
         {stone.name}
       </AppText>
       <AppText tone="secondary">
-        {STONE_TYPE_TERMS[stone.stoneType].label} · {stone.family}
+        {typeLabel === stone.family ? typeLabel : `${typeLabel} · ${stone.family}`}
       </AppText>
       {stone.aliases.length > 0 && (
         <AppText variant="small" tone="secondary">

@@ -4,14 +4,21 @@ import { ColorSwatch } from '@/components/stone/ColorSwatch';
 import { AppText } from '@/components/ui/AppText';
 import type { ValueTerm } from '@/constants/valueTerms';
 
+interface PropertyValueProps {
+  term: ValueTerm;
+  /** Separates the value from the next one in a line. */
+  hasTrailingComma?: boolean;
+}
+
 /** One value of a property: its swatch, its everyday word and the geologist's. */
-export function PropertyValue({ term }: { term: ValueTerm }): ReactElement {
+export function PropertyValue({ term, hasTrailingComma = false }: PropertyValueProps): ReactElement {
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
       {term.swatchColor && <ColorSwatch color={term.swatchColor} />}
       <AppText variant="bodyStrong" className="shrink">
         {term.label}
         {term.technicalTerm !== undefined && <AppText tone="secondary">{` (${term.technicalTerm})`}</AppText>}
+        {hasTrailingComma && <AppText tone="secondary">,</AppText>}
       </AppText>
     </View>
   );

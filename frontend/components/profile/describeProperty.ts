@@ -6,7 +6,7 @@ import { formatHardness } from '@/utils/format';
 export function describeProperty(stone: CatalogStone, property: StoneProperty): ValueTerm[] {
   switch (property) {
     case 'hardness':
-      return [{ label: formatHardness(stone) }];
+      return [{ label: `${formatHardness(stone)} Mohs` }];
     case 'density':
       return [{ label: `${stone.densityGcc} g/cm³` }];
     case 'streak':

@@ -1,0 +1,54 @@
+import { loadCatalogStones } from '@lapidex/catalog';
+import {
+  CATALOG_DOWNLOAD_TIMEOUT_MS,
+  getButton,
+  getVisibleText,
+  launchApp,
+  launchWithCatalog,
+  selectTab,
+} from '../support/appActions.ts';
+import { dragHardnessRange, getStoneRow, launchOnCatalogTab } from '../support/catalogActions.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+test('check 1: a fresh install downloads the catalog and lists 2,500 stones', async ({ page }) => {
+  await launchApp(page);
+  await selectTab(page, 'Catalog');
+
+  await getButton(page, 'Download catalog').click();
+
+  await expect(page.getByRole('progressbar', { name: 'Catalog download' })).toBeVisible();
+  await expect(getVisibleText(page, /^2,500 stones$/)).toBeVisible({ timeout: CATALOG_DOWNLOAD_TIMEOUT_MS });
+  await expect(getStoneRow(page, 'amethyst')).toBeInViewport();
+});
+
+test('check 2: searching for "quartz" works offline', async ({ page }) => {
+  await launchWithCatalog(page);
+  await page.context().setOffline(true);
+
+  await getButton(page, 'Search 2,500 stones').click();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await page.keyboard.type('quartz');
+
+  await expect(getStoneRow(page, 'quartzite')).toBeInViewport();
+  await expect(getStoneRow(page, 'quartz')).toBeInViewport();
+  await expect(getStoneRow(page, 'pyrite')).toBeHidden();
+});
+
+test('check 3: magnetic and hardness 5–6.5 list exactly the stones that meet both', async ({ page }) => {
+  const expectedStones = loadCatalogStones().filter(
+    ({ magnetic, mohsMin, mohsMax }) => magnetic && mohsMax >= 5 && mohsMin <= 6.5,
+  );
+  // The list is virtualized, so the window must be tall enough for every row.
+  await page.setViewportSize({ width: 390, height: 2000 });
+  await launchOnCatalogTab(page);
+
+  await getButton(page, 'Filters').click();
+  await page.getByRole('checkbox', { name: 'Magnetic: Yes' }).click();
+  await dragHardnessRange(page, 5, 6.5);
+  await getButton(page, `Show ${expectedStones.length} stones`).click();
+
+  await expect(getButton(page, 'Remove filter: Hardness 5–6.5')).toBeVisible();
+  await expect(page.getByText(`${expectedStones.length} stones`, { exact: true })).toBeVisible();
+  await expect(page.getByTestId(/^stone-row-/)).toHaveCount(expectedStones.length);
+  for (const stone of expectedStones) await expect(getStoneRow(page, stone.id)).toBeVisible();
+});
