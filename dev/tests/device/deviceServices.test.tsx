@@ -1,13 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { deviceFileStore as files } from '@/services/device/deviceFileStore';
 import { createDeviceNetworkMonitor } from '@/services/device/deviceNetworkMonitor';
 import { devicePhotoService } from '@/services/device/devicePhotoService';
 
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -125,6 +125,15 @@ describe('photo service', () => {
     launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await devicePhotoService.pickPhotos(3)).toEqual([]);
+  });
+
+  test.each([
+    [{ canceled: false, assets: [{ uri: 'file:///camera.jpg' }] }, 'file:///camera.jpg'],
+    [{ canceled: true, assets: null }, null],
+  ])('maps the camera result %j to %j', async (result, expectedUri) => {
+    launchCameraAsync.mockResolvedValue(result);
+
+    expect(await devicePhotoService.takePhoto()).toBe(expectedUri);
   });
 
   test('enforces the limit on a picker that ignores it', async () => {

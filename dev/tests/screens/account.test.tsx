@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '@/store/accountActions';
 import {
   addSampleItem,
@@ -10,15 +10,10 @@ import {
 import type { RunningApplication } from '../../testing/launchApplication';
 import { pressButton } from '../../testing/pressButton';
 import { createTestEnvironment, prepareDevice, renderApp } from '../../testing/renderApp';
+import { typeText } from '../../testing/typeText';
 
 const RECOVERY_CODE_PATTERN = /(\w{4}-){5}\w{4}/;
 const NEW_PASSWORD = 'moss-agate-8';
-
-async function typeText(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  // The form validates asynchronously after a change.
-  await act(async () => fireEvent.changeText(field, text));
-}
 
 async function submitCredentials(buttonName: string, { email, password } = CREDENTIALS) {
   fireEvent.press(await screen.findByRole('tab', { name: buttonName }));

@@ -42,8 +42,8 @@ test('reads a blank input as no cost', () => {
 test.each([
   ['1,250', '1,250 can be read two ways. Type 1250 or 1.25.'],
   ['1.255', '1.255 can be read two ways. Type 1255 or 1.2550.'],
-  ['€12', 'Remove “€” and choose the currency next to the amount.'],
-  ['5k', 'Remove “k” and choose the currency next to the amount.'],
+  ['€12', 'Enter only the amount in USD, without “€”.'],
+  ['5k', 'Enter only the amount in USD, without “k”.'],
   ['-5', "The cost can't be negative."],
   ['(5.00)', "The cost can't be negative."],
   ['1000000000', 'Enter a cost below one billion.'],

@@ -67,9 +67,9 @@ export function parseCost(text: string, currency: string): CostResult {
 
   const [, prefix, amount, suffix] = match;
   const label = (prefix + suffix).trim();
-  if (/[-−–(]/.test(label)) return { errorMessage: "The cost can't be negative." };
+  if (/[-−–(]/.test(prefix)) return { errorMessage: "The cost can't be negative." };
   if (label !== '' && !isCurrencyLabel(label, currency)) {
-    return { errorMessage: `Remove “${label}” and choose the currency next to the amount.` };
+    return { errorMessage: `Enter only the amount in ${currency}, without “${label}”.` };
   }
   return parseAmount(amount);
 }

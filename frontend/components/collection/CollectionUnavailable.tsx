@@ -27,7 +27,7 @@ export function CollectionUnavailable({
       <EmptyState
         artwork="malachite"
         title={signInTitle}
-        message="With a free account, your stones, photos and notes are backed up and on every phone you use."
+        message="A free account backs up your photos and notes, and syncs them to all your phones."
         action={{ label: 'Sign in', onPress: openSignIn }}
         bottomPadding={bottomPadding}
       />

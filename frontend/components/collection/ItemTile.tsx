@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import type { CollectionEntry } from '@/services/collection/collectionEntry';
 import { formatCalendarDate } from '@/utils/format';
 import { ItemCover } from './ItemCover';
 import { openItem } from './itemRoutes';
+import { ItemSyncBadge } from './ItemSyncBadge';
 import { SYNC_BADGES } from './syncBadges';
 
 function describeOrigin({ item }: CollectionEntry): string {
@@ -24,21 +24,19 @@ function getSubtitle(entry: CollectionEntry): string {
 export const ItemTile = memo(function ItemTile({ entry }: { entry: CollectionEntry }): ReactElement {
   const { item, stone, title } = entry;
   const subtitle = getSubtitle(entry);
-  const badge = SYNC_BADGES[item.syncState];
+  const syncLabel = SYNC_BADGES[item.syncState].label;
   return (
     <Pressable
       role="button"
       testID="item-tile"
-      aria-label={[title, subtitle, badge.label].filter(Boolean).join(', ')}
+      aria-label={[title, subtitle, syncLabel].filter(Boolean).join(', ')}
       onPress={() => openItem(item.id)}
       className="px-1.5 pb-4 active:opacity-70"
     >
-      <ItemCover photo={item.photos.at(0)} stone={stone} className="aspect-square rounded-card" />
-      {item.syncState !== 'synced' && (
-        <View className="absolute inset-x-3.5 top-2">
-          <Badge {...badge} />
-        </View>
-      )}
+      <View>
+        <ItemCover photo={item.photos.at(0)} stone={stone} className="aspect-square rounded-card" />
+        {item.syncState !== 'synced' && <ItemSyncBadge syncState={item.syncState} />}
+      </View>
       <AppText variant="strong" numberOfLines={2} className="mt-2">
         {title}
       </AppText>

@@ -23,7 +23,6 @@ export function CostField({ control, onPressCurrency }: CostFieldProps): ReactEl
       trailing={
         <View className="pr-1.5">
           <Chip
-            isSelected
             label={currency}
             accessibilityLabel={`Currency: ${currency}`}
             trailingIcon={ChevronDown}

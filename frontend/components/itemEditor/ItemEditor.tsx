@@ -21,6 +21,7 @@ import { ItemHero } from './ItemHero';
 import { ItemPicker, type PickerFieldName } from './ItemPicker';
 import { PhotoStrip } from './PhotoStrip';
 import { PhotoViewer } from './PhotoViewer';
+import { rebaseDraft } from './rebaseDraft';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useDraftPhotos } from './useDraftPhotos';
 
@@ -48,7 +49,8 @@ export function ItemEditor({ initialDraft }: { initialDraft: ItemDraft }): React
     setViewerIndex(index);
   }
 
-  async function saveItem(draft: ItemDraft): Promise<void> {
+  async function saveItem(editedDraft: ItemDraft): Promise<void> {
+    const draft = rebaseDraft(initialDraft, editedDraft, storedItem);
     try {
       // An unchanged item gets no new version, which would override another phone's edit.
       if (isNewItem || isDirty) await collection.getState().saveItem(draft);

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { ItemCover } from '@/components/collection/ItemCover';
-import { SYNC_BADGES } from '@/components/collection/syncBadges';
-import { Badge } from '@/components/ui/Badge';
+import { ItemSyncBadge } from '@/components/collection/ItemSyncBadge';
 import { useStone } from '@/hooks/useCatalog';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import type { ItemFieldProps } from './itemForm';
@@ -35,11 +34,7 @@ export function ItemHero({ control, draftPhotos, syncState, onPress }: ItemHeroP
       >
         <ItemCover photo={coverPhoto} stone={stone} className={`rounded-hero ${heightClass}`} />
       </Pressable>
-      {syncState && (
-        <View className="absolute left-3 top-3">
-          <Badge {...SYNC_BADGES[syncState]} />
-        </View>
-      )}
+      {syncState && <ItemSyncBadge syncState={syncState} />}
     </View>
   );
 }

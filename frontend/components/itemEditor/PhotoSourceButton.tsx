@@ -22,7 +22,7 @@ export function PhotoSourceButton({
       role="button"
       disabled={disabled}
       onPress={() => onPress()}
-      className={`h-[72px] w-[72px] items-center justify-center gap-1 rounded-tile bg-accent-tint active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
+      className={`h-[72px] w-[72px] grow items-center justify-center gap-1 rounded-tile bg-accent-tint active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon size={22} color={colors.accent.text} />
       <AppText variant="smallStrong" tone="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>

@@ -38,7 +38,7 @@ export function PhotoStrip({ draftPhotos, onOpenPhoto }: PhotoStripProps): React
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         className="-mx-gutter"
-        contentContainerClassName="gap-2 px-gutter"
+        contentContainerClassName="grow gap-2 px-gutter"
       >
         {photos.length < MAX_ITEM_PHOTOS && (
           <>
