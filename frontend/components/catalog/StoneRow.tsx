@@ -1,7 +1,7 @@
 import type { CatalogStone, SearchResult } from '@lapidex/domain';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { StoneThumbnail } from '@/components/stone/StoneThumbnail';
+import { StoneSummary } from '@/components/stone/StoneSummary';
 import { AppText } from '@/components/ui/AppText';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
 import { formatHardness } from '@/utils/format';
@@ -23,18 +23,7 @@ export const StoneRow = memo(function StoneRow({
       className="px-gutter active:bg-surface-subtle"
     >
       <View className="flex-row items-center gap-3 border-b border-border-subtle py-2">
-        <StoneThumbnail stone={stone} />
-        <View className="flex-1">
-          <AppText variant="strong">{stone.name}</AppText>
-          <AppText variant="small" tone="secondary">
-            {stone.family}
-          </AppText>
-          {matchedAlias !== undefined && (
-            <AppText variant="small" tone="accent">
-              Also: {matchedAlias}
-            </AppText>
-          )}
-        </View>
+        <StoneSummary stone={stone} matchedAlias={matchedAlias} />
         <View className="items-end">
           <AppText variant="strong" tone="primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
             {formatHardness(stone)}

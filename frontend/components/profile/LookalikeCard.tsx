@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { openComparison } from '@/components/stone/openComparison';
 import { openStoneProfile } from '@/components/stone/openStoneProfile';
-import { StoneThumbnail } from '@/components/stone/StoneThumbnail';
+import { StoneSummary } from '@/components/stone/StoneSummary';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -30,13 +30,7 @@ export function LookalikeCard({ profileStoneId, lookalike }: LookalikeCardProps)
         onPress={() => openStoneProfile(stone.id)}
         className="flex-row items-center gap-3 active:opacity-70"
       >
-        <StoneThumbnail stone={stone} />
-        <View className="flex-1">
-          <AppText variant="strong">{stone.name}</AppText>
-          <AppText variant="small" tone="secondary">
-            {stone.family}
-          </AppText>
-        </View>
+        <StoneSummary stone={stone} />
         <ChevronRight size={18} color={colors.border.strong} />
       </Pressable>
       {hasSeriousHazard(stone) && <Badge label="Handle with care" tone="danger" icon={TriangleAlert} />}

@@ -1,0 +1,25 @@
+import type { SearchResult } from '@lapidex/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { StoneThumbnail } from './StoneThumbnail';
+
+/** The thumbnail, name and family of a stone, filling the free width of a row. */
+export function StoneSummary({ stone, matchedAlias }: SearchResult): ReactElement {
+  return (
+    <View className="flex-1 flex-row items-center gap-3">
+      <StoneThumbnail stone={stone} />
+      <View className="flex-1">
+        <AppText variant="strong">{stone.name}</AppText>
+        <AppText variant="small" tone="secondary">
+          {stone.family}
+        </AppText>
+        {matchedAlias !== undefined && (
+          <AppText variant="small" tone="accent">
+            Also: {matchedAlias}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
