@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { openComparison } from '@/components/stone/openComparison';
 import { openStoneProfile } from '@/components/stone/openStoneProfile';
 import { StoneSummary } from '@/components/stone/StoneSummary';
