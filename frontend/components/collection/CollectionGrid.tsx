@@ -83,7 +83,7 @@ export function CollectionGrid({ entries, order, onChangeOrder }: CollectionGrid
         <EmptyState
           artwork="basalt"
           title="No stones match"
-          message="Search by name, by where you found it, or by a word from your notes."
+          message="Try a stone's name, a place, or a word from your notes."
           action={{ label: 'Show all stones', variant: 'outline', onPress: () => setQuery('') }}
           bottomPadding={0}
         />

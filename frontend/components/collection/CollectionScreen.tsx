@@ -44,7 +44,7 @@ export function CollectionScreen(): ReactElement {
       />
       {!collection && (
         <CollectionUnavailable
-          signInTitle="Keep every stone you find"
+          signInTitle="Keep every find"
           skeleton={<GridSkeleton />}
           bottomPadding={bottomPadding}
         />

@@ -25,12 +25,7 @@ export function SyncBanner(): ReactElement | null {
     return <RejectionBanner title={title} item={rejectedItems[0]} />;
   }
   if (!isOnline && hasUnsyncedItems) {
-    return (
-      <Banner
-        icon={WifiOff}
-        message="Your changes are saved on this phone and will sync when you're online."
-      />
-    );
+    return <Banner icon={WifiOff} message="Saved on this phone. Changes will sync when you're online." />;
   }
   if (!isOnline || failureMessage === null) return null;
   return (
