@@ -1,4 +1,5 @@
 import type { CatalogStone } from '@lapidex/domain';
+import { chunk } from 'es-toolkit/array';
 import { migrateDatabase } from '../database/migrateDatabase';
 import type { SqlDatabase } from '../database/sqlDatabase';
 import { mapInTimeSlices } from '../mapInTimeSlices';
@@ -22,15 +23,8 @@ export function getThumbnailPath(copyId: string, imageKey: string): string {
   return `${getCopyDirectory(copyId)}/${imageKey}.webp`;
 }
 
-function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
-  const batchCount = Math.ceil(items.length / BATCH_SIZE);
-  return Array.from({ length: batchCount }, (_, index) =>
-    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
-}
-
 async function runWithDatabase<Result>(
-  services: Services,
+  services: Pick<Services, 'openDatabase'>,
   copyId: string,
   runTask: (database: SqlDatabase) => Promise<Result>,
 ): Promise<Result> {
@@ -50,16 +44,19 @@ export async function writeStones(
 ): Promise<void> {
   const sql = "INSERT INTO stones (id, record) SELECT value ->> 'id', value FROM json_each(?)";
   await runWithDatabase(services, copyId, (database) =>
-    mapInTimeSlices(splitIntoBatches(stones), (batch) => database.runAsync(sql, [JSON.stringify(batch)])),
+    mapInTimeSlices(chunk(stones, BATCH_SIZE), (batch) => database.runAsync(sql, [JSON.stringify(batch)])),
   );
 }
 
 /** Returns the records sorted by id. They were validated before they were written. */
-export async function readStones(services: Services, copyId: string): Promise<CatalogStone[]> {
+export async function readStones(
+  services: Pick<Services, 'openDatabase'>,
+  copyId: string,
+): Promise<CatalogStone[]> {
   const rows = await runWithDatabase(services, copyId, (database) =>
     database.getAllAsync<{ record: string }>('SELECT record FROM stones ORDER BY id', []),
   );
-  const batches = await mapInTimeSlices(splitIntoBatches(rows), (batch) =>
+  const batches = await mapInTimeSlices(chunk(rows, BATCH_SIZE), (batch) =>
     batch.map(({ record }): CatalogStone => JSON.parse(record)),
   );
   return batches.flat();
