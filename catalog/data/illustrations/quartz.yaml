@@ -1,0 +1,25 @@
+quartz: { form: cluster, color: '#eceef2', clarity: 0.9, matrix: quartz, layers: [[steps, 5, 0.06]] }
+clear-quartz: { form: column, color: '#eaeef4', clarity: 0.94 }
+milky-quartz: { form: group, length: 0.7, color: '#f2f0ec', clarity: 0.3, matrix: gossan, layers: [[steps, 5, 0.15]] }
+amethyst: { form: cluster, length: 0.55, color: '#a064d0', clarity: 0.88, matrix: basalt, layers: [[base, 2, 0.5, '#e6dcf0'], [tip, 2.5, 0.22, '#7430ac']] }
+chevron-amethyst: { form: tumbled, color: '#6c3498', clarity: 0.25, layers: [[chevrons, 5.5, 1, '#4c2078', '#8450b4', '#f0e8f0', '#602c90', '#b894d4']] }
+ametrine: { form: faceted, crystal: stepCut, color: '#9c58cc', clarity: 1, layers: [[sector, 6, 0.5, '#f4b834']] }
+citrine: { form: cluster, length: 0.7, color: '#f4c444', clarity: 0.88, matrix: quartz, layers: [[base, 2, 0.45, '#f6eedb'], [tip, 2.5, 0.2, '#e8a020']] }
+smoky-quartz: { form: cluster, length: 0.9, color: '#94785c', clarity: 0.9, matrix: pegmatite, layers: [[tip, 2, 0.25, '#48342c']] }
+rose-quartz: { form: chunk, color: '#f4bcc8', clarity: 0.72, layers: [[veins, 1.4, 0.15, '#f8e0e4']] }
+prasiolite: { form: column, length: 0.8, color: '#b0d4a8', clarity: 0.9 }
+lemon-quartz: { form: column, length: 0.9, color: '#ece458', clarity: 0.93 }
+beer-quartz: { form: faceted, crystal: brilliantCut, length: 1.3, color: '#cc9030', clarity: 1 }
+rutilated-quartz: { form: freeform, color: '#e4dccc', clarity: 0.9, layers: [[needles, 60, 0.35, '#a86414', '#f0c050']] }
+tourmalinated-quartz: { form: tumbled, color: '#eceeee', clarity: 0.7, layers: [[needles, 22, 0.75, '#101012', '#242428']] }
+herkimer-diamond: { form: single, length: 0.3, color: '#eef0f4', clarity: 0.96 }
+spirit-quartz: { form: coated, color: '#d4b4e8', clarity: 0.72 }
+strawberry-quartz: { form: tumbled, color: '#dc8490', clarity: 0.45, layers: [[grains, 42, 0.22, '#b83848', '#c85860'], [glitter, 40, 0.15, '#f8c8c8']] }
+hematoid-quartz: { form: group, color: '#f0d8cc', clarity: 0.78, matrix: quartz, layers: [[clouds, 2.5, 0.6, '#a82c18', '#dc7040']] }
+aventurine: { form: chunk, color: '#58a078', luster: greasy, clarity: 0.25, layers: [[clouds, 3, 0.5, '#3c845c', '#84bc98'], [glitter, 48, 0.3, '#d0f0d8']] }
+green-aventurine: { form: tumbled, color: '#48a070', clarity: 0.3, layers: [[grains, 40, 0.15, '#28704c'], [glitter, 48, 0.3, '#c8f0d4']] }
+yellow-aventurine: { form: tumbled, color: '#e4b850', clarity: 0.3, layers: [[clouds, 3, 0.4, '#d09830'], [glitter, 48, 0.3, '#fcf0c0']] }
+tigers-eye: { form: tumbled, color: '#8c5414', layers: [[chatoyancy, 4.2, 1, '#241206', '#542c0c', '#945810', '#d09424']] }
+hawks-eye: { form: tumbled, color: '#243c54', layers: [[chatoyancy, 4.4, 1, '#0c141c', '#1c3044', '#30506c', '#587c98']] }
+pietersite: { form: tumbled, color: '#243454', layers: [[swirls, 1.5, 1, '#6888b4', '#141c34', '#2c4470', '#c8902c', '#6c2c14']] }
+phantom-quartz: { form: single, length: 0.85, color: '#eaeeee', clarity: 0.9, layers: [[phantoms, 3, 0.9, '#3c7448']] }
