@@ -1,4 +1,4 @@
-import { coalesceRuns } from '@/services/collection/coalesceRuns';
+import { coalesceRuns } from '@/services/coalesceRuns';
 import { createCollectionApi } from '@/services/collection/collectionApi';
 import { pullChanges } from '@/services/collection/pullChanges';
 import { pushChanges } from '@/services/collection/pushChanges';
