@@ -1,11 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
 import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { deviceFileStore as files } from '@/services/device/deviceFileStore';
 import { createDeviceNetworkMonitor } from '@/services/device/deviceNetworkMonitor';
 import { devicePhotoService } from '@/services/device/devicePhotoService';
+import { startFakeServer } from '../../server/startFakeServer';
 
 jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
@@ -90,6 +92,7 @@ describe('photo service', () => {
       saveAsync: jest.fn(async () => ({ uri: 'file:///result.jpg' })),
     };
     const context = { resize: jest.fn(), release: jest.fn(), renderAsync: async () => image };
+    jest.spyOn(Image, 'loadAsync').mockResolvedValue(image);
     ImageManipulator.manipulate.mockReturnValue(context);
     return { image, context };
   }
@@ -147,22 +150,27 @@ describe('photo service', () => {
 });
 
 describe('network monitor', () => {
-  test('polls the backend for reachability', () => {
-    createDeviceNetworkMonitor('https://backend.test');
-
-    expect(NetInfo.configure).toHaveBeenCalledWith(
-      expect.objectContaining({ reachabilityUrl: 'https://backend.test/health' }),
+  async function getFirstReport(switches, netInfoState) {
+    const server = await startFakeServer();
+    server.setSwitches(switches);
+    NetInfo.addEventListener.mockImplementationOnce((handleState) => {
+      handleState(netInfoState);
+      return () => {};
+    });
+    let unsubscribe;
+    const isOnline = await new Promise(
+      (resolve) => (unsubscribe = createDeviceNetworkMonitor(server.url).subscribe(resolve)),
     );
+    unsubscribe();
+    await server.close();
+    return isOnline;
+  }
+
+  test('reports offline when the internet works and the backend does not', async () => {
+    expect(await getFirstReport({ offline: true }, { isInternetReachable: true })).toBe(false);
   });
 
-  test('reports only the results of finished checks', () => {
-    const listener = jest.fn();
-    NetInfo.addEventListener.mockImplementationOnce((handleState) => {
-      for (const isInternetReachable of [null, false, null, true]) handleState({ isInternetReachable });
-    });
-
-    createDeviceNetworkMonitor('https://backend.test').subscribe(listener);
-
-    expect(listener.mock.calls).toEqual([[false], [true]]);
+  test('reports online on a local network without internet access', async () => {
+    expect(await getFirstReport({}, { isInternetReachable: false })).toBe(true);
   });
 });

@@ -2,7 +2,12 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+} from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { AppState, Share } from 'react-native';
@@ -28,7 +33,13 @@ export function createDeviceServices(backendUrl: string): Services {
     openDatabase: openDatabaseAsync,
     deleteDatabase: deleteDatabaseAsync,
     files: deviceFileStore,
-    secureStore: { getItem: getItemAsync, setItem: setItemAsync, deleteItem: deleteItemAsync },
+    secureStore: {
+      getItem: getItemAsync,
+      // Otherwise a restored backup would give two phones one session and one installation id.
+      setItem: (key, value) =>
+        setItemAsync(key, value, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
+      deleteItem: deleteItemAsync,
+    },
     network: createDeviceNetworkMonitor(backendUrl),
     photos: devicePhotoService,
     identity: deviceIdentityService,

@@ -1,7 +1,11 @@
 import { PHOTO_JPEG_QUALITY_PERCENT, PHOTO_LONG_EDGE_PIXELS } from '@lapidex/domain';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import type { PhotoService } from '../services';
+
+/** The manipulator alone decodes at full size, which takes 200 MB for a 50-megapixel photo. */
+const MAX_DECODED_EDGE_PIXELS = 2 * PHOTO_LONG_EDGE_PIXELS;
 
 export const devicePhotoService: PhotoService = {
   async pickPhotos(maximumCount) {
@@ -23,9 +27,13 @@ export const devicePhotoService: PhotoService = {
 
   async compressPhoto(uri) {
     // The decoder applies the EXIF orientation, so width and height are those of the upright image.
-    const context = ImageManipulator.manipulate(uri);
-    const originalImage = await context.renderAsync();
-    const { width, height } = originalImage;
+    const decodedImage = await Image.loadAsync(uri, {
+      maxWidth: MAX_DECODED_EDGE_PIXELS,
+      maxHeight: MAX_DECODED_EDGE_PIXELS,
+    });
+    const context = ImageManipulator.manipulate(decodedImage);
+    const uprightImage = await context.renderAsync();
+    const { width, height } = uprightImage;
     if (Math.max(width, height) > PHOTO_LONG_EDGE_PIXELS) {
       context.resize(
         width >= height ? { width: PHOTO_LONG_EDGE_PIXELS } : { height: PHOTO_LONG_EDGE_PIXELS },
@@ -37,7 +45,7 @@ export const devicePhotoService: PhotoService = {
       format: SaveFormat.JPEG,
       compress: PHOTO_JPEG_QUALITY_PERCENT / 100,
     });
-    for (const nativeObject of [originalImage, resizedImage, context]) nativeObject.release();
+    for (const nativeObject of [decodedImage, uprightImage, resizedImage, context]) nativeObject.release();
     return result.uri;
   },
 };
