@@ -10,8 +10,15 @@ export { FatalErrorScreen as ErrorBoundary } from '@/components/startup/FatalErr
 /** Puts the tabs under a screen that a link opens directly. */
 export const unstable_settings = { anchor: '(tabs)' };
 
-/** A native modal would cover the toast, so these screens only animate like one. */
-const SLIDE_UP_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 280 } as const;
+/**
+ * A native modal would cover the toast, so these screens only animate like one.
+ * A back swipe would conflict with the zoom slider.
+ */
+const SLIDE_UP_OPTIONS = {
+  animation: 'slide_from_bottom',
+  animationDuration: 280,
+  gestureEnabled: false,
+} as const;
 
 export default function RootLayout(): ReactElement {
   return (

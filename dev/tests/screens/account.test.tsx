@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import { signOut } from '@/store/accountActions';
 import {
   addSampleItem,
@@ -16,7 +17,7 @@ const RECOVERY_CODE_PATTERN = /(\w{4}-){5}\w{4}/;
 const NEW_PASSWORD = 'moss-agate-8';
 
 async function submitCredentials(buttonName: string, { email, password } = CREDENTIALS) {
-  fireEvent.press(await screen.findByRole('tab', { name: buttonName }));
+  fireEvent.press((await screen.findAllByRole(TAB_ROLE, { name: buttonName }))[0]);
   await typeText('Email', email);
   await typeText('Password', password);
   await pressButton(buttonName);

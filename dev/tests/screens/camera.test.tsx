@@ -44,7 +44,9 @@ test('turns the torch on', async () => {
 test('zooms with the slider', async () => {
   await renderReadyCamera();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
 
   expect(getPreviewProps().zoom).toBe(convertToCameraZoom(2, Platform.OS));
 });

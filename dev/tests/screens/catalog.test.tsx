@@ -1,6 +1,7 @@
 import { PREMIUM_SECTIONS, type Tier } from '@lapidex/domain';
 import { buildStone } from '@lapidex/domain/testing';
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import { describeStone } from '@/store/describeStone';
 import { pressButton } from '../../testing/pressButton';
 import { purchasePlan } from '../../testing/purchasePlan';
@@ -43,7 +44,7 @@ async function typeQuery(query: string) {
   fireEvent.changeText(await screen.findByPlaceholderText('Search by name'), query);
 }
 
-async function pressByRole(role: 'checkbox' | 'link' | 'tab', name: string) {
+async function pressByRole(role: string, name: string) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -127,7 +128,7 @@ describe('Stone profile', () => {
   test('shows a free user the disclaimer without the traditions', async () => {
     await renderRoute('/stone/quartz');
 
-    await pressByRole('tab', 'Traditions');
+    await pressByRole(TAB_ROLE, 'Traditions');
 
     expect(screen.getByText('Beliefs, not medical advice')).toBeOnTheScreen();
     expect(screen.queryByText(FOLKLORE, { includeHiddenElements: true })).toBeNull();
@@ -138,7 +139,7 @@ describe('Stone profile', () => {
 
     await screen.findByText('How to recognize it');
 
-    expect(screen.queryByRole('tab', { name: 'Traditions' })).toBeNull();
+    expect(screen.queryByRole(TAB_ROLE, { name: 'Traditions' })).toBeNull();
   });
 
   test('omits a home test that is not recorded', async () => {

@@ -1,17 +1,19 @@
 import { Image } from 'expo-image';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { AppText } from '@/components/ui/AppText';
 import { HeroBackground } from '@/components/ui/HeroBackground';
 import { IconButton } from '@/components/ui/IconButton';
 import { LightStatusBar } from '@/components/ui/LightStatusBar';
+import { useFocusedInputScroll } from '@/components/ui/useFocusedInputScroll';
 import { ARTWORK, type ArtworkName } from '@/constants/artwork';
-import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface AccountLayoutProps {
   title: string;
@@ -34,7 +36,10 @@ export function AccountLayout({
   const isCompact = useIsCompactHeight();
   const artworkSize = isCompact ? 84 : 132;
   // Large text needs the header's full width.
-  const hasArtwork = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE_LIMIT;
+  const hasArtwork = !useIsLargeText();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const focusedInputScrollProps = useFocusedInputScroll(scrollViewRef, contentRef);
   useHardwareBack(onBack);
 
   return (
@@ -49,40 +54,44 @@ export function AccountLayout({
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           contentContainerClassName="grow"
+          ref={scrollViewRef}
+          {...focusedInputScrollProps}
         >
-          <View className="flex-row items-center gap-2 pb-5 pl-gutter pr-3 pt-2">
-            <View className="flex-1 gap-1">
-              <IconButton
-                icon={ChevronLeft}
-                variant="overlay"
-                accessibilityLabel="Back"
-                onPress={onBack ?? navigateBack}
-              />
-              <AppText
-                role="heading"
-                variant={isCompact ? 'heading' : 'title'}
-                tone="inverse"
-                className={isCompact ? 'mt-1' : 'mt-3'}
-              >
-                {title}
-              </AppText>
-              <AppText variant={isCompact ? 'small' : 'body'} tone="inverseSecondary">
-                {message}
-              </AppText>
+          <View ref={contentRef} collapsable={false} className="grow">
+            <View className="flex-row items-center gap-2 pb-5 pl-gutter pr-3 pt-2">
+              <View className="flex-1 gap-1">
+                <IconButton
+                  icon={ChevronLeft}
+                  variant="overlay"
+                  accessibilityLabel="Back"
+                  onPress={onBack ?? navigateBack}
+                />
+                <AppText
+                  role="heading"
+                  variant={isCompact ? 'heading' : 'title'}
+                  tone="inverse"
+                  className={isCompact ? 'mt-1' : 'mt-3'}
+                >
+                  {title}
+                </AppText>
+                <AppText variant={isCompact ? 'small' : 'body'} tone="inverseSecondary">
+                  {message}
+                </AppText>
+              </View>
+              {hasArtwork && (
+                <Image
+                  source={ARTWORK[artwork]}
+                  contentFit="contain"
+                  style={{ width: artworkSize, height: artworkSize, alignSelf: 'flex-end' }}
+                />
+              )}
             </View>
-            {hasArtwork && (
-              <Image
-                source={ARTWORK[artwork]}
-                contentFit="contain"
-                style={{ width: artworkSize, height: artworkSize, alignSelf: 'flex-end' }}
-              />
-            )}
-          </View>
-          <View
-            className="grow gap-4 rounded-t-sheet bg-surface px-gutter pt-5"
-            style={{ paddingBottom: insets.bottom + spacing.gutter }}
-          >
-            {children}
+            <View
+              className="grow gap-4 rounded-t-sheet bg-surface px-gutter pt-5"
+              style={{ paddingBottom: insets.bottom + spacing.gutter }}
+            >
+              {children}
+            </View>
           </View>
         </ScrollView>
       </View>

@@ -27,7 +27,7 @@ export function CameraTopBar({ photoCount, controls }: CameraTopBarProps): React
       <View className="rounded-full bg-overlay px-3.5 py-2">
         <AppText
           aria-label={`${counter} angles taken`}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="smallStrong"
           tone="inverse"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}

@@ -5,6 +5,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { colors, COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useApplication } from '@/hooks/useApplication';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { AngleStrip } from './AngleStrip';
@@ -27,6 +28,8 @@ export function CaptureSheet({ draft, controls, hasCamera }: CaptureSheetProps):
   const { services } = useApplication();
   const isFull = draft.photoUris.length >= MAX_ANGLES;
   const canCapture = controls.status === 'ready' && !isFull;
+  const instruction = getInstruction(draft, hasCamera);
+  useAnnouncement(instruction);
 
   function capturePhoto(): void {
     void draft.addPhotos(controls.capturePhoto);
@@ -41,13 +44,8 @@ export function CaptureSheet({ draft, controls, hasCamera }: CaptureSheetProps):
       className="gap-3.5 rounded-t-sheet bg-surface px-4 pt-4"
       style={{ paddingBottom: useBottomInset() }}
     >
-      <AppText
-        aria-live="polite"
-        variant="strong"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        className="text-center"
-      >
-        {getInstruction(draft, hasCamera)}
+      <AppText variant="strong" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} className="text-center">
+        {instruction}
       </AppText>
       <AngleStrip draft={draft} onAddAngle={canCapture ? capturePhoto : importPhotos} />
       <View className="flex-row items-center gap-3">
@@ -76,6 +74,7 @@ export function CaptureSheet({ draft, controls, hasCamera }: CaptureSheetProps):
         <View className="flex-1 items-center">
           <Button
             label="Continue"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
             size="small"
             disabled={draft.photoUris.length === 0 || draft.isBusy}
             onPress={draft.submitDraft}

@@ -24,7 +24,7 @@ export function CatalogListHeader({
   return (
     <View className="px-gutter">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText aria-live="polite" variant="small" tone="secondary">
+        <AppText accessibilityLiveRegion="polite" variant="small" tone="secondary">
           {formatCount(resultCount, 'stone')}
         </AppText>
         <Pressable

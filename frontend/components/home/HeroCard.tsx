@@ -32,7 +32,7 @@ export function HeroCard({
   return (
     <Pressable
       role={action && 'button'}
-      disabled={!action}
+      accessible={action !== undefined}
       onPress={() => action?.onPress()}
       className="overflow-hidden rounded-hero py-5 pl-5 pr-3 active:opacity-90"
     >

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { colors } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const TIPS = [
   { Icon: Sun, text: 'Use soft daylight' },
@@ -14,14 +15,18 @@ const TIPS = [
 
 /** Takes the place of the recent scans until the first scan. */
 export function PhotoTips(): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View className="mt-2 gap-2.5">
       <AppText role="heading" variant="section">
         For a good first scan
       </AppText>
-      <View className="flex-row gap-2.5">
+      <View className={`gap-2.5 ${isLargeText ? '' : 'flex-row'}`}>
         {TIPS.map(({ Icon, text }) => (
-          <View key={text} className="flex-1 gap-2.5 rounded-card bg-surface-specimen p-3">
+          <View
+            key={text}
+            className={`gap-2.5 rounded-card bg-surface-specimen p-3 ${isLargeText ? '' : 'flex-1'}`}
+          >
             <Icon size={22} color={colors.accent.text} />
             <AppText variant="smallStrong">{text}</AppText>
           </View>

@@ -60,7 +60,7 @@ export function PhotoViewer({
         >
           <IconButton icon={X} variant="overlay" accessibilityLabel="Close" onPress={onClose} />
           <View className="rounded-full bg-overlay px-3.5 py-2">
-            <AppText aria-live="polite" variant="smallStrong" tone="inverse">
+            <AppText accessibilityLiveRegion="polite" variant="smallStrong" tone="inverse">
               Photo {visibleIndex + 1} of {photos.length}
             </AppText>
           </View>

@@ -16,7 +16,7 @@ const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'What stays on your phone',
       paragraphs: [
-        'Your scan history, your answers to home tests and your catalog searches are never uploaded.',
+        'Your scan history, your answers to home tests and your catalog searches are never sent to Lapidex.',
         'Lapidex uses the camera only while you photograph a stone, and reads only the library photos you pick. It removes the location and other metadata from a photo before sending it.',
       ],
     },

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText, TONE_COLORS } from '@/components/ui/AppText';
+import { TAB_ROLE } from '@/components/ui/tabRole';
 
 interface TabBarItemProps {
   label: string;
@@ -14,7 +15,7 @@ export function TabBarItem({ label, icon: Icon, isSelected, onPress }: TabBarIte
   const tone = isSelected ? 'primary' : 'secondary';
   return (
     <Pressable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

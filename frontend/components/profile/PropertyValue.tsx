@@ -4,6 +4,9 @@ import { ColorSwatch } from '@/components/stone/ColorSwatch';
 import { AppText } from '@/components/ui/AppText';
 import type { ValueTerm } from '@/constants/valueTerms';
 
+/** Above this text size, the longest terms break inside a word in a column of half the screen. */
+const HALF_WIDTH_FONT_SCALE_LIMIT = 1.4;
+
 interface PropertyValueProps {
   term: ValueTerm;
   /** Separates the value from the next one in a line. */
@@ -15,7 +18,7 @@ export function PropertyValue({ term, hasTrailingComma = false }: PropertyValueP
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
       {term.swatchColor && <ColorSwatch color={term.swatchColor} />}
-      <AppText variant="bodyStrong" className="shrink">
+      <AppText variant="bodyStrong" maxFontSizeMultiplier={HALF_WIDTH_FONT_SCALE_LIMIT} className="shrink">
         {term.label}
         {term.technicalTerm !== undefined && <AppText tone="secondary">{` (${term.technicalTerm})`}</AppText>}
         {hasTrailingComma && <AppText tone="secondary">,</AppText>}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { HazardWarning } from '@/components/stone/HazardWarning';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { TestDrawing } from './TestDrawing';
 import { TEST_INSTRUCTIONS } from './testInstructions';
@@ -20,12 +21,13 @@ interface QuestionCardProps {
 export function QuestionCard({ question, stones, onAnswer }: QuestionCardProps): ReactElement {
   const { method, caution } = TEST_INSTRUCTIONS[question.trait];
   const isUnsafe = caution !== undefined && stones.some(hasSeriousHazard);
+  useAnnouncement(question.text);
   return (
     <View className="gap-3">
       {caution !== undefined && <HazardWarning stones={stones} />}
       <TestDrawing question={question} stone={stones[0]} />
       <View className="gap-1">
-        <AppText role="heading" aria-live="polite" variant={useIsCompactHeight() ? 'heading' : 'title'}>
+        <AppText role="heading" variant={useIsCompactHeight() ? 'heading' : 'title'}>
           {question.text}
         </AppText>
         <AppText tone="secondary">{method}</AppText>

@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { TextButton } from '@/components/ui/TextButton';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatHardness, formatPercentage } from '@/utils/format';
 import { TraitReasons } from './TraitReasons';
 import type { Match } from './useScanResult';
@@ -25,6 +26,7 @@ interface MatchCardProps {
 
 export function MatchCard({ match, isChosen, onChoose, overline, onCompare }: MatchCardProps): ReactElement {
   const { stone } = match;
+  const isLargeText = useIsLargeText();
   return (
     <View
       testID={`match-${stone.id}`}
@@ -34,13 +36,13 @@ export function MatchCard({ match, isChosen, onChoose, overline, onCompare }: Ma
         role="button"
         accessibilityHint="Opens its profile"
         onPress={() => openStoneProfile(stone.id)}
-        className="flex-row items-center gap-3 active:opacity-70"
+        className={`gap-3 active:opacity-70 ${isLargeText ? '' : 'flex-row items-center'}`}
       >
         <StoneThumbnail
           stone={stone}
           className={`rounded-tile ${overline ? 'h-[72px] w-[72px]' : 'h-14 w-14'}`}
         />
-        <View className="flex-1">
+        <View className={isLargeText ? '' : 'flex-1'}>
           {overline !== undefined && (
             <AppText variant="label" tone="accent">
               {overline}
@@ -51,7 +53,7 @@ export function MatchCard({ match, isChosen, onChoose, overline, onCompare }: Ma
             {stone.family} · Hardness&nbsp;{formatHardness(stone)}
           </AppText>
         </View>
-        <View className="items-end">
+        <View className={`items-end ${isLargeText ? 'absolute right-0' : ''}`}>
           <AppText
             variant={overline ? 'heading' : 'section'}
             tone="primary"

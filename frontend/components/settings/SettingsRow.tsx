@@ -27,8 +27,7 @@ export function SettingsRow({
   return (
     <Pressable
       role={onPress && 'button'}
-      disabled={!onPress}
-      onPress={() => onPress?.()}
+      onPress={onPress && (() => onPress())}
       className="flex-row items-center gap-3 rounded-card border border-border bg-surface px-3.5 py-2.5 active:bg-surface-muted"
     >
       <View

@@ -15,6 +15,7 @@ export function StoneIllustration({ stone, style }: StoneIllustrationProps): Rea
   const { services } = useApplication();
   return (
     <Image
+      accessible
       accessibilityLabel={`Illustration of ${stone.name}`}
       source={{ uri: getCatalogImageUrl(services.backendUrl, stone.imageKey) }}
       placeholder={{ uri: useThumbnailUri(stone) }}

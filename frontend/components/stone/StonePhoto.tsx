@@ -27,6 +27,7 @@ export function StonePhoto({
   return (
     <View className={`gap-1 ${className}`}>
       <Image
+        accessible
         accessibilityLabel={`Photo of ${name}`}
         source={{ uri: getCatalogImageUrl(services.backendUrl, photo.imageKey) }}
         onError={() => setFailedImageKey(photo.imageKey)}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { ColorSwatch } from '@/components/stone/ColorSwatch';
 import { AppText } from '@/components/ui/AppText';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
 import { capitalizeText } from '@/utils/format';
 
 const MAX_COLOR_COUNT = 2;
@@ -36,7 +37,9 @@ export function ColorOptions({ selectedColors, onChange }: ColorOptionsProps): R
               className={`grow items-center gap-1.5 rounded-card border-2 py-2.5 ${isSelected ? 'border-primary bg-accent-tint' : 'border-surface-subtle bg-surface-subtle'}`}
             >
               <ColorSwatch color={color} size={40} />
-              <AppText variant="smallStrong">{capitalizeText(color)}</AppText>
+              <AppText variant="smallStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+                {capitalizeText(color)}
+              </AppText>
             </View>
           </Pressable>
         );

@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useApplication, useAppStore } from '@/hooks/useApplication';
 import type { Catalog } from '@/services/catalog/catalog';
 import { describeStone } from '@/store/describeStone';
@@ -29,6 +30,7 @@ export function DescribeScreen(): ReactElement {
   const trait = TRAITS[stepIndex];
   const hasValue = formatTraitValue(selection, trait) !== null;
   const stepTitle = `Step ${stepIndex + 1} of ${TRAITS.length}`;
+  useAnnouncement(TRAIT_PROMPTS[trait]);
 
   async function showMatches(catalog: Catalog): Promise<void> {
     setIsSaving(true);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { StoneThumbnail } from '@/components/stone/StoneThumbnail';
 import { AppText } from '@/components/ui/AppText';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
 import { formatTerm, type PicturedTerm } from '@/constants/traitTerms';
 import { useStone } from '@/hooks/useCatalog';
 
@@ -24,7 +25,11 @@ export function PicturedOption({ term, isSelected, onPress }: PicturedOptionProp
         className={`grow items-center rounded-card border-2 bg-surface-specimen p-2.5 ${isSelected ? 'border-primary' : 'border-surface-specimen'}`}
       >
         <StoneThumbnail stone={useStone(term.exampleStoneId)} className="h-[88px] w-[88px]" />
-        <AppText variant="smallStrong" className="text-center">
+        <AppText
+          variant="smallStrong"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          className="text-center"
+        >
           {formatTerm(term)}
         </AppText>
         <AppText variant="caption" tone="secondary" className="mt-0.5 text-center">

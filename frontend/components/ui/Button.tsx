@@ -27,6 +27,7 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Replaces `label` for screen readers where several buttons share one label. */
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   className?: string;
 }
 
@@ -39,6 +40,7 @@ export function Button({
   isLoading = false,
   disabled = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   className = '',
 }: ButtonProps): ReactElement {
   const { containerClass, tone } = VARIANTS[variant];
@@ -56,6 +58,7 @@ export function Button({
       <AppText
         variant={size === 'small' ? 'smallStrong' : 'strong'}
         tone={tone}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         className="shrink text-center"
       >
         {label}

@@ -14,14 +14,14 @@ export function HeroBackground({ centerX = '50%', centerY = '50%' }: HeroBackgro
   const gradientId = useId();
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 bg-primary">
-      <Svg width="100%" height="100%">
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <RadialGradient id={gradientId} cx={centerX} cy={centerY} fx={centerX} fy={centerY} r="65%">
             <Stop offset="0" stopColor={colors.primary.light} />
             <Stop offset="1" stopColor={colors.primary.DEFAULT} />
           </RadialGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

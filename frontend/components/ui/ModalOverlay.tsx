@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 interface ModalOverlayProps {
   /** Called on a tap outside `children` and on Android's back button. */
@@ -26,7 +27,12 @@ export function ModalOverlay({ onClose, children }: ModalOverlayProps): ReactEle
           onPress={onClose}
           className="absolute inset-0 bg-overlay"
         />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          className="flex-1"
+          style={{ paddingTop: initialWindowMetrics?.insets.top }}
+        >
           {children}
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

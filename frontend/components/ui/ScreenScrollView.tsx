@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants/theme';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 interface ScreenScrollViewProps extends ScrollViewProps {
   /** The space under the content. The default clears the home indicator. */
@@ -15,9 +16,20 @@ export function ScreenScrollView({
   ...scrollViewProps
 }: ScreenScrollViewProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const focusedInputScrollProps = useFocusedInputScroll(scrollViewRef, contentRef);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false} {...scrollViewProps}>
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      {...focusedInputScrollProps}
+      {...scrollViewProps}
+    >
       <View
+        ref={contentRef}
+        collapsable={false}
         className="gap-3 px-gutter pt-1"
         style={{ paddingBottom: bottomPadding ?? insets.bottom + spacing.gutter }}
       >

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { shadows } from '@/constants/theme';
 import { AppText } from './AppText';
+import { TAB_ROLE } from './tabRole';
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -27,7 +28,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Pressable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => selectOption(option.value)}
             className="min-h-touch flex-1 p-0.5 active:opacity-70"

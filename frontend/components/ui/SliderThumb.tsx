@@ -72,7 +72,7 @@ export function SliderThumb({
     <GestureDetector gesture={dragGesture}>
       <Animated.View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         aria-valuetext={value.toFixed(1)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

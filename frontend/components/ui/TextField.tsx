@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { colors } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 export interface TextFieldProps extends TextInputProps {
@@ -24,6 +25,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-primary' : 'border-border';
   const footnote = error ?? hint;
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <AppText variant="smallStrong" tone="secondary">

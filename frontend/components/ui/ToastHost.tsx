@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shadows } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useApplication';
 import { AppText } from './AppText';
 import { StaggeredFadeIn } from './StaggeredFadeIn';
@@ -13,10 +14,10 @@ export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const toast = useAppStore('toast', (state) => state.toast);
   const hideToast = useAppStore('toast', (state) => state.hideToast);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast, hideToast]);
