@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { PortInUseError } from '@lapidex/backend/utils/httpServer';
 import { TEST_LOGINS } from './shared/testLogins.ts';
 import { DatabaseSetupError } from './postgresAdmin.ts';
 import { startDevBackend } from './startDevBackend.ts';
@@ -37,7 +38,7 @@ async function launchDevServers(): Promise<void> {
 try {
   await launchDevServers();
 } catch (error) {
-  if (!(error instanceof DatabaseSetupError)) throw error;
+  if (!(error instanceof DatabaseSetupError || error instanceof PortInUseError)) throw error;
   console.error(error.message);
-  process.exitCode = 1;
+  process.exit(1);
 }

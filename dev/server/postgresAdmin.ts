@@ -5,6 +5,7 @@ import { Client, DatabaseError, escapeIdentifier } from 'pg';
 export const DEFAULT_DATABASE_URL = 'postgres://lapidex:lapidex@127.0.0.1:5432/lapidex';
 const MAINTENANCE_DATABASE = 'postgres';
 const UNKNOWN_DATABASE_CODE = '3D000';
+const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Its message says what to set, and is complete without a stack trace. */
 export class DatabaseSetupError extends Error {
@@ -38,7 +39,10 @@ export async function runStatement(
   databaseUrl: string,
   statement: string,
 ): Promise<Record<string, unknown>[]> {
-  const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const client = new Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   await client.connect();
   try {
     return (await client.query(statement)).rows;
@@ -58,8 +62,9 @@ async function createDatabase(databaseUrl: string): Promise<void> {
 export async function ensureDatabaseExists(databaseUrl: string): Promise<void> {
   try {
     await runStatement(databaseUrl, 'select 1').catch((error: unknown) => {
-      if (error instanceof DatabaseError && error.code === UNKNOWN_DATABASE_CODE)
+      if (error instanceof DatabaseError && error.code === UNKNOWN_DATABASE_CODE) {
         return createDatabase(databaseUrl);
+      }
       throw error;
     });
   } catch (error) {

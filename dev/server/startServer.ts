@@ -21,13 +21,14 @@ import { createSwitchRouter } from './switches.ts';
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const PREFLIGHT_CACHE_SECONDS = 600;
 export const ERROR_LOGGER = { info: (): void => {}, error: console.error };
+const UNREACHABLE_LIMIT = 1e9;
 
 /** Every simulated phone has the same address, so the per-address limits are off unless a test sets them. */
 const LOCAL_LIMITS: Limits = {
   ...DEFAULT_LIMITS,
-  freeScansPerAddress: 1e9,
-  authRequestsPerAddress: 1e9,
-  receiptsPerAddress: 1e9,
+  freeScansPerAddress: UNREACHABLE_LIMIT,
+  authRequestsPerAddress: UNREACHABLE_LIMIT,
+  receiptsPerAddress: UNREACHABLE_LIMIT,
 };
 
 export interface ServerOptions extends Partial<Omit<Dependencies, 'database' | 'analysisQueue' | 'limits'>> {

@@ -1,4 +1,4 @@
-import { parseInput } from '@lapidex/backend/requests/input';
+import { parseJsonBody } from '@lapidex/backend/requests/input';
 import { ApiError } from '@lapidex/backend/utils/apiError';
 import { json, Router } from 'express';
 import { serverSwitchesSchema, SWITCHES_PATH, type ServerSwitches } from './shared/serverSwitches.ts';
@@ -11,7 +11,7 @@ export function createSwitchRouter(switches: ServerSwitches): Router {
     response.json(switches);
   });
   router.put(SWITCHES_PATH, json(), (request, response) => {
-    Object.assign(switches, parseInput(serverSwitchesSchema.partial(), request.body));
+    Object.assign(switches, parseJsonBody(serverSwitchesSchema.partial(), request));
     response.json(switches);
   });
 

@@ -29,8 +29,9 @@ async function readCredits(photoDirectory: string): Promise<Credit[]> {
 
   const fileNames = new Set(await readdir(photoDirectory));
   const missingCredit = credits.data.find(({ file }) => !fileNames.has(file));
-  if (missingCredit)
+  if (missingCredit) {
     throw new Error(`${creditsPath} lists "${missingCredit.file}", which is not in that directory.`);
+  }
   return credits.data;
 }
 

@@ -7,12 +7,13 @@ import {
 } from '@lapidex/domain';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
-import { readOptionalInstallationId, requireSession } from '../requests/caller.ts';
+import { readSignInContext, requireSession } from '../requests/caller.ts';
 import { getClientAddress } from '../requests/clientAddress.ts';
-import { parseInput } from '../requests/input.ts';
+import { parseInput, parseJsonBody } from '../requests/input.ts';
 import * as accountService from '../services/account.service.ts';
 import * as platformAccountService from '../services/platformAccount.service.ts';
 import * as sessionService from '../services/session.service.ts';
+import { createNotConfiguredError } from '../utils/apiError.ts';
 import { APP_RETURN_URL } from '../verifiers/identityVerifier.ts';
 
 const MAX_PARAMETER_LENGTH = 256;
@@ -24,18 +25,18 @@ const appleResponseSchema = z.union([
 ]);
 
 export async function signUp(request: Request, response: Response): Promise<void> {
-  const installationId = readOptionalInstallationId(request);
-  const body = parseInput(signUpRequestSchema, request.body);
+  const context = readSignInContext(request);
+  const body = parseJsonBody(signUpRequestSchema, request);
   const { user, recoveryCode } = await accountService.createAccount(request.dependencies, body);
-  const session = await sessionService.startSession(request.dependencies, user, installationId);
+  const session = await sessionService.startSession(request.dependencies, user, context);
   response.json({ ...session, recoveryCode });
 }
 
 export async function signIn(request: Request, response: Response): Promise<void> {
-  const installationId = readOptionalInstallationId(request);
-  const body = parseInput(signInRequestSchema, request.body);
+  const context = readSignInContext(request);
+  const body = parseJsonBody(signInRequestSchema, request);
   const user = await accountService.verifyCredentials(request.dependencies, body, getClientAddress(request));
-  response.json(await sessionService.startSession(request.dependencies, user, installationId));
+  response.json(await sessionService.startSession(request.dependencies, user, context));
 }
 
 export async function signOut(request: Request, response: Response): Promise<void> {
@@ -45,16 +46,16 @@ export async function signOut(request: Request, response: Response): Promise<voi
 
 export async function changePassword(request: Request, response: Response): Promise<void> {
   const session = await requireSession(request);
-  const body = parseInput(changePasswordRequestSchema, request.body);
+  const body = parseJsonBody(changePasswordRequestSchema, request);
   await accountService.changePassword(request.dependencies, session, body, getClientAddress(request));
   response.sendStatus(204);
 }
 
 export async function resetPassword(request: Request, response: Response): Promise<void> {
-  const installationId = readOptionalInstallationId(request);
-  const body = parseInput(resetPasswordRequestSchema, request.body);
+  const context = readSignInContext(request);
+  const body = parseJsonBody(resetPasswordRequestSchema, request);
   const { user, recoveryCode } = await accountService.resetPassword(request.dependencies, body);
-  const session = await sessionService.startSession(request.dependencies, user, installationId);
+  const session = await sessionService.startSession(request.dependencies, user, context);
   response.json({ ...session, recoveryCode });
 }
 
@@ -64,14 +65,17 @@ export function listProviders(request: Request, response: Response): void {
 }
 
 export async function signInWithPlatform(request: Request, response: Response): Promise<void> {
-  const installationId = readOptionalInstallationId(request);
-  const body = parseInput(platformSignInRequestSchema, request.body);
+  const context = readSignInContext(request);
+  const body = parseJsonBody(platformSignInRequestSchema, request);
   const user = await platformAccountService.findOrCreateAccount(request.dependencies, body);
-  response.json(await sessionService.startSession(request.dependencies, user, installationId));
+  response.json(await sessionService.startSession(request.dependencies, user, context));
 }
 
 /** Apple posts its response only to an HTTPS address, so the backend forwards it to the app's URL scheme. */
 export function redirectAppleResponse(request: Request, response: Response): void {
+  if (!request.dependencies.identityVerifiers.apple) {
+    throw createNotConfiguredError('identity provider', 'apple');
+  }
   const parameters = new URLSearchParams(parseInput(appleResponseSchema, request.body));
   response.redirect(303, `${APP_RETURN_URL}?${parameters}`);
 }

@@ -2,7 +2,7 @@ import { verifyReceiptRequestSchema } from '@lapidex/domain';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { identifyCaller } from '../requests/caller.ts';
-import { parseInput } from '../requests/input.ts';
+import { parseJsonBody } from '../requests/input.ts';
 import * as entitlementService from '../services/entitlement.service.ts';
 import * as subscriptionService from '../services/subscription.service.ts';
 
@@ -15,13 +15,13 @@ export async function getEntitlement(request: Request, response: Response): Prom
 
 export async function verifyReceipt(request: Request, response: Response): Promise<void> {
   const caller = await identifyCaller(request);
-  const body = parseInput(verifyReceiptRequestSchema, request.body);
+  const body = parseJsonBody(verifyReceiptRequestSchema, request);
   await subscriptionService.redeemReceipt(request.dependencies, caller, body);
   response.json(await entitlementService.getSubscriptionStatus(request.dependencies, caller));
 }
 
 export async function receiveAppleNotification(request: Request, response: Response): Promise<void> {
-  const { signedPayload } = parseInput(appleNotificationSchema, request.body);
+  const { signedPayload } = parseJsonBody(appleNotificationSchema, request);
   await subscriptionService.applyNotification(request.dependencies, 'apple', signedPayload);
   response.status(200).end();
 }

@@ -12,8 +12,9 @@ function convertHttpClientError({ status, type }: z.infer<typeof httpClientError
   if (status === ERROR_STATUSES.payload_too_large) {
     return new ApiError('payload_too_large', `The request body exceeds ${MAX_BODY_BYTES} bytes.`);
   }
-  if (type === 'entity.parse.failed')
+  if (type === 'entity.parse.failed') {
     return new ApiError('invalid_request', 'The request body is not a valid JSON object.');
+  }
   return new ApiError('invalid_request', 'The request has a malformed URL, header or body encoding.');
 }
 
@@ -22,8 +23,9 @@ function convertError(error: unknown): ApiError {
   const httpClientError = httpClientErrorSchema.safeParse(error);
   if (httpClientError.success) return convertHttpClientError(httpClientError.data);
   if (isDeletedUserError(error)) return createInvalidSessionError();
-  if (isConnectionError(error))
+  if (isConnectionError(error)) {
     return new ApiError('service_unavailable', 'The database is unreachable.', { cause: error });
+  }
   return new ApiError('internal_error', 'The server failed to handle the request.', { cause: error });
 }
 
@@ -35,11 +37,13 @@ export function handleError(error: unknown, request: Request, response: Response
   if (response.headersSent) return next(error);
 
   const { code, message, details } = convertError(error);
-  if (details.cause)
+  if (details.cause) {
     logError(request.dependencies.logger, `${request.method} ${request.path} failed`, details.cause);
+  }
   if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
   const body: ErrorResponse = {
     error: { code, message, field: details.field, photoKeys: details.photoKeys },
   };
-  response.status(ERROR_STATUSES[code]).type('json').json(body);
+  // The controller can have set the type and the cache headers of its own response.
+  response.status(ERROR_STATUSES[code]).type('json').set('Cache-Control', 'no-store').json(body);
 }

@@ -1,9 +1,9 @@
 import { INSTALLATION_ID_HEADER } from '@lapidex/domain';
 import type { Request } from 'express';
 import type { SessionRecord } from '../models/session.model.ts';
-import { verifySession } from '../services/session.service.ts';
+import { verifySession, type SignInContext } from '../services/session.service.ts';
 import { createInvalidSessionError } from '../utils/apiError.ts';
-import { readUuidHeader } from './headers.ts';
+import { readBearerToken, readUuidHeader } from './headers.ts';
 
 export interface Caller {
   installationId: string;
@@ -12,7 +12,7 @@ export interface Caller {
 }
 
 export async function requireSession(request: Request): Promise<SessionRecord> {
-  const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+  const token = readBearerToken(request);
   if (!token) throw createInvalidSessionError();
   return verifySession(request.dependencies, token);
 }
@@ -25,6 +25,11 @@ export async function identifyCaller(request: Request): Promise<Caller> {
   return { installationId, userId };
 }
 
-export function readOptionalInstallationId(request: Request): string | null {
-  return request.get(INSTALLATION_ID_HEADER) ? readUuidHeader(request, INSTALLATION_ID_HEADER) : null;
+export function readSignInContext(request: Request): SignInContext {
+  return {
+    installationId: request.get(INSTALLATION_ID_HEADER)
+      ? readUuidHeader(request, INSTALLATION_ID_HEADER)
+      : null,
+    previousToken: readBearerToken(request),
+  };
 }

@@ -1,8 +1,15 @@
+import { uuidSchema } from '@lapidex/domain';
 import type { Request } from 'express';
-import { z } from 'zod';
-import { parseInput } from './input.ts';
+import { ApiError } from '../utils/apiError.ts';
 
 export function readUuidHeader(request: Request, headerName: string): string {
-  const schema = z.uuid(`The ${headerName} header must be a UUID.`).toLowerCase();
-  return parseInput(schema, request.get(headerName), headerName);
+  const uuid = uuidSchema.safeParse(request.get(headerName)).data;
+  if (!uuid) {
+    throw new ApiError('invalid_request', `The ${headerName} header must be a UUID.`, { field: headerName });
+  }
+  return uuid;
+}
+
+export function readBearerToken(request: Request): string | null {
+  return request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1] ?? null;
 }

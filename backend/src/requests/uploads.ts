@@ -7,8 +7,12 @@ import { ApiError } from '../utils/apiError.ts';
 
 /** The allowance for boundaries, part headers and text fields, which are ignored. */
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
+const MAX_PART_COUNT = 16;
+const MAX_TEXT_FIELD_BYTES = 1024;
 
-const upload = multer({ limits: { fileSize: MAX_PHOTO_BYTES, parts: 16, fieldSize: 1024 } });
+const upload = multer({
+  limits: { fileSize: MAX_PHOTO_BYTES, parts: MAX_PART_COUNT, fieldSize: MAX_TEXT_FIELD_BYTES },
+});
 
 function createPhotoSizeError(field: string): ApiError {
   return new ApiError('payload_too_large', `A photo exceeds the limit of ${MAX_PHOTO_BYTES} bytes.`, {
@@ -18,15 +22,17 @@ function createPhotoSizeError(field: string): ApiError {
 
 function createPhotoCountError(field: string, maxCount: number): ApiError {
   const expectedCount = maxCount === 1 ? '1 photo' : `1 to ${maxCount} photos`;
-  return new ApiError('invalid_request', `Expected ${expectedCount} in the multipart field "${field}".`, {
-    field,
-  });
+  const message = `Expected ${expectedCount} in the multipart field "${field}", sent with a filename.`;
+  return new ApiError('invalid_request', message, { field });
 }
 
 function convertUploadError(error: unknown, field: string, maxCount: number): ApiError {
   const code = error instanceof MulterError ? error.code : null;
   if (code === 'LIMIT_FILE_SIZE') return createPhotoSizeError(field);
-  if (code === 'LIMIT_UNEXPECTED_FILE') return createPhotoCountError(field, maxCount);
+  // A photo without a filename is parsed as an oversized text field.
+  if (code === 'LIMIT_UNEXPECTED_FILE' || code === 'LIMIT_FIELD_VALUE') {
+    return createPhotoCountError(field, maxCount);
+  }
   return new ApiError('invalid_request', 'The multipart body is malformed or incomplete.', { field });
 }
 

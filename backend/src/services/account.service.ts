@@ -4,17 +4,18 @@ import type {
   ResetPasswordRequest,
   SignInRequest,
   SignUpRequest,
-  User,
 } from '@lapidex/domain';
 import type { Dependencies } from '../dependencies.ts';
 import type { SessionRecord } from '../models/session.model.ts';
+import type { UserRecord } from '../models/user.model.ts';
 import { ApiError } from '../utils/apiError.ts';
 import { computeSha256 } from '../utils/sha256.ts';
 import { consumeRateLimit } from './rateLimit.service.ts';
 import { generateRecoveryCode, hashNewPassword, verifyPassword } from './secrets.ts';
+import { assertPasswordUnchanged } from './session.service.ts';
 
 interface RecoverableAccount {
-  user: User;
+  user: UserRecord;
   recoveryCode: string;
 }
 
@@ -31,21 +32,28 @@ export async function createAccount(
         field: 'email',
       });
     }
-    const user: User = { id: randomUUID(), email, provider: 'password' };
-    await users.insertUser({ ...user, subject: email, passwordHash, recoveryCodeHash });
+    const user: UserRecord = {
+      id: randomUUID(),
+      email,
+      provider: 'password',
+      subject: email,
+      passwordHash,
+      recoveryCodeHash,
+    };
+    await users.insertUser(user);
     return { user, recoveryCode };
   });
 }
 
 /**
  * Returns null for wrong credentials. An attempt is counted before the check, so that concurrent attempts cannot
- * exceed the limits. The stricter limit is per address, so that one stranger cannot lock the owner out.
+ * exceed the limits. The stricter limit is per address, so that failures from one address cannot lock the account.
  */
 async function findByCredentials(
   dependencies: Dependencies,
   { email, password }: SignInRequest,
   address: string,
-): Promise<User | null> {
+): Promise<UserRecord | null> {
   const addressCharge = await consumeRateLimit(
     dependencies,
     'passwordFailuresPerAccountAndAddress',
@@ -65,7 +73,7 @@ export async function verifyCredentials(
   dependencies: Dependencies,
   credentials: SignInRequest,
   address: string,
-): Promise<User> {
+): Promise<UserRecord> {
   const user = await findByCredentials(dependencies, credentials, address);
   if (!user) throw new ApiError('invalid_credentials', 'That email or password is incorrect.');
   return user;
@@ -93,6 +101,7 @@ export async function changePassword(
 
   const passwordHash = await hashNewPassword(newPassword, 'newPassword');
   await dependencies.database.runExclusive([user.subject], async ({ users, sessions }) => {
+    await assertPasswordUnchanged(users, user);
     await users.updateSecrets(user.id, { passwordHash });
     await sessions.deleteByUser(user.id, session.tokenHash);
   });
@@ -113,7 +122,7 @@ export async function resetPassword(
     }
     await users.updateSecrets(user.id, { passwordHash, recoveryCodeHash });
     await sessions.deleteByUser(user.id);
-    return { user, recoveryCode };
+    return { user: { ...user, passwordHash, recoveryCodeHash }, recoveryCode };
   });
 }
 

@@ -1,6 +1,7 @@
 import { MAX_CLOCK_SKEW_MS, type CollectionItemPayload, type CollectionPage } from '@lapidex/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { max as getLatestDate } from 'date-fns/max';
+import type { Models } from '../database/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { CollectionModel, CollectionRecord, ItemRecord } from '../models/collection.model.ts';
 import type { MediaModel } from '../models/media.model.ts';
@@ -48,46 +49,57 @@ function isLaterVersion(payload: CollectionItemPayload, storedItem: ItemRecord |
   return !storedItem || new Date(payload.updatedAt) > storedItem.updatedAt;
 }
 
+/** Writes `payloads`, which must not be empty, in place of `replacedItems`. The caller holds the lock of `userId`. */
+async function storeItems(
+  { limits, getCurrentTime }: Dependencies,
+  { collections, media }: Models,
+  userId: string,
+  payloads: readonly CollectionItemPayload[],
+  replacedItems: readonly ItemRecord[],
+): Promise<ItemRecord[]> {
+  const collection = await loadCollection(collections, userId);
+  const firstSyncedAt = getLatestDate([getCurrentTime(), addMilliseconds(collection.lastSyncedAt, 1)]);
+  const items = payloads.map((payload, index) =>
+    convertToRecord(payload, userId, addMilliseconds(firstSyncedAt, index)),
+  );
+  const itemCount = collection.itemCount + countLiveItems(items) - countLiveItems(replacedItems);
+  if (itemCount > limits.collectionItemsPerUser) {
+    throw new ApiError('storage_limit_exceeded', 'Your collection is full. Delete a stone to add another.');
+  }
+
+  await attachPhotos(media, items, replacedItems);
+  await collections.saveItems(items);
+  await collections.saveCollection({
+    ...collection,
+    itemCount,
+    lastSyncedAt: items[items.length - 1].syncedAt,
+  });
+  return items;
+}
+
 /**
  * Stores each of `payloads` whose `updatedAt` is later than its stored version's, and returns the winning
  * versions in the same order. An error stores none of them. The ids must be unique.
  */
-export function putItems(
-  { database, limits, getCurrentTime }: Dependencies,
+export async function putItems(
+  dependencies: Dependencies,
   userId: string,
   payloads: readonly CollectionItemPayload[],
 ): Promise<CollectionItemPayload[]> {
+  const now = dependencies.getCurrentTime();
+  for (const { updatedAt } of payloads) assertNotInFuture(updatedAt, now);
+  const ids = payloads.map(({ id }) => id);
+
   // The lock makes commits follow the order of `syncedAt`, so a cursor never skips a write.
-  return database.runExclusive([userId], async ({ collections, media }) => {
-    const now = getCurrentTime();
-    for (const { updatedAt } of payloads) assertNotInFuture(updatedAt, now);
-    const ids = payloads.map(({ id }) => id);
-    const itemsById = new Map((await collections.findItems(userId, ids)).map((item) => [item.id, item]));
+  return dependencies.database.runExclusive([userId], async (models) => {
+    const storedItems = await models.collections.findItems(userId, ids);
+    const itemsById = new Map(storedItems.map((item) => [item.id, item]));
     const laterPayloads = payloads.filter((payload) => isLaterVersion(payload, itemsById.get(payload.id)));
 
     if (laterPayloads.length > 0) {
-      const collection = await loadCollection(collections, userId);
-      const firstSyncedAt = getLatestDate([now, addMilliseconds(collection.lastSyncedAt, 1)]);
-      const items = laterPayloads.map((payload, index) =>
-        convertToRecord(payload, userId, addMilliseconds(firstSyncedAt, index)),
-      );
-      const replacedItems = items.flatMap(({ id }) => itemsById.get(id) ?? []);
-      const itemCount = collection.itemCount + countLiveItems(items) - countLiveItems(replacedItems);
-      if (itemCount > limits.collectionItemsPerUser) {
-        throw new ApiError(
-          'storage_limit_exceeded',
-          'Your collection is full. Delete a stone to add another.',
-        );
-      }
-
-      await attachPhotos(media, items, replacedItems);
-      await collections.saveItems(items);
-      await collections.saveCollection({
-        ...collection,
-        itemCount,
-        lastSyncedAt: items[items.length - 1].syncedAt,
-      });
-      for (const item of items) itemsById.set(item.id, item);
+      const replacedItems = laterPayloads.flatMap(({ id }) => itemsById.get(id) ?? []);
+      const laterItems = await storeItems(dependencies, models, userId, laterPayloads, replacedItems);
+      for (const item of laterItems) itemsById.set(item.id, item);
     }
     return ids.flatMap((id) => itemsById.get(id) ?? []).map(convertToPayload);
   });

@@ -1,24 +1,24 @@
 import { MAX_PHOTO_PIXELS, PHOTO_JPEG_QUALITY_PERCENT, PHOTO_LONG_EDGE_PIXELS } from '@lapidex/domain';
-import sharp, { type Metadata } from 'sharp';
+import sharp from 'sharp';
 import { ApiError } from '../utils/apiError.ts';
 
-const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
+/** The file signatures of JPEG, PNG and WebP, as Latin-1 text. */
+const SIGNATURE_PATTERN = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+const MAX_SIGNATURE_BYTES = 12;
 
-async function readMetadata(photo: Buffer): Promise<Metadata | null> {
-  try {
-    return await sharp(photo, { limitInputPixels: false }).metadata();
-  } catch {
-    return null;
-  }
+function throwCorruptPhotoError(): never {
+  throw new ApiError('invalid_photo', 'The photo is truncated or corrupt.');
 }
 
 /** Checks the format and the pixel count of `photo` without decoding its pixels. */
 export async function validatePhotoHeader(photo: Buffer): Promise<void> {
-  const metadata = await readMetadata(photo);
-  if (!metadata || !SUPPORTED_FORMATS.includes(metadata.format)) {
+  // The signature is checked first, so that no upload reaches sharp's other parsers, such as the one for SVG.
+  if (!SIGNATURE_PATTERN.test(photo.toString('latin1', 0, MAX_SIGNATURE_BYTES))) {
     throw new ApiError('invalid_photo', 'The file is not a JPEG, PNG or WebP image.');
   }
-  const { width, height } = metadata;
+  const { width, height } = await sharp(photo, { limitInputPixels: false, failOn: 'error' })
+    .metadata()
+    .catch(throwCorruptPhotoError);
   if (width * height > MAX_PHOTO_PIXELS) {
     throw new ApiError(
       'payload_too_large',
@@ -28,14 +28,11 @@ export async function validatePhotoHeader(photo: Buffer): Promise<void> {
 }
 
 /** Re-encodes `photo` as an upright JPEG. sharp copies no metadata, so the EXIF location is removed. */
-export async function normalizePhoto(photo: Buffer): Promise<Buffer> {
-  try {
-    return await sharp(photo, { autoOrient: true, failOn: 'error' })
-      .resize(PHOTO_LONG_EDGE_PIXELS, PHOTO_LONG_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: PHOTO_JPEG_QUALITY_PERCENT })
-      .toBuffer();
-  } catch {
-    throw new ApiError('invalid_photo', 'The photo is truncated or corrupt.');
-  }
+export function normalizePhoto(photo: Buffer): Promise<Buffer> {
+  return sharp(photo, { autoOrient: true, failOn: 'error' })
+    .resize(PHOTO_LONG_EDGE_PIXELS, PHOTO_LONG_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: PHOTO_JPEG_QUALITY_PERCENT })
+    .toBuffer()
+    .catch(throwCorruptPhotoError);
 }

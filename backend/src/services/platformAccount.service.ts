@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { PlatformSignInRequest, User } from '@lapidex/domain';
+import type { PlatformSignInRequest } from '@lapidex/domain';
 import { secondsInWeek } from 'date-fns/constants';
 import type { Dependencies } from '../dependencies.ts';
-import { ApiError } from '../utils/apiError.ts';
+import type { UserRecord } from '../models/user.model.ts';
+import { createNotConfiguredError } from '../utils/apiError.ts';
 import { computeSha256 } from '../utils/sha256.ts';
 import { createInvalidIdentityError } from '../verifiers/identityVerifier.ts';
 
@@ -13,10 +14,9 @@ const NONCE_LIMIT = { keyPrefix: 'nonce', points: 1, duration: secondsInWeek };
 export async function findOrCreateAccount(
   { database, identityVerifiers }: Dependencies,
   { provider, identityToken, nonce }: PlatformSignInRequest,
-): Promise<User> {
+): Promise<UserRecord> {
   const verifier = identityVerifiers[provider];
-  if (!verifier)
-    throw new ApiError('not_configured', `The identity provider "${provider}" is not configured.`);
+  if (!verifier) throw createNotConfiguredError('identity provider', provider);
 
   const nonceHash = computeSha256(nonce);
   const { subject, email } = await verifier.verifyToken(identityToken, nonceHash);
@@ -26,8 +26,8 @@ export async function findOrCreateAccount(
   return database.runExclusive([subject], async ({ users }) => {
     const existingUser = await users.findBySubject(provider, subject);
     if (existingUser) return existingUser;
-    const user: User = { id: randomUUID(), email, provider };
-    await users.insertUser({ ...user, subject, passwordHash: null, recoveryCodeHash: null });
+    const user = { id: randomUUID(), email, provider, subject, passwordHash: null, recoveryCodeHash: null };
+    await users.insertUser(user);
     return user;
   });
 }

@@ -31,19 +31,19 @@ function recordScan(
   request: ScanRequest,
   tier: Tier,
   observed: ObservedTraits,
-): Promise<ScanResponse> {
+): Promise<{ response: ScanResponse; isReplay: boolean }> {
   const { caller, scanId, signal } = request;
   const lockKeys = caller.userId ? [caller.installationId, caller.userId] : [caller.installationId];
 
   return database.runExclusive(lockKeys, async ({ scans }) => {
     const now = getCurrentTime();
     const storedResponse = await findStoredResponse(scans, request, now);
-    if (storedResponse) return storedResponse;
+    if (storedResponse) return { response: storedResponse, isReplay: true };
 
     assertQuotaRemains(tier, await getQuotaUsage(scans, caller, now));
     signal.throwIfAborted();
     await scans.insertScan({ ...caller, id: scanId, tier, observed, createdAt: now });
-    return { observed, quotaUsage: await getQuotaUsage(scans, caller, now) };
+    return { response: { observed, quotaUsage: await getQuotaUsage(scans, caller, now) }, isReplay: false };
   });
 }
 
@@ -69,10 +69,13 @@ export async function runScan(dependencies: Dependencies, request: ScanRequest):
   assertQuotaRemains(tier, entitlement);
   const addressCharge =
     tier === 'free' ? await consumeRateLimit(dependencies, 'freeScansPerAddress', request.address) : null;
+  let isCounted = false;
   try {
-    return await recordScan(dependencies, request, tier, await analysisQueue.analyzePhotos(request));
-  } catch (error) {
-    await addressCharge?.refundPoint();
-    throw error;
+    const observed = await analysisQueue.analyzePhotos(request);
+    const { response, isReplay } = await recordScan(dependencies, request, tier, observed);
+    isCounted = !isReplay;
+    return response;
+  } finally {
+    if (!isCounted) await addressCharge?.refundPoint();
   }
 }

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import type { SessionResponse, User } from '@lapidex/domain';
+import type { SessionResponse } from '@lapidex/domain';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Dependencies } from '../dependencies.ts';
 import type { SessionRecord } from '../models/session.model.ts';
-import { createInvalidSessionError } from '../utils/apiError.ts';
+import type { UserModel, UserRecord } from '../models/user.model.ts';
+import { ApiError, createInvalidSessionError } from '../utils/apiError.ts';
 import { computeSha256 } from '../utils/sha256.ts';
 import { claimGuestSubscriptions } from './subscription.service.ts';
 
@@ -12,19 +13,43 @@ export const SESSION_IDLE_DAYS = 90;
 const RENEWAL_INTERVAL_DAYS = 1;
 const TOKEN_BYTES = 32;
 
-/** Issues a token for `user`, and assigns to them what `installationId` bought as a guest. */
+/** What the phone had before it signed in. */
+export interface SignInContext {
+  installationId: string | null;
+  previousToken: string | null;
+}
+
+/**
+ * Throws a 401 when the password was replaced after `user` was read, because a request that verified the old
+ * password must not take effect after a reset. The caller holds the lock of `user.subject`.
+ */
+export async function assertPasswordUnchanged(users: UserModel, user: UserRecord): Promise<void> {
+  const currentUser = await users.findById(user.id);
+  if (currentUser?.passwordHash !== user.passwordHash) {
+    throw new ApiError('invalid_credentials', 'This account has just changed. Sign in again.');
+  }
+}
+
+/**
+ * Issues a token for `user`, revokes `previousToken` if it is theirs, and assigns to them what `installationId`
+ * bought as a guest.
+ */
 export async function startSession(
   dependencies: Dependencies,
-  { id, email, provider }: User,
-  installationId: string | null,
+  user: UserRecord,
+  { installationId, previousToken }: SignInContext,
 ): Promise<SessionResponse> {
-  if (installationId) await claimGuestSubscriptions(dependencies, installationId, id);
+  const { id, email, provider, subject } = user;
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
-  await dependencies.database.models.sessions.insertSession({
-    tokenHash: computeSha256(token),
-    userId: id,
-    renewedAt: dependencies.getCurrentTime(),
+  const session = { tokenHash: computeSha256(token), userId: id, renewedAt: dependencies.getCurrentTime() };
+
+  await dependencies.database.runExclusive([subject], async ({ users, sessions }) => {
+    await assertPasswordUnchanged(users, user);
+    const previousSession = previousToken ? await sessions.findSession(computeSha256(previousToken)) : null;
+    if (previousSession?.userId === id) await sessions.deleteSession(previousSession.tokenHash);
+    await sessions.insertSession(session);
   });
+  if (installationId) await claimGuestSubscriptions(dependencies, installationId, id);
   return { token, user: { id, email, provider } };
 }
 

@@ -2,16 +2,16 @@ import type { Store, VerifyReceiptRequest } from '@lapidex/domain';
 import type { Dependencies } from '../dependencies.ts';
 import type { SubscriptionRecord } from '../models/subscription.model.ts';
 import type { Caller } from '../requests/caller.ts';
-import { ApiError } from '../utils/apiError.ts';
+import { ApiError, createNotConfiguredError } from '../utils/apiError.ts';
 import { logError } from '../utils/logger.ts';
 import { addHolder, isRefreshDue, mergeTransaction } from './subscriptionRules.ts';
 
-/** Applies `update` atomically to the stored subscription, or to an empty one when none is stored. */
+/** Runs `applyChange` atomically on the stored subscription, or to an empty one when none is stored. */
 function updateSubscription(
   { database, getCurrentTime }: Dependencies,
   store: Store,
   id: string,
-  update: (subscription: SubscriptionRecord) => SubscriptionRecord,
+  applyChange: (subscription: SubscriptionRecord) => SubscriptionRecord,
 ): Promise<SubscriptionRecord> {
   return database.runExclusive([id], async ({ subscriptions }) => {
     const stored = (await subscriptions.findSubscription(store, id)) ?? {
@@ -23,14 +23,10 @@ function updateSubscription(
       isReplaced: false,
       checkedAt: getCurrentTime(),
     };
-    const updated = update(stored);
+    const updated = applyChange(stored);
     await subscriptions.saveSubscription(updated);
     return updated;
   });
-}
-
-function createNotConfiguredError(store: Store): ApiError {
-  return new ApiError('not_configured', `The store "${store}" is not configured.`);
 }
 
 /** Verifies `receipt` with its store, records the transaction, and lets `caller` use the subscription. */
@@ -40,7 +36,7 @@ export async function redeemReceipt(
   { store, receipt }: VerifyReceiptRequest,
 ): Promise<void> {
   const verifier = dependencies.receiptVerifiers[store];
-  if (!verifier) throw createNotConfiguredError(store);
+  if (!verifier) throw createNotConfiguredError('store', store);
   const { subscriptionId, transaction, replacedSubscriptionId } = await verifier.verifyReceipt(receipt);
 
   const subscription = await updateSubscription(dependencies, store, subscriptionId, (stored) =>
@@ -67,7 +63,7 @@ export async function applyNotification(
   signedPayload: string,
 ): Promise<void> {
   const verifier = dependencies.receiptVerifiers[store];
-  if (!verifier?.verifyNotification) throw createNotConfiguredError(store);
+  if (!verifier?.verifyNotification) throw createNotConfiguredError('store', store);
   const purchase = await verifier.verifyNotification(signedPayload);
   if (!purchase) return;
   await updateSubscription(dependencies, store, purchase.subscriptionId, (stored) =>

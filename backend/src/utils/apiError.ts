@@ -24,3 +24,7 @@ export class ApiError extends Error {
 export function createInvalidSessionError(): ApiError {
   return new ApiError('invalid_session', 'You were signed out. Sign in again to continue.');
 }
+
+export function createNotConfiguredError(kind: 'store' | 'identity provider', name: string): ApiError {
+  return new ApiError('not_configured', `The ${kind} "${name}" is not configured.`);
+}

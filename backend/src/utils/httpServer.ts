@@ -8,6 +8,15 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
+/** Its message says what to set, and is complete without a stack trace. */
+export class PortInUseError extends Error {
+  override readonly name = 'PortInUseError';
+
+  constructor(port: number) {
+    super(`Port ${port} is in use. Stop the process that listens on it, or set PORT to another port.`);
+  }
+}
+
 export interface HttpServer {
   port: number;
   /** Stops accepting connections, and resolves when the active requests have finished or timed out. */
@@ -26,7 +35,9 @@ export async function startHttpServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: UPLOAD_TIMEOUT_MS },
     listener,
   );
-  await once(server.listen(port, host), 'listening');
+  await once(server.listen(port, host), 'listening').catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EADDRINUSE' ? new PortInUseError(port) : error;
+  });
 
   return {
     port: (server.address() as AddressInfo).port,

@@ -53,8 +53,9 @@ export function createGooglePlayClient(
     async acknowledgeSubscription(productId, purchaseToken) {
       const path = `subscriptions/${productId}/tokens/${encodeURIComponent(purchaseToken)}:acknowledge`;
       const response = await sendRequest(path, { method: 'POST', body: '{}' });
-      if (!response.ok)
+      if (!response.ok) {
         throw new Error(`purchases.subscriptions.acknowledge returned status ${response.status}.`);
+      }
     },
   };
 }

@@ -19,8 +19,9 @@ export function createMemoryUserModel(tables: MemoryTables): UserModel {
     async deleteUser(id) {
       const isOwned = (row: { userId: string | null }): boolean => row.userId === id;
       users.deleteRows((row) => row.id === id);
-      for (const table of [tables.sessions, tables.collections, tables.items, tables.media])
+      for (const table of [tables.sessions, tables.collections, tables.items, tables.media]) {
         table.deleteRows(isOwned);
+      }
       for (const table of [tables.scans, tables.subscriptions]) table.updateRows(isOwned, { userId: null });
     },
   };

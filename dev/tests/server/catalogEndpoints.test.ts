@@ -53,15 +53,17 @@ test('serves the thumbnails as uncompressed zip entries named by image key', asy
   expect(Object.keys(uncompressedEntries)).toEqual(['calcite.webp', 'quartz.webp']);
 });
 
-test('serves an image from a dot directory without an installation id', async () => {
+async function startServerWithImage() {
   const directory = await mkdtemp(path.join(tmpdir(), '.images-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   const imagePath = path.join(directory, 'quartz.webp');
   await createSolidImage().toFile(imagePath);
   const catalog = await createSampleCatalog(SAMPLE_STONES, createStandInAnalyzer());
-  const { client } = await startServerForTest({
-    catalog: { ...catalog, imagePaths: new Map([['quartz', imagePath]]) },
-  });
+  return startServerForTest({ catalog: { ...catalog, imagePaths: new Map([['quartz', imagePath]]) } });
+}
+
+test('serves an image from a dot directory without an installation id', async () => {
+  const { client } = await startServerWithImage();
 
   const response = await client.sendRequest('get', '/catalog/images/quartz').unset('X-Installation-Id');
 
@@ -69,6 +71,15 @@ test('serves an image from a dot directory without an installation id', async ()
     'content-type': 'image/webp',
     'cache-control': 'public, max-age=86400',
   });
+});
+
+test('forbids caching the error of an image request', async () => {
+  const { client } = await startServerWithImage();
+
+  const response = await client.sendRequest('get', '/catalog/images/quartz').set('Range', 'bytes=999999-');
+
+  expectError(response, 'invalid_request');
+  expect(response.headers['cache-control']).toBe('no-store');
 });
 
 test.each(['unknown', '..%2F..%2Fpackage.json', 'constructor'])(

@@ -71,6 +71,12 @@ test.each(['free', 'premium'] as const)('the %s test login works after repeated 
   expect(await client.getEntitlement()).toMatchObject({ tier });
 });
 
+test('a port in use gives a message that says what to set', async () => {
+  const { server } = await startServerForTest();
+
+  await expect(startFakeServer({ port: server.port })).rejects.toThrow(/is in use.*set PORT/);
+});
+
 test('an unreachable PostgreSQL gives a message that says what to set', async () => {
   const closedServer = await startFakeServer();
   await closedServer.close();

@@ -5,6 +5,21 @@ test('trims and lowercases an email', () => {
   expect(emailSchema.parse(" Ada.O'Neil+Rocks@Example.COM ")).toBe("ada.o'neil+rocks@example.com");
 });
 
+test.each(['r&d@example.com', 'ada@example.xn--p1ai'])('accepts the email %s', (email) => {
+  expect(emailSchema.parse(email)).toBe(email);
+});
+
+test.each(['ada@example', 'ada@example,com', 'ada..b@example.com', 'ada b@example.com'])(
+  'refuses the mistyped email %s',
+  (email) => {
+    expect(emailSchema.safeParse(email).success).toBe(false);
+  },
+);
+
+test('names the cause when an email has an accented letter', () => {
+  expect(emailSchema.safeParse('jörg@example.com').error?.issues[0].message).toContain('without accents');
+});
+
 test('gives a blank email one message', () => {
   expect(emailSchema.safeParse('  ').error?.issues).toMatchObject([{ message: 'Enter your email address.' }]);
 });

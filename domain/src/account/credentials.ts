@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 
@@ -12,6 +12,11 @@ const MISSING_EMAIL_MESSAGE = 'Enter your email address.';
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 const MISSING_PASSWORD_MESSAGE = 'Enter your password.';
 
+/** Unlike zod's default pattern, it allows every symbol of an RFC 5322 dot-atom, and a Punycode top-level domain. */
+const EMAIL_PATTERN =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d][a-z\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+)$/;
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
+
 /** Outputs the address trimmed and in lowercase. */
 export const emailSchema = z
   .string(MISSING_EMAIL_MESSAGE)
@@ -19,13 +24,14 @@ export const emailSchema = z
   .toLowerCase()
   .min(1, MISSING_EMAIL_MESSAGE)
   .max(MAX_EMAIL_LENGTH, INVALID_EMAIL_MESSAGE)
-  .pipe(z.email(INVALID_EMAIL_MESSAGE));
+  .regex(PRINTABLE_ASCII_PATTERN, 'Use an email address without accents or special characters.')
+  .pipe(z.email({ pattern: EMAIL_PATTERN, error: INVALID_EMAIL_MESSAGE }));
 
 const passwordSchema = z
   .string(MISSING_PASSWORD_MESSAGE)
   .max(MAX_PASSWORD_LENGTH, `Use a password of ${MAX_PASSWORD_LENGTH} characters or fewer.`);
 
-export const existingPasswordSchema = passwordSchema.min(1, MISSING_PASSWORD_MESSAGE);
+const existingPasswordSchema = passwordSchema.min(1, MISSING_PASSWORD_MESSAGE);
 
 /** The server also refuses a common password, with a 400 whose `field` and `message` fit the form. */
 export const newPasswordSchema = passwordSchema.min(

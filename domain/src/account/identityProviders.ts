@@ -38,7 +38,6 @@ export type IdentityProviderConfig = z.infer<typeof identityProviderConfigSchema
 
 /** The response of `GET /auth/providers`. It lists only the configured providers. */
 export const providersResponseSchema = z.object({ providers: z.array(identityProviderConfigSchema) });
-export type ProvidersResponse = z.infer<typeof providersResponseSchema>;
 
 /**
  * The request of `POST /auth/platform`. `nonce` is random and valid once. The provider receives only its

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { stoneIdSchema } from '../catalog/catalogStone.ts';
+import { uuidSchema } from '../http/protocol.ts';
 
 export const MAX_ITEM_PHOTOS = 10;
 export const MAX_CUSTOM_NAME_LENGTH = 120;
 export const MAX_FOUND_PLACE_LENGTH = 200;
 export const MAX_GIFT_FROM_LENGTH = 120;
 export const MAX_NOTES_LENGTH = 2000;
-export const MAX_COST = 999_999_999;
+const MAX_COST = 999_999_999;
+export const DEFAULT_CURRENCY = 'USD';
 
 function createTextSchema(label: string, maxLength: number): z.ZodString {
   return z
@@ -41,20 +43,17 @@ export const photoKeySchema = z.string().regex(/^[\w-]{1,64}$/);
 
 /** The request and the response of `PUT /collection/:id`. The server empties the fields of a tombstone. */
 export const collectionItemPayloadSchema = collectionItemFieldsSchema.extend({
-  id: z.uuid().toLowerCase(),
+  id: uuidSchema,
   photoKeys: z.array(photoKeySchema).max(MAX_ITEM_PHOTOS, `Keep it to ${MAX_ITEM_PHOTOS} photos or fewer.`),
-  sourceScanId: z.uuid().toLowerCase().nullable(),
+  sourceScanId: uuidSchema.nullable(),
   updatedAt: z.iso
-    .datetime({ offset: true })
+    .datetime({
+      offset: true,
+      error: 'updatedAt must be an ISO 8601 date-time such as 2030-03-15T12:00:00Z.',
+    })
     .refine((time) => Date.parse(time) >= 0, 'updatedAt must not precede 1970.'),
   deleted: z.boolean(),
 });
 export type CollectionItemPayload = z.infer<typeof collectionItemPayloadSchema>;
 
-export const SYNC_STATES = ['synced', 'pending', 'error'] as const;
-export type SyncState = (typeof SYNC_STATES)[number];
-
-export interface CollectionItem extends CollectionItemPayload {
-  userId: string;
-  syncState: SyncState;
-}
+export type SyncState = 'synced' | 'pending' | 'error';

@@ -11,10 +11,7 @@ export const RETENTION_DAYS = 30;
 /** The server refuses an `updatedAt` that is further ahead of its clock than this. */
 export const MAX_CLOCK_SKEW_MS = 5000;
 
-/** The query of `GET /collection`. `since` is the `cursor` of the previous response. */
-export const collectionQuerySchema = z.object({ since: z.iso.datetime({ offset: true }).optional() });
-
-/** The response of `GET /collection`. */
+/** The response of `GET /collection`. `cursor` is the `since` of the next request. */
 export const collectionPageSchema = z.object({
   items: z.array(collectionItemPayloadSchema),
   cursor: z.iso.datetime(),
@@ -25,12 +22,7 @@ export const collectionPageSchema = z.object({
 export type CollectionPage = z.infer<typeof collectionPageSchema>;
 
 /** The request and the response of `POST /collection/batch`. */
-export const collectionBatchSchema = z.object({
-  items: z
-    .array(collectionItemPayloadSchema)
-    .refine((items) => new Set(items.map(({ id }) => id)).size === items.length, 'items has a repeated id.'),
-});
+export const collectionBatchSchema = z.object({ items: z.array(collectionItemPayloadSchema) });
 
 /** The response of `POST /media`. The same user's repeated upload of a photo returns the same key. */
 export const mediaResponseSchema = z.object({ key: z.string() });
-export type MediaResponse = z.infer<typeof mediaResponseSchema>;

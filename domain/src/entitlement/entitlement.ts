@@ -13,7 +13,7 @@ export const PRODUCT_IDS = {
 } as const;
 
 export const MAX_GUEST_INSTALLATIONS = 5;
-export const MAX_RECEIPT_LENGTH = 16_384;
+const MAX_RECEIPT_LENGTH = 16_384;
 
 /** The request of `POST /entitlement/verify`. `receipt` is Apple's signed transaction or Google's purchase token. */
 export const verifyReceiptRequestSchema = z.object({

@@ -1,3 +1,8 @@
+import { z } from 'zod';
+
+/** Accepts a UUID of any version and case, and outputs it in lowercase, as PostgreSQL does. */
+export const uuidSchema = z.guid().toLowerCase();
+
 /** A UUID. The scan and entitlement endpoints require it, and sign-in uses it to find a guest's purchase. */
 export const INSTALLATION_ID_HEADER = 'X-Installation-Id';
 /** The scan's UUID. `POST /scan` replays the stored result of a repeated key. */

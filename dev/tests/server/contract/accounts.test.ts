@@ -67,6 +67,30 @@ describeContract('accounts', (harness) => {
     expect((await otherPhone.getCollection()).status).toBe(200);
   });
 
+  test('sign-in revokes the token that the request carries', async () => {
+    const { client, email, token } = await harness.createUser();
+
+    await client.signIn(email);
+
+    expectError(await harness.createGuest({ token }).getCollection(), 'invalid_session');
+  });
+
+  test('sign-in to another account keeps the token that the request carries', async () => {
+    const [{ client, token }, other] = [await harness.createUser(), await harness.createUser()];
+
+    await client.signIn(other.email);
+
+    expect((await harness.createGuest({ token }).getCollection()).status).toBe(200);
+  });
+
+  test('a failed sign-in keeps the token that the request carries', async () => {
+    const { client, email } = await harness.createUser();
+
+    await client.signIn(email, 'wrong');
+
+    expect((await client.getCollection()).status).toBe(200);
+  });
+
   test('a session expires after 90 idle days', async () => {
     const { client } = await harness.createUser();
 
@@ -92,6 +116,7 @@ describeContract('accounts', (harness) => {
   test.each([
     ['get', '/collection'],
     ['put', '/collection/id'],
+    ['post', '/collection/batch'],
     ['post', '/media'],
     ['get', '/media/key'],
     ['post', '/auth/password'],

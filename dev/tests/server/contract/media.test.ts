@@ -35,6 +35,17 @@ describeContract('media', (harness) => {
     expect(await readStoredMetadata(photo)).toMatchObject({ width: 800, height: 1600 });
   });
 
+  test.each([
+    ['a WebP', createSolidImage().webp()],
+    ['a CMYK JPEG', createSolidImage().toColorspace('cmyk').jpeg()],
+    ['a 16-bit PNG with alpha', createSolidImage().ensureAlpha(0.5).toColorspace('rgb16').png()],
+    ['a PNG of 20,000 by 1 pixels', createSolidImage('gray', 20_000, 1).png()],
+  ])('%s is stored as an sRGB JPEG', async (_name, image) => {
+    const metadata = await readStoredMetadata(await image.toBuffer());
+
+    expect(metadata).toMatchObject({ format: 'jpeg', space: 'srgb' });
+  });
+
   test('a retried upload returns the same key', async () => {
     const { client, key } = await uploadAsNewUser();
 

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { countStatuses, expectError } from '../support/assertions.ts';
 import { createEmail, PASSWORD, type TestClient } from '../support/testClient.ts';
 import { describeContract } from '../support/testHarness.ts';
@@ -14,6 +14,16 @@ describeContract('passwords', (harness) => {
     return harness
       .createGuest()
       .postJson('/auth/password-reset', { email, recoveryCode, newPassword: NEW_PASSWORD });
+  }
+
+  /** Completes a reset after the next request has read the password hash, and before it verifies the password. */
+  function resetDuringNextVerification(email: string, recoveryCode: string) {
+    const { users } = harness.server.dependencies.database.models;
+    vi.spyOn(users, 'findBySubject').mockImplementationOnce(async (provider, subject) => {
+      const user = await users.findBySubject(provider, subject);
+      await resetPassword(email, recoveryCode).expect(200);
+      return user;
+    });
   }
 
   test('a change replaces the password', async () => {
@@ -55,6 +65,30 @@ describeContract('passwords', (harness) => {
     await resetPassword(email, recoveryCode);
 
     expectError(await client.getCollection(), 'invalid_session');
+  });
+
+  test('a reset stops a concurrent sign-in with the old password', async () => {
+    const { email, recoveryCode } = await harness.createUser();
+    resetDuringNextVerification(email, recoveryCode);
+
+    expectError(await harness.createGuest().signIn(email, PASSWORD), 'invalid_credentials');
+  });
+
+  test('a reset stops a concurrent change with the old password', async () => {
+    const { client, email, recoveryCode } = await harness.createUser();
+    resetDuringNextVerification(email, recoveryCode);
+
+    expectError(await changePassword(client, PASSWORD), 'invalid_credentials');
+  });
+
+  test('a reset signs in the owner of an account that is at its failure limit', async () => {
+    const { email, recoveryCode } = await harness.createUser();
+    harness.setLimits({ passwordFailuresPerAccount: 1 });
+    await harness.createGuest().signIn(email, 'wrong');
+
+    const { body } = await resetPassword(email, recoveryCode);
+
+    expect((await harness.createGuest({ token: body.token }).getCollection()).status).toBe(200);
   });
 
   test('a recovery code works once, even concurrently', async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { countStatuses, expectError } from '../support/assertions.ts';
 import { PHOTO } from '../support/testClient.ts';
@@ -91,6 +92,23 @@ describeContract('the scan quota', (harness) => {
     expectError(response, 'rate_limited', {
       message: expect.stringContaining('This network has used its free scans'),
     });
+  });
+
+  test('charges the address once for concurrent requests with one key', async () => {
+    const client = harness.createGuest();
+    const scanId = randomUUID();
+    harness.setLimits({ freeScansPerAddress: 2 });
+    const unblockAnalysis = harness.blockAnalysis();
+    const duplicateRequests = Promise.all([
+      client.postScan([PHOTO], scanId),
+      client.postScan([PHOTO], scanId),
+    ]);
+    await expect.poll(() => harness.analyzePhotos, { timeout: 10_000 }).toHaveBeenCalledTimes(2);
+
+    unblockAnalysis();
+    await duplicateRequests;
+
+    expect((await client.postScan()).status).toBe(200);
   });
 
   test('does not charge the address for a refused photo', async () => {

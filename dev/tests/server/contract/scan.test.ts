@@ -9,6 +9,7 @@ import { PHOTO } from '../support/testClient.ts';
 import { describeContract } from '../support/testHarness.ts';
 
 const truncatedPhoto = (await createSolidImage('gray', 800, 600).jpeg().toBuffer()).subarray(0, 1500);
+const truncatedWebp = (await createSolidImage().webp().toBuffer()).subarray(0, -10);
 const oversizedPhoto = await createSolidImage('gray', 5001, 5000).png().toBuffer();
 const svgImage = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>');
 
@@ -29,6 +30,7 @@ describeContract('POST /scan', (harness) => {
     ['an empty file', [Buffer.alloc(0)], 'invalid_photo', 'not a JPEG, PNG or WebP'],
     ['an SVG image', [svgImage], 'invalid_photo', 'not a JPEG, PNG or WebP'],
     ['a truncated photo', [truncatedPhoto], 'invalid_photo', 'truncated'],
+    ['a truncated WebP', [truncatedWebp], 'invalid_photo', 'truncated'],
     ['too many bytes', [Buffer.alloc(MAX_PHOTO_BYTES + 1)], 'payload_too_large', '8388608 bytes'],
     ['too many pixels', [oversizedPhoto], 'payload_too_large', '25000000 pixels'],
   ] as const)('refuses %s without counting the scan', async (_name, photos, code, cause) => {
@@ -38,6 +40,22 @@ describeContract('POST /scan', (harness) => {
 
     expectError(response, code, { message: expect.stringContaining(cause) });
     expect(await client.getEntitlement()).toMatchObject({ scansUsedThisMonth: 0 });
+  });
+
+  test('names the cause when a photo is sent as a text field', async () => {
+    const response = await harness.createGuest().postScan([]).field('photos', 'x'.repeat(5000));
+
+    expectError(response, 'invalid_request', { message: expect.stringContaining('with a filename') });
+  });
+
+  test('replays a key that is repeated in uppercase', async () => {
+    const client = harness.createGuest();
+    const scanId = randomUUID();
+    await client.postScan([PHOTO], scanId);
+
+    const { body } = await client.postScan([PHOTO], scanId.toUpperCase());
+
+    expect(body.quotaUsage.scansUsedThisMonth).toBe(1);
   });
 
   test.each(['X-Installation-Id', 'Idempotency-Key'])('requires the %s header', async (headerName) => {

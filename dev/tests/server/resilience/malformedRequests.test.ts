@@ -115,6 +115,18 @@ test.each(['/media/%00', '/media/%E0%A4%A', '/catalog/images/%', '/collection?si
   },
 );
 
+test('a JSON body with another content type gets a message that names Content-Type', async () => {
+  const response = await client.sendRequest('post', '/auth/login').type('form').send('{"email":"ada"}');
+
+  expectError(response, 'invalid_request', { message: expect.stringContaining('Content-Type') });
+});
+
+test('the message for a missing field names that field', async () => {
+  const response = await client.postJson('/entitlement/verify', { store: 'apple' });
+
+  expectError(response, 'invalid_request', { message: expect.stringMatching(/^receipt: .*expected string/) });
+});
+
 test('an oversized upload is refused from its Content-Length, before its body arrives', async () => {
   const response = await client
     .sendRequest('post', '/media')

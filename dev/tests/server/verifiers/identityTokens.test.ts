@@ -107,3 +107,11 @@ test.each([
 
   expect(headers.location).toBe(`lapidex://oauthredirect?${expectedQuery}`);
 });
+
+test("Apple's callback answers 503 when Apple is not configured", async () => {
+  const { client } = await startServerForTest({ identityVerifiers: {} });
+
+  const response = await client.postJson('/auth/apple/callback', { state: 'abc', id_token: 'a.b.c' });
+
+  expectError(response, 'not_configured');
+});
