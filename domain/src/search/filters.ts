@@ -7,6 +7,7 @@ import type { FIELD_VOCABULARIES } from '../catalog/vocabularyFields.ts';
 export const FILTER_FIELDS = [
   'colors',
   'stoneType',
+  'formation',
   'rarity',
   'luster',
   'transparency',

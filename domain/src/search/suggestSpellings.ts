@@ -1,5 +1,5 @@
 import { distance as getEditDistance } from 'fastest-levenshtein';
-import { createSearchKey, type SearchIndex } from './searchIndex.ts';
+import { createSearchKey, type SearchIndex, splitIntoWords } from './searchIndex.ts';
 import { createSearchResult, type SearchResult } from './searchStones.ts';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -24,7 +24,15 @@ function measureDistance(queryKey: string, key: string, maxDistance: number): nu
   return Math.min(fullDistance, getEditDistance(queryKey, key.slice(0, queryKey.length)) + PREFIX_PENALTY);
 }
 
-/** Returns the stones whose name or alias is spelled most like `query`, nearest first. */
+/** Returns the stones that one word of `query` names, in the singular or the plural. */
+function findNamedStones(index: SearchIndex, query: string): SearchResult[] {
+  const names = new Set(
+    splitIntoWords(query).flatMap((word) => [word, word.replace(/ies$/, 'y').replace(/s$/, '')]),
+  );
+  return index.familiarity.filter(({ keys }) => names.has(keys[0])).slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Returns the stones that are spelled most like `query`, nearest first, or else those that its words name. */
 export function suggestSpellings(index: SearchIndex, query: string): SearchResult[] {
   const queryKey = createSearchKey(query);
   if (queryKey.length < MIN_QUERY_LENGTH) return [];
@@ -39,6 +47,7 @@ export function suggestSpellings(index: SearchIndex, query: string): SearchResul
     if (distance > maxDistance) continue;
     suggestions.push({ result: createSearchResult(stone, distances.indexOf(distance)), distance });
   }
+  if (suggestions.length === 0) return findNamedStones(index, query);
   return suggestions
     .sort((first, second) => first.distance - second.distance)
     .slice(0, MAX_SUGGESTION_COUNT)
