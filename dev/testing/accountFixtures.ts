@@ -39,7 +39,7 @@ export async function revokeSessions(server: RunningServer, { stores }: Applicat
 export async function addSampleScan(application: Application): Promise<string> {
   const { catalog } = application.stores.catalog.getState();
   if (!catalog) throw new Error('addSampleScan requires an installed catalog.');
-  return describeStone(application, catalog, { color: ['white'] }, []);
+  return describeStone(application, catalog, { color: ['white'] });
 }
 
 export function addSampleItem({ services, stores }: Application): Promise<void> {

@@ -62,7 +62,7 @@ export const LUSTER_TERMS: Record<Luster, PicturedTerm> = {
     exampleStoneId: 'serpentine',
   },
   submetallic: {
-    label: 'Dull metal',
+    label: 'Half-metallic',
     technicalTerm: 'submetallic',
     explanation: 'Shines weakly, like tarnished metal.',
     exampleStoneId: 'chromite',

@@ -65,6 +65,11 @@ export function selectLiveItem({ items }: CollectionState, itemId: string): Loca
   return items.find(({ id, deleted }) => id === itemId && !deleted);
 }
 
+/** Returns the item that was added from the scan `scanId`. */
+export function selectScanItem({ items }: CollectionState, scanId: string): LocalItem | undefined {
+  return items.find(({ sourceScanId, deleted }) => sourceScanId === scanId && !deleted);
+}
+
 export function createCollectionStore(
   { services, database }: StoreContext,
   session: SessionStore,

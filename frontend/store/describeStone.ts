@@ -6,19 +6,22 @@ import type { Application } from './application';
 import { selectUserId } from './sessionStore';
 
 /**
- * Saves a scan that is ranked from the traits that the user picked, and resolves to its id. It makes no request
- * and uses no quota. It gets copies of the photos at `photoPaths`, whose own scan stays queued.
+ * Ranks the catalog from the traits that the user picked, with no request and no quota. The result completes the
+ * scan `scanId`, which keeps its photos, or else a new scan. Resolves to the scan's id.
  */
 export async function describeStone(
   { services, stores }: Application,
   catalog: Catalog,
   selection: TraitSelection,
-  photoPaths: readonly string[],
+  scanId?: string,
 ): Promise<string> {
-  const photoUris = photoPaths.map((path) => services.files.getUri(path));
-  const scan = await createPendingScan(services, selectUserId(stores.session.getState()), photoUris);
-  await stores.history
-    .getState()
-    .addScan({ ...scan, ...rankScan(catalog, createManualTraits(selection), []) });
+  const { addScan, updateScan } = stores.history.getState();
+  const result = rankScan(catalog, createManualTraits(selection), []);
+  if (scanId) {
+    await updateScan(scanId, result);
+    return scanId;
+  }
+  const scan = await createPendingScan(services, selectUserId(stores.session.getState()), []);
+  await addScan({ ...scan, ...result });
   return scan.id;
 }

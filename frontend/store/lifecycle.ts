@@ -1,6 +1,7 @@
 import { revokeQueuedToken } from '@/services/account/tokenRevocation';
 import type { Unsubscribe } from '@/services/services';
 import type { Application } from './application';
+import { scheduleScanRetries } from './scanQueue';
 import { scheduleEntitlementRefresh } from './scheduleEntitlementRefresh';
 import { scheduleCollectionSync } from './collectionSync';
 import { selectUserId } from './sessionStore';
@@ -37,6 +38,13 @@ async function switchUser(application: Application): Promise<void> {
   await synchronizeWithBackend(application);
 }
 
+async function resumeSession(application: Application): Promise<void> {
+  await synchronizeWithBackend(application);
+  // While the session was expired, the backend applied a guest's limits to a premium user's scans.
+  if (application.stores.entitlement.getState().tier === 'premium')
+    await application.scanQueue.retryPremiumScans();
+}
+
 /** Subscribes each store to the changes of the others, and to the device's events. */
 export function connectStores(application: Application): Unsubscribe {
   const { services, stores, scanQueue } = application;
@@ -52,11 +60,12 @@ export function connectStores(application: Application): Unsubscribe {
     }),
     stores.session.subscribe((state, previous) => {
       if (selectUserId(state) !== selectUserId(previous)) switchUser(application).catch(showError);
-      else if (state.token && !previous.token) void synchronizeWithBackend(application);
+      else if (state.token && !previous.token) void resumeSession(application);
     }),
     stores.catalog.subscribe((state, previous) => {
       if (state.catalog && !previous.catalog) void scanQueue.processPendingScans();
     }),
+    scheduleScanRetries(scanQueue, stores),
     scheduleEntitlementRefresh(stores.entitlement, services),
     stores.entitlement.subscribe((state, previous) => {
       if (state.tier === 'premium' && previous.tier === 'free') void scanQueue.retryPremiumScans();

@@ -3,6 +3,7 @@ import { rankScan } from '@/services/scan/rankScan';
 import { requiresPremium, type Scan, type ScanStatus } from '@/services/scan/scan';
 import { getScanFailure, postScan } from '@/services/scan/scanApi';
 import type { Catalog } from '@/services/catalog/catalog';
+import type { Unsubscribe } from '@/services/services';
 import { selectUserScans } from './historyStore';
 import { selectUserId } from './sessionStore';
 import type { StoreContext } from './storeContext';
@@ -10,6 +11,7 @@ import type { Stores } from './stores';
 
 /** A longer backlog would fill the backend's queue, and time out on a weak signal. */
 const MAX_CONCURRENT_SCANS = 2;
+const RETRY_INTERVAL_MS = 15_000;
 
 export interface ScanQueue {
   /** Saves a pending scan, starts its analysis and resolves to its id without waiting for the result. */
@@ -39,7 +41,7 @@ export function createScanQueue({ services, api }: StoreContext, stores: Stores)
       await updateScan(scan.id, { status: 'analyzing' });
       const { observed, quotaUsage } = await postScan(api, services.files, scan);
       await Promise.all([
-        updateScan(scan.id, { ...rankScan(catalog, observed, []), analyzed: observed }),
+        updateScan(scan.id, { ...rankScan(catalog, observed, scan.answers), analyzed: observed }),
         stores.entitlement.getState().recordQuotaUsage(quotaUsage),
       ]);
     } catch (error) {
@@ -85,4 +87,13 @@ export function createScanQueue({ services, api }: StoreContext, stores: Stores)
       );
     },
   };
+}
+
+/** A weak signal can drop a request without the phone going offline, so no reconnect would resend it. */
+export function scheduleScanRetries({ processPendingScans }: ScanQueue, { catalog }: Stores): Unsubscribe {
+  const intervalId = setInterval(() => {
+    // Without a catalog, each attempt would start the whole download again.
+    if (catalog.getState().catalog) void processPendingScans();
+  }, RETRY_INTERVAL_MS);
+  return () => clearInterval(intervalId);
 }

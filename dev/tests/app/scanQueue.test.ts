@@ -1,8 +1,12 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { signIn } from '@/store/accountActions';
 import { describeStone } from '@/store/describeStone';
 import { selectScan } from '@/store/historyStore';
+import { seedTestLogins } from '../../server/seedTestLogins';
+import { TEST_LOGINS } from '../../server/shared/testLogins';
 import { createStandInAnalyzer, STAND_IN_TRAITS } from '../../server/standInAnalyzer';
 import { startFakeServer } from '../../server/startFakeServer';
+import { revokeSessions } from '../../testing/accountFixtures';
 import { launchApplication, launchWithCatalog } from '../../testing/launchApplication';
 import { createSamplePhotoUri, createSimulatedDevice } from '../../testing/simulatedDevice';
 
@@ -107,18 +111,63 @@ describe('without a connection', () => {
     expect((await waitForStatus(id, 'done')).observed).toEqual(STAND_IN_TRAITS);
   });
 
-  test('ranks a described stone', async () => {
-    server.setSwitches({ offline: true });
+  test('takes a described scan out of the queue', async () => {
+    device.setOnline(false);
+    const scanId = await enqueueScan();
 
-    const scanId = await describeStone(
+    await describeStone(
       application,
       application.stores.catalog.getState().catalog,
       { color: ['white'] },
-      [],
+      scanId,
     );
+    device.setOnline(true);
+
+    await application.scanQueue.processPendingScans();
+    expect(getScan(scanId)).toMatchObject({
+      status: 'done',
+      analyzed: null,
+      photoPaths: [expect.any(String)],
+    });
+  });
+
+  test('ranks a described stone', async () => {
+    server.setSwitches({ offline: true });
+
+    const scanId = await describeStone(application, application.stores.catalog.getState().catalog, {
+      color: ['white'],
+    });
 
     expect(getScan(scanId).candidates).toHaveLength(2);
   });
+});
+
+test('resends a dropped request without a change of connection', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval'] });
+  await restartApplication();
+  server.setSwitches({ offline: true });
+  const { id } = await waitForStatus(await enqueueScan(), 'pending');
+  server.setSwitches({ offline: false });
+
+  vi.runOnlyPendingTimers();
+  vi.useRealTimers();
+
+  expect((await waitForStatus(id, 'done')).observed).toEqual(STAND_IN_TRAITS);
+});
+
+test("runs a premium user's refused scan when the expired session is renewed", async () => {
+  await seedTestLogins(server.dependencies);
+  await signIn(application, TEST_LOGINS.premium);
+  await restartApplication();
+  await revokeSessions(server, application);
+  const { id } = await waitForStatus(
+    await application.scanQueue.enqueueScan([...PHOTO_URIS, ...PHOTO_URIS]),
+    'failed',
+  );
+
+  await signIn(application, TEST_LOGINS.premium);
+
+  expect((await waitForStatus(id, 'done')).failure).toBeNull();
 });
 
 test('resumes an interrupted scan without counting it twice', async () => {

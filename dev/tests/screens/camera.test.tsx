@@ -99,3 +99,13 @@ test('says when a picked file is not a readable photo', async () => {
 
   expect(await screen.findByText("That photo couldn't be read. Try another one.")).toBeOnTheScreen();
 });
+
+test('asks before closing discards a photo', async () => {
+  await renderReadyCamera();
+  await pressButton('Take photo');
+  await screen.findByText('1 of 3');
+
+  await pressButton('Close camera');
+
+  expect(await screen.findByText('Discard 1 photo?')).toBeOnTheScreen();
+});

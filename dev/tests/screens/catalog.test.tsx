@@ -122,7 +122,7 @@ describe('Stone profile', () => {
   test('warns a free user about a hazard', async () => {
     await renderRoute('/stone/orpiment');
 
-    expect(await screen.findByText(/contains arsenic/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Contains arsenic/)).toBeOnTheScreen();
   });
 
   test('shows a free user the disclaimer without the traditions', async () => {
@@ -212,7 +212,7 @@ test('the stone picker saves a choice from More matches', async () => {
   const { device } = await createTestEnvironment({ stones: STONES });
   const scanId = await prepareDevice(device, async (application) => {
     const { catalog } = application.stores.catalog.getState();
-    return catalog && describeStone(application, catalog, { color: ['white'] }, []);
+    return catalog && describeStone(application, catalog, { color: ['white'] });
   });
   await renderApp(device, `/scan/${scanId}`);
   await pressButton('None of these');

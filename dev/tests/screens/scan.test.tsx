@@ -78,7 +78,7 @@ describe('Scan result', () => {
   test('warns about a hazardous match', async () => {
     await renderScanResult({ stones: [buildStone({ id: 'galena', name: 'Galena', hazards: ['lead'] })] });
 
-    expect(screen.getByText(/Galena: contains lead/)).toBeOnTheScreen();
+    expect(screen.getByText(/Contains lead: Galena/)).toBeOnTheScreen();
   });
 
   test('marks the match that the user chooses', async () => {
@@ -185,7 +185,7 @@ test('identifies a stone from picked traits without a connection', async () => {
 test('shows the empty History after its only scan is deleted', async () => {
   const { device } = await createTestEnvironment();
   await prepareDevice(device, (application) =>
-    describeStone(application, application.stores.catalog.getState().catalog, {}, []),
+    describeStone(application, application.stores.catalog.getState().catalog, {}),
   );
   await renderApp(device, '/history');
 

@@ -1,13 +1,12 @@
 import { MAX_ANGLES } from '@lapidex/domain';
 import Flashlight from 'lucide-react-native/icons/flashlight';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { navigateBack } from '@/components/navigation/navigateBack';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
+import { CloseCameraButton } from './CloseCameraButton';
 import type { CameraControls } from './useCameraControls';
 
 interface CameraTopBarProps {
@@ -23,7 +22,7 @@ export function CameraTopBar({ photoCount, controls }: CameraTopBarProps): React
       className="flex-row items-center justify-between px-gutter py-2"
       style={{ marginTop: useSafeAreaInsets().top }}
     >
-      <IconButton icon={X} variant="overlay" accessibilityLabel="Close camera" onPress={navigateBack} />
+      <CloseCameraButton photoCount={photoCount} />
       <View className="rounded-full bg-overlay px-3.5 py-2">
         <AppText
           aria-label={`${counter} angles taken`}

@@ -5,7 +5,7 @@ import {
   type StoneFilters,
   type StoneOrder,
 } from '@lapidex/domain';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState, useCallback } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useTabBarClearance } from '@/components/navigation/useTabBarClearance';
 import { openStoneProfile } from '@/components/stone/openStoneProfile';
@@ -35,7 +35,11 @@ export function CatalogBrowser({ searchIndex }: { searchIndex: SearchIndex }): R
     [searchIndex, query, filters, order],
   );
   const activeFilters = listActiveFilters(filters);
-  const searchFieldRef = useSearchFocusRequest();
+  const resetSearch = useCallback(() => {
+    setQuery('');
+    setFilters({});
+  }, []);
+  const searchFieldRef = useSearchFocusRequest(resetSearch);
   const bottomPadding = useTabBarClearance();
   const refreshControl = useRefreshControl();
 

@@ -69,7 +69,7 @@ export function ComparisonTable({ stones, properties }: ComparisonTableProps): R
   return (
     <>
       <ComparisonGroup isHighlighted title="Where they differ" stones={stones} properties={differences} />
-      <ComparisonGroup title="No clear difference" stones={stones} properties={similarities} />
+      <ComparisonGroup title="Where they are alike" stones={stones} properties={similarities} />
     </>
   );
 }

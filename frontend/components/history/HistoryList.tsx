@@ -17,6 +17,8 @@ import { HistoryRow } from './HistoryRow';
 export function HistoryList(): ReactElement {
   const scans = useUserScans();
   const isLoaded = useAppStore('history', (state) => state.isLoaded);
+  const hasHiddenScans = useAppStore('history', (state) => state.scans.length > scans.length);
+  const isGuest = useAppStore('session', (state) => state.user === null);
   const deleteScan = useAppStore('history', (state) => state.deleteScan);
   const showError = useAppStore('toast', (state) => state.showError);
   const now = useCurrentTime();
@@ -36,7 +38,11 @@ export function HistoryList(): ReactElement {
       <EmptyState
         artwork="granite"
         title="No scans yet"
-        message="Every stone you identify is listed here, on this phone only."
+        message={
+          isGuest && hasHiddenScans
+            ? 'Sign in to see the scans you made with your account.'
+            : 'Every stone you identify is listed here, on this phone only.'
+        }
         action={{ label: 'Scan a stone', icon: ScanLine, onPress: () => router.navigate('/camera') }}
         bottomPadding={bottomPadding}
       />

@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { BadgeProps } from '@/components/ui/Badge';
-import { requiresPremium, type Scan } from '@/services/scan/scan';
+import { requiresPremium, type Scan, hasLowConfidence } from '@/services/scan/scan';
 import { formatPercentage } from '@/utils/format';
 
 export function getStatusBadge(scan: Scan): BadgeProps {
@@ -14,5 +14,6 @@ export function getStatusBadge(scan: Scan): BadgeProps {
   if (scan.status === 'failed') return { label: 'Failed', tone: 'danger', icon: CircleAlert };
   if (scan.chosenStoneId) return { label: 'Your pick', tone: 'success', icon: Check };
   if (scan.isUnidentified) return { label: 'No match', tone: 'secondary' };
+  if (hasLowConfidence(scan)) return { label: 'Unclear photo', tone: 'accent', icon: CircleAlert };
   return { label: `${formatPercentage(scan.candidates[0].score)} match`, tone: 'secondary' };
 }

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTabBarClearance } from '@/components/navigation/useTabBarClearance';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
@@ -19,11 +21,13 @@ import { RecentScans } from './RecentScans';
 export function HomeScreen(): ReactElement {
   const scans = useUserScans();
   const isHistoryLoaded = useAppStore('history', (state) => state.isLoaded);
+  const isOnline = useAppStore('network', (state) => state.isOnline);
   return (
     <Screen hasMotif>
       <HomeHeader />
       <ScreenScrollView bottomPadding={useTabBarClearance()} refreshControl={useRefreshControl()}>
         <HomeSearchButton />
+        {!isOnline && <Banner icon={WifiOff} message="You're offline. Photos wait for a signal." />}
         <HomeHero />
         <Button
           label="Scan a stone"

@@ -8,7 +8,7 @@ import type { ItemFieldProps } from './itemForm';
 
 /** The input has no `maxLength`, which would truncate pasted text without a message. */
 export function NotesField({ control }: ItemFieldProps): ReactElement {
-  const characterCount = useWatch({ control, name: 'notes' }).length;
+  const characterCount = [...useWatch({ control, name: 'notes' })].length;
   return (
     <View className="gap-1.5">
       <FormTextField

@@ -1,14 +1,12 @@
-import { stoneIdSchema } from '@lapidex/domain';
+import { stoneIdSchema, DEFAULT_CURRENCY } from '@lapidex/domain';
 import { NEW_ITEM_ID } from '@/components/collection/itemRoutes';
 import { createEmptyDraft, type ItemDraft, type LocalItem } from '@/services/collection/localItem';
 import { getScanStoneId } from '@/services/scan/scan';
 import type { Application } from '@/store/application';
-import { selectLiveItems } from '@/store/collectionStore';
+import { selectLiveItems, selectScanItem } from '@/store/collectionStore';
 import { selectScan } from '@/store/historyStore';
 
 export type ItemRouteParams = { itemId: string; scanId?: string; stoneId?: string };
-
-const DEFAULT_CURRENCY = 'USD';
 
 function findLastUsedCurrency(items: readonly LocalItem[]): string | undefined {
   const itemsWithCost = items.filter(({ cost }) => cost !== null);
@@ -29,7 +27,7 @@ export function createInitialDraft(
   const scan = scanId === undefined ? undefined : selectScan(stores.history.getState(), scanId);
   if (!scan) return { ...emptyDraft, stoneId: stoneIdSchema.safeParse(stoneId).data ?? null };
 
-  const existingItem = items.find(({ sourceScanId }) => sourceScanId === scan.id);
+  const existingItem = selectScanItem(stores.collection.getState(), scan.id);
   if (existingItem) return existingItem;
   return {
     ...emptyDraft,

@@ -1,5 +1,5 @@
 import { FREE_SCANS_PER_MONTH } from '@lapidex/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
@@ -7,6 +7,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { TextButton } from '@/components/ui/TextButton';
 import { colors } from '@/constants/theme';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import type { PaywallReason } from './openPaywall';
@@ -66,6 +67,15 @@ export function PaywallHero({ isAlreadyPremium }: { isAlreadyPremium: boolean })
           <AppText variant={isCompact ? 'small' : 'body'} tone="inverseSecondary" className="text-center">
             {headline.explanation}
           </AppText>
+        )}
+        {reason === 'quota' && !isAlreadyPremium && (
+          <TextButton
+            label="Or identify it without a photo, free"
+            size="small"
+            tone="inverseAccent"
+            className="-my-2"
+            onPress={() => router.replace('/describe')}
+          />
         )}
       </View>
       <View className={`max-w-full ${isCompact ? 'gap-1' : 'gap-2'}`}>

@@ -26,7 +26,7 @@ export function ProfileHeading({ stone }: { stone: CatalogStone }): ReactElement
       )}
       {parentStone && (
         <Chip
-          label={`Belongs to ${parentStone.name}`}
+          label={`A kind of ${parentStone.name.toLowerCase()}`}
           trailingIcon={ChevronRight}
           onPress={() => openStoneProfile(parentStone.id)}
         />

@@ -49,7 +49,7 @@ export function ProfileTopBar({ stone, scrollOffset }: ProfileTopBarProps): Reac
           icon={Plus}
           variant="overlay"
           accessibilityLabel="Add to collection"
-          onPress={() => router.push({ pathname: '/item/new', params: { stoneId: stone.id } })}
+          onPress={() => router.navigate({ pathname: '/item/new', params: { stoneId: stone.id } })}
         />
       </View>
     </View>

@@ -1,13 +1,11 @@
 import { type AnswerValue, type CatalogStone, hasSeriousHazard, type Question } from '@lapidex/domain';
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HazardWarning } from '@/components/stone/HazardWarning';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
+import { AnswerButtons } from './AnswerButtons';
 import { TestDrawing } from './TestDrawing';
 import { TEST_INSTRUCTIONS } from './testInstructions';
 
@@ -25,7 +23,7 @@ export function QuestionCard({ question, stones, onAnswer }: QuestionCardProps):
   return (
     <View className="gap-3">
       {caution !== undefined && <HazardWarning stones={stones} />}
-      <TestDrawing question={question} stone={stones[0]} />
+      {!isUnsafe && <TestDrawing question={question} stone={stones[0]} />}
       <View className="gap-1">
         <AppText role="heading" variant={useIsCompactHeight() ? 'heading' : 'title'}>
           {question.text}
@@ -37,21 +35,7 @@ export function QuestionCard({ question, stones, onAnswer }: QuestionCardProps):
           </AppText>
         )}
       </View>
-      <View className="flex-row gap-3">
-        <Button
-          label="Yes"
-          icon={Check}
-          variant="outline"
-          className="flex-1"
-          onPress={() => onAnswer('yes')}
-        />
-        <Button label="No" icon={X} variant="outline" className="flex-1" onPress={() => onAnswer('no')} />
-      </View>
-      <Button
-        label="I don't know"
-        variant={isUnsafe ? 'primary' : 'muted'}
-        onPress={() => onAnswer('unknown')}
-      />
+      <AnswerButtons key={question.id} isSkipAdvised={isUnsafe} onAnswer={onAnswer} />
     </View>
   );
 }

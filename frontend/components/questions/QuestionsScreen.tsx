@@ -1,5 +1,5 @@
 import { MAX_QUESTION_COUNT } from '@lapidex/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { CompletedScanGate } from '@/components/scan/CompletedScanGate';
 import { type CompletedScanProps, useScanResult } from '@/components/scan/useScanResult';
@@ -15,16 +15,18 @@ import { QuestionsSummary } from './QuestionsSummary';
 function QuestionsContent({ scan, catalog }: CompletedScanProps): ReactElement {
   const { matches, nextQuestion, setAnswers } = useScanResult({ scan, catalog });
   const { answers } = scan;
+  // Back withdraws only the answers of this visit.
+  const [initialAnswerCount] = useState(answers.length);
   const questionNumber = answers.length + 1;
 
   return (
     <Screen>
       <ScreenHeader
         title={nextQuestion ? `Question ${questionNumber}` : 'Your answers'}
-        onBack={answers.length > 0 ? () => setAnswers(answers.slice(0, -1)) : undefined}
+        onBack={answers.length > initialAnswerCount ? () => setAnswers(answers.slice(0, -1)) : undefined}
         trailing={<TextButton label="Finish" onPress={navigateBack} />}
       />
-      <ScreenScrollView>
+      <ScreenScrollView scrollResetKey={questionNumber}>
         <ProgressBar
           tone="accent"
           fraction={nextQuestion ? questionNumber / (MAX_QUESTION_COUNT + 1) : 1}

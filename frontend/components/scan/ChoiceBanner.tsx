@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useStone } from '@/hooks/useCatalog';
 import type { Scan } from '@/services/scan/scan';
 
-/** Shows the outcome of "None of these", which the match cards cannot show. */
+/** Shows the user's decision when it is not the top match. */
 export function ChoiceBanner({ scan, onUndo }: { scan: Scan; onUndo: () => void }): ReactElement | null {
   const chosenStone = useStone(scan.chosenStoneId);
   if (scan.isUnidentified) {
@@ -20,7 +20,7 @@ export function ChoiceBanner({ scan, onUndo }: { scan: Scan; onUndo: () => void 
       />
     );
   }
-  if (!chosenStone || scan.candidates.some(({ stoneId }) => stoneId === chosenStone.id)) return null;
+  if (!chosenStone || scan.candidates[0].stoneId === chosenStone.id) return null;
   return (
     <Banner
       icon={CircleCheck}

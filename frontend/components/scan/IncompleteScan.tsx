@@ -1,13 +1,14 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { SessionExpiredBanner } from '@/components/account/SessionExpiredBanner';
 import { CatalogDownloadBanner } from '@/components/catalogDownload/CatalogDownloadBanner';
 import { Banner } from '@/components/ui/Banner';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useAppStore } from '@/hooks/useApplication';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
-import type { Scan } from '@/services/scan/scan';
+import { requiresPremium, type Scan } from '@/services/scan/scan';
 import { AnalysisSteps } from './AnalysisSteps';
 import { IncompleteScanActions } from './IncompleteScanActions';
 import { ScanFailureBanner } from './ScanFailureBanner';
@@ -45,6 +46,7 @@ export function IncompleteScan({ scan }: { scan: Scan }): ReactElement {
           ))}
           {isAnalyzing && <ScanLine height={photoHeight} />}
         </View>
+        {requiresPremium(scan) && <SessionExpiredBanner />}
         <ScanProgress scan={scan} />
       </ScreenScrollView>
       {!isAnalyzing && <IncompleteScanActions scan={scan} />}

@@ -4,26 +4,35 @@ import type { ReactElement } from 'react';
 import { openPaywall } from '@/components/paywall/openPaywall';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
-import { useApplication } from '@/hooks/useApplication';
+import { useApplication, useAppStore } from '@/hooks/useApplication';
 import { useScanQuota } from '@/hooks/useScanQuota';
 import type { Scan } from '@/services/scan/scan';
+import { getScanHref } from './scanRoutes';
 
 /** The ways forward from a scan that is pending or has failed. */
 export function IncompleteScanActions({ scan }: { scan: Scan }): ReactElement {
   const { scanQueue, services } = useApplication();
-  const { hasRemainingScans } = useScanQuota();
+  const showError = useAppStore('toast', (state) => state.showError);
+  const { hasRemainingScans, isPremium } = useScanQuota();
   const isPending = scan.status === 'pending';
+  const needsFewerAngles = scan.failure === 'angleLimitExceeded' && !isPremium;
 
   function retryScan(): void {
     services.network.refreshReachability();
     void scanQueue.retryScan(scan.id);
   }
 
+  /** Makes a new scan, so that this one keeps every angle. */
+  function scanFirstPhoto(): void {
+    scanQueue
+      .enqueueScan([services.files.getUri(scan.photoPaths[0])])
+      .then((scanId) => router.replace(getScanHref(scanId)), showError);
+  }
+
   function getRecoveryAction(): ButtonProps {
     if (scan.failure === 'invalidPhoto')
       return { label: 'Take a new photo', onPress: () => router.replace('/camera') };
-    if (scan.failure === 'angleLimitExceeded')
-      return { label: 'See Premium', onPress: () => openPaywall('angle') };
+    if (needsFewerAngles) return { label: 'See Premium', onPress: () => openPaywall('angle') };
     if (scan.failure === 'quotaExceeded' && !hasRemainingScans)
       return { label: 'See Premium', onPress: () => openPaywall('quota') };
     return { label: 'Try again', onPress: retryScan };
@@ -32,12 +41,16 @@ export function IncompleteScanActions({ scan }: { scan: Scan }): ReactElement {
   return (
     <ScreenFooter>
       <Button variant={isPending ? 'muted' : 'primary'} {...getRecoveryAction()} />
-      <Button
-        label="Identify without a photo"
-        icon={ListChecks}
-        variant={isPending ? 'primary' : 'muted'}
-        onPress={() => router.navigate({ pathname: '/describe', params: { scanId: scan.id } })}
-      />
+      {needsFewerAngles && hasRemainingScans ? (
+        <Button label="Use the first photo" variant="muted" onPress={scanFirstPhoto} />
+      ) : (
+        <Button
+          label="Identify without a photo"
+          icon={ListChecks}
+          variant={isPending ? 'primary' : 'muted'}
+          onPress={() => router.navigate({ pathname: '/describe', params: { scanId: scan.id } })}
+        />
+      )}
     </ScreenFooter>
   );
 }

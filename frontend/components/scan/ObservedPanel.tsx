@@ -6,8 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { StaggeredFadeIn } from '@/components/ui/StaggeredFadeIn';
 import { TextButton } from '@/components/ui/TextButton';
-import type { CompletedScan } from '@/services/scan/scan';
-import { formatPercentage } from '@/utils/format';
+import { type CompletedScan, hasLowConfidence } from '@/services/scan/scan';
 import { ScanPhoto } from './ScanPhoto';
 import { TraitChip } from './TraitChip';
 
@@ -44,7 +43,11 @@ export function ObservedPanel({ scan, onChange }: ObservedPanelProps): ReactElem
           <AppText role="heading" variant="label" tone="secondary">
             {analyzed ? 'Observed' : 'You described'}
           </AppText>
-          {analyzed && <AppText variant="strong">Confidence {formatPercentage(observed.confidence)}</AppText>}
+          {analyzed && (
+            <AppText variant="strong">
+              {hasLowConfidence(scan) ? 'Hard to read' : 'What the photo shows'}
+            </AppText>
+          )}
           <AppText variant="small" tone="secondary">
             Tap a trait to explain or change it.
           </AppText>

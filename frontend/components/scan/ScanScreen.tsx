@@ -1,12 +1,6 @@
-import {
-  FREE_SCANS_PER_MONTH,
-  getCertainty,
-  hasSeriousHazard,
-  LOW_CONFIDENCE_THRESHOLD,
-} from '@lapidex/domain';
+import { FREE_SCANS_PER_MONTH, getCertainty, hasSeriousHazard } from '@lapidex/domain';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Camera from 'lucide-react-native/icons/camera';
 import SunDim from 'lucide-react-native/icons/sun-dim';
 import type { ReactElement } from 'react';
 import { HazardWarning } from '@/components/stone/HazardWarning';
@@ -19,12 +13,15 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useScanQuota } from '@/hooks/useScanQuota';
+import { hasLowConfidence } from '@/services/scan/scan';
+import { AddToCollectionButton } from './AddToCollectionButton';
 import { ChoiceBanner } from './ChoiceBanner';
 import { CompletedScanGate } from './CompletedScanGate';
 import { MatchList } from './MatchList';
 import { ObservedPanel } from './ObservedPanel';
 import { QuestionsBanner } from './QuestionsBanner';
 import { openScan } from './scanRoutes';
+import { UnanalyzedPhotoBanner } from './UnanalyzedPhotoBanner';
 import { type CompletedScanProps, useScanResult } from './useScanResult';
 
 function startNewScan(): void {
@@ -40,11 +37,11 @@ function ScanResultContent({ scan, catalog }: CompletedScanProps): ReactElement 
     <Screen>
       <ScreenHeader
         title="Scan result"
-        trailing={<IconButton icon={RotateCcw} accessibilityLabel="Scan again" onPress={startNewScan} />}
+        trailing={<IconButton icon={Camera} accessibilityLabel="Scan again" onPress={startNewScan} />}
       />
       <ScreenScrollView bottomPadding={16}>
         <ObservedPanel scan={scan} onChange={result.setObserved} />
-        {scan.observed.confidence < LOW_CONFIDENCE_THRESHOLD && (
+        {hasLowConfidence(scan) && (
           <Banner
             icon={SunDim}
             tone="danger"
@@ -52,6 +49,7 @@ function ScanResultContent({ scan, catalog }: CompletedScanProps): ReactElement 
             action={{ label: 'Retake', onPress: startNewScan }}
           />
         )}
+        <UnanalyzedPhotoBanner scan={scan} />
         <ChoiceBanner scan={scan} onUndo={() => result.chooseStone(null)} />
         <HazardWarning stones={result.matches.map(({ stone }) => stone).filter(hasSeriousHazard)} />
         <QuestionsBanner scan={scan} result={result} certainty={certainty} />
@@ -68,11 +66,7 @@ function ScanResultContent({ scan, catalog }: CompletedScanProps): ReactElement 
         )}
       </ScreenScrollView>
       <ScreenFooter>
-        <Button
-          label="Add to collection"
-          icon={Plus}
-          onPress={() => router.push({ pathname: '/item/new', params: { scanId: scan.id } })}
-        />
+        <AddToCollectionButton scanId={scan.id} />
       </ScreenFooter>
     </Screen>
   );

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 
 const MARKS = [
-  { label: 'Nail', hardness: REFERENCE_HARDNESS.fingernail },
+  // This label shifts left to stay clear of the next one.
+  { label: 'Fingernail', hardness: REFERENCE_HARDNESS.fingernail, labelClass: 'mr-7' },
   { label: 'Coin', hardness: REFERENCE_HARDNESS.coin },
   { label: 'Glass', hardness: REFERENCE_HARDNESS.glass },
   { label: 'Quartz', hardness: REFERENCE_HARDNESS.quartz },
@@ -19,14 +20,14 @@ export function getScalePercentage(hardness: number): number {
 export function HardnessMarks(): ReactElement {
   return (
     <View aria-hidden className="pointer-events-none h-6">
-      {MARKS.map(({ label, hardness }) => (
+      {MARKS.map(({ label, hardness, labelClass }) => (
         <View
           key={label}
-          className="absolute -ml-6 w-12 items-center gap-0.5"
+          className="absolute -ml-12 w-24 items-center gap-0.5"
           style={{ left: `${getScalePercentage(hardness)}%` }}
         >
           <View className="h-1.5 w-px bg-border-strong" />
-          <AppText variant="tab" tone="secondary" allowFontScaling={false}>
+          <AppText variant="tab" tone="secondary" allowFontScaling={false} className={labelClass}>
             {label}
           </AppText>
         </View>

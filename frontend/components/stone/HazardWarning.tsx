@@ -6,7 +6,7 @@ import { HAZARD_TERMS } from '@/constants/hazardTerms';
 
 function describeHazard(hazard: Hazard, stones: readonly CatalogStone[]): string {
   const names = stones.filter((stone) => stone.hazards.includes(hazard)).map((stone) => stone.name);
-  return `${names.join(', ')}: ${HAZARD_TERMS[hazard].label.toLowerCase()}.`;
+  return `${HAZARD_TERMS[hazard].label}: ${names.join(', ')}.`;
 }
 
 /** Names each hazard among `stones`, and how to handle it. Renders nothing when all are safe. */

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openComparison(firstStoneId: string, secondStoneId: string): void {
-  router.push({ pathname: '/compare', params: { firstStoneId, secondStoneId } });
+  router.navigate({ pathname: '/compare', params: { firstStoneId, secondStoneId } });
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openStoneProfile(stoneId: string): void {
-  router.push({ pathname: '/stone/[stoneId]', params: { stoneId } });
+  router.navigate({ pathname: '/stone/[stoneId]', params: { stoneId } });
 }

@@ -2,6 +2,7 @@ import { TRAITS, type TraitSelection } from '@lapidex/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { CatalogGate } from '@/components/catalogDownload/CatalogGate';
+import { navigateBack } from '@/components/navigation/navigateBack';
 import { getScanHref } from '@/components/scan/scanRoutes';
 import { useRouteScan } from '@/components/scan/useRouteScan';
 import { AppText } from '@/components/ui/AppText';
@@ -18,7 +19,7 @@ import { describeStone } from '@/store/describeStone';
 import { formatTraitValue, TRAIT_PROMPTS } from './traitOptions';
 import { TraitPicker } from './TraitPicker';
 
-/** Identification without a photo: one step per trait. The `scanId` parameter names a scan whose photos to keep. */
+/** Identification without a photo: one step per trait. The `scanId` parameter names a scan to complete. */
 export function DescribeScreen(): ReactElement {
   const application = useApplication();
   const showError = useAppStore('toast', (state) => state.showError);
@@ -29,15 +30,21 @@ export function DescribeScreen(): ReactElement {
 
   const trait = TRAITS[stepIndex];
   const hasValue = formatTraitValue(selection, trait) !== null;
+  const hasAnyValue = TRAITS.some((name) => formatTraitValue(selection, name) !== null);
   const stepTitle = `Step ${stepIndex + 1} of ${TRAITS.length}`;
   useAnnouncement(TRAIT_PROMPTS[trait]);
+
+  /** A second tap on the selected picture clears the trait. */
+  function changeSelection(nextSelection: TraitSelection): void {
+    setSelection(nextSelection[trait] === selection[trait] ? { ...selection, [trait]: null } : nextSelection);
+  }
 
   async function showMatches(catalog: Catalog): Promise<void> {
     setIsSaving(true);
     try {
-      router.replace(
-        getScanHref(await describeStone(application, catalog, selection, sourceScan?.photoPaths ?? [])),
-      );
+      const scanId = await describeStone(application, catalog, selection, sourceScan?.id);
+      if (sourceScan) navigateBack();
+      else router.replace(getScanHref(scanId));
     } catch (error) {
       showError(error);
       setIsSaving(false);
@@ -47,7 +54,7 @@ export function DescribeScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader
-        title="Describe your stone"
+        title="Describe it"
         onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
       />
       <CatalogGate>
@@ -65,11 +72,16 @@ export function DescribeScreen(): ReactElement {
               <AppText role="heading" variant="title" className="-my-2">
                 {TRAIT_PROMPTS[trait]}
               </AppText>
-              <TraitPicker trait={trait} selection={selection} onChange={setSelection} />
+              <TraitPicker trait={trait} selection={selection} onChange={changeSelection} />
             </ScreenScrollView>
             <ScreenFooter>
               {stepIndex === TRAITS.length - 1 ? (
-                <Button label="Show matches" isLoading={isSaving} onPress={() => showMatches(catalog)} />
+                <Button
+                  label={hasAnyValue ? 'Show matches' : 'Pick at least one trait'}
+                  disabled={!hasAnyValue}
+                  isLoading={isSaving}
+                  onPress={() => showMatches(catalog)}
+                />
               ) : (
                 <Button
                   label={hasValue ? 'Next' : 'Not sure, skip'}

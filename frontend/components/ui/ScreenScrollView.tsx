@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants/theme';
@@ -7,11 +7,14 @@ import { useFocusedInputScroll } from './useFocusedInputScroll';
 interface ScreenScrollViewProps extends ScrollViewProps {
   /** The space under the content. The default clears the home indicator. */
   bottomPadding?: number;
+  /** The view scrolls to the top when this changes. */
+  scrollResetKey?: number;
 }
 
 /** The scrolling body of a screen, with the screen margins and 12 points between its children. */
 export function ScreenScrollView({
   bottomPadding,
+  scrollResetKey,
   children,
   ...scrollViewProps
 }: ScreenScrollViewProps): ReactElement {
@@ -19,6 +22,11 @@ export function ScreenScrollView({
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedInputScrollProps = useFocusedInputScroll(scrollViewRef, contentRef);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }, [scrollResetKey]);
+
   return (
     <ScrollView
       ref={scrollViewRef}

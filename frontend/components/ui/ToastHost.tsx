@@ -7,7 +7,9 @@ import { useAppStore } from '@/hooks/useApplication';
 import { AppText } from './AppText';
 import { StaggeredFadeIn } from './StaggeredFadeIn';
 
-const TOAST_DURATION_MS = 4500;
+const TOAST_DURATION_MS = 4000;
+/** Keeps the toast off a screen's Back and Close buttons. */
+const HEADER_CLEARANCE = 64;
 
 /** Shows the toast store's message above every screen. */
 export function ToastHost(): ReactElement | null {
@@ -24,7 +26,10 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <View className="pointer-events-none absolute inset-x-gutter" style={{ top: insets.top + 8 }}>
+    <View
+      className="pointer-events-none absolute inset-x-gutter"
+      style={{ top: insets.top + HEADER_CLEARANCE }}
+    >
       <StaggeredFadeIn index={0} key={toast.message}>
         <View
           className={`rounded-card px-4 py-3.5 ${toast.tone === 'error' ? 'bg-danger' : 'bg-primary'}`}

@@ -1,4 +1,4 @@
-import type { Answer, Candidate, ObservedTraits } from '@lapidex/domain';
+import { type Answer, type Candidate, LOW_CONFIDENCE_THRESHOLD, type ObservedTraits } from '@lapidex/domain';
 
 export type ScanStatus = 'pending' | 'analyzing' | 'done' | 'failed';
 
@@ -50,10 +50,15 @@ export function requiresPremium({ failure }: Pick<Scan, 'failure'>): boolean {
   return failure === 'quotaExceeded' || failure === 'angleLimitExceeded';
 }
 
-/** Returns the stone that the user chose, or else the top candidate. */
+export function hasLowConfidence({ observed }: Scan): boolean {
+  return observed !== null && observed.confidence < LOW_CONFIDENCE_THRESHOLD;
+}
+
+/** Returns the stone that the user chose, or else the top candidate of a readable photo. */
 export function getScanStoneId(scan: Scan): string | null {
-  if (scan.isUnidentified) return null;
-  return scan.chosenStoneId ?? scan.candidates[0]?.stoneId ?? null;
+  if (scan.chosenStoneId) return scan.chosenStoneId;
+  if (scan.isUnidentified || hasLowConfidence(scan)) return null;
+  return scan.candidates[0]?.stoneId ?? null;
 }
 
 export function getScanDirectory(scanId: string): string {

@@ -1,0 +1,53 @@
+import type { AnswerValue } from '@lapidex/domain';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+
+/** The second tap of a double tap would otherwise answer the next question unseen. */
+const INPUT_DELAY_MS = 350;
+
+interface AnswerButtonsProps {
+  isSkipAdvised: boolean;
+  onAnswer: (value: AnswerValue) => void;
+}
+
+/** Mount this anew for each question. */
+export function AnswerButtons({ isSkipAdvised, onAnswer }: AnswerButtonsProps): ReactElement {
+  const [isDisabled, setIsDisabled] = useState(true);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsDisabled(false), INPUT_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <Button
+          label="Yes"
+          icon={Check}
+          variant="outline"
+          className="flex-1"
+          disabled={isDisabled}
+          onPress={() => onAnswer('yes')}
+        />
+        <Button
+          label="No"
+          icon={X}
+          variant="outline"
+          className="flex-1"
+          disabled={isDisabled}
+          onPress={() => onAnswer('no')}
+        />
+      </View>
+      <Button
+        label="I don't know"
+        variant={isSkipAdvised ? 'primary' : 'muted'}
+        disabled={isDisabled}
+        onPress={() => onAnswer('unknown')}
+      />
+    </>
+  );
+}
