@@ -8,7 +8,7 @@ black-onyx: { form: cabochon, color: '#101012' }
 red-onyx: { form: tumbled, color: '#9c1410', clarity: 0.5 }
 green-onyx: { form: cabochon, color: '#0c8854', clarity: 0.55 }
 sardonyx: { form: tumbled, color: '#9c3c1c', clarity: 0.15, layers: [[beds, 9, 1, '#8c2c14', '#f0e4d4', '#b85424', '#4c1c10', '#a8401c']] }
-agate: { form: sawn, color: '#c8702e', clarity: 0.08, matrix: rind, layers: [[fortification, 25, 1, '#a84818', '#ecdcc4', '#cc7c34', '#642410', '#c06428', '#948c90'], [core, 40, 0.14, '#dcd8d8']] }
+agate: { form: sawn, color: '#c8702e', clarity: 0.08, matrix: rind, layers: [[fortification, 25, 1, '#a84818', '#ecdcc4', '#cc7c34', '#642410', '#c06428', '#948c90']] }
 blue-lace-agate: { form: tumbled, color: '#a8c4e8', clarity: 0.15, layers: [[lace, 15, 1, '#94b4e0', '#e8eef6', '#a8c4e8', '#7c9cd0']] }
 crazy-lace-agate: { form: freeform, color: '#d8b898', layers: [[eyes, 20, 1, '#f0e4d0', '#b04428', '#e0b060', '#8c8480', '#f4ece0', '#7c4430']] }
 moss-agate: { form: tumbled, color: '#d4dcd8', clarity: 0.45, layers: [[moss, 1.9, 0.58, '#14381c', '#2c6834', '#588c44']] }

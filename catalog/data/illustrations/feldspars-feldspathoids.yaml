@@ -8,7 +8,7 @@ oligoclase: { form: chunk, color: '#e0dccc', clarity: 0.3, layers: [[striations,
 labradorite: { form: freeform, color: '#3c4442', layers: [[clouds, 4, 0.5, '#242a2c', '#5c645c'], [schiller, 1.2, 0.68, '#1430a8', '#1478e0', '#20b8c0', '#d8b838'], [needles, 9, 0.2, '#181c1c']] }
 amazonite: { form: group, crystal: oblique, length: 0.62, color: '#48bcb0', luster: greasy, matrix: pegmatite, layers: [[fibers, 22, 0.65, '#28a8a0', '#50c0b4', '#c8ece0']] }
 moonstone: { form: cabochon, color: '#b8bcc4', clarity: 0.45, layers: [[sheen, 2.5, 0.85, '#f0f6ff', '#78a8f8']] }
-rainbow-moonstone: { form: tumbled, color: '#e8eaec', clarity: 0.4, layers: [[schiller, 2, 0.42, '#4878f4', '#68b8f8', '#a0e4d8', '#f4d890'], [spots, 6, 0.1, '#202022']] }
+rainbow-moonstone: { form: freeform, color: '#dce0e4', clarity: 0.4, layers: [[schiller, 2, 0.5, '#3868f0', '#58acf8', '#90dcd8'], [spots, 9, 0.03, '#202022']] }
 sunstone: { form: tumbled, color: '#e08c58', clarity: 0.4, layers: [[clouds, 2.5, 0.5, '#c85c30', '#f4d0b0'], [glitter, 24, 0.5, '#fcc070', '#f88838']] }
 sodalite: { form: tumbled, color: '#203488', layers: [[clouds, 5, 0.6, '#101844', '#3450b0'], [veins, 1.8, 0.45, '#e8e8ec', '#a8b4d4']] }
 hackmanite: { form: chunk, color: '#9868b0', luster: greasy, clarity: 0.3, layers: [[clouds, 2.5, 0.42, '#dcd8dc', '#c4a8d0']] }
@@ -18,5 +18,5 @@ leucite: { form: embedded, crystal: trapezohedron, color: '#e0dacc', luster: wax
 cancrinite: { form: rough, color: '#e8b030', luster: greasy, layers: [[grains, 5, 0.4, '#e8e0d0', '#e8c458', '#c8c4bc'], [grains, 11, 0.07, '#28282a']] }
 scapolite: { form: group, crystal: tetragonal, length: 1.4, color: '#ecdc98', clarity: 0.75, matrix: marble, layers: [[striations, 7, 0.5]] }
 petalite: { form: chunk, color: '#f0e4e4', clarity: 0.65, layers: [[striations, 10, 0.3]] }
-andesine: { form: chunk, color: '#d4d2cc', clarity: 0.3, layers: [[striations, 20, 0.5], [clouds, 1.3, 0.35, '#a8a8a8', '#cc8068']] }
+andesine: { form: embedded, crystal: tablet, color: '#dcdad4', clarity: 0.35, matrix: shale, layers: [[striations, 14, 0.4]] }
 anorthite: { form: embedded, crystal: oblique, length: 0.5, color: '#e4e0d8', clarity: 0.2, matrix: basalt }

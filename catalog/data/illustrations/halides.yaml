@@ -1,4 +1,4 @@
-fluorite: { form: intergrown, crystal: cube, color: '#8450cc', clarity: 0.88, matrix: dolomite, variant: 1, layers: [[core, 2.6, 0.64, '#58b8b8']] }
+fluorite: { form: intergrown, crystal: cube, color: '#9464d4', clarity: 0.9, matrix: dolomite, variant: 6, layers: [[core, 2.6, 0.66, '#88dcd4']] }
 blue-john: { form: freeform, color: '#54347c', clarity: 0.3, layers: [[lace, 9, 1, '#341c5c', '#e4cc94', '#6c449c', '#24143c', '#ece0c4', '#c8a058']] }
 halite: { form: intergrown, crystal: cube, color: '#f8e8e4', clarity: 0.85, matrix: marble, layers: [[core, 3, 0.65, '#f0a8a8']] }
 sylvite: { form: chunk, color: '#dc7048', luster: greasy, clarity: 0.45, layers: [[clouds, 2.5, 0.55, '#c04828', '#f0b088', '#f0e8e0']] }

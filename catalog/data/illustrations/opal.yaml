@@ -2,5 +2,5 @@ opal: { form: conchoidal, color: '#e4e4dc', luster: resinous, clarity: 0.35, lay
 precious-opal: { form: cabochon, color: '#284c90', layers: [[opalescence, 5, 0.9, '#5838e0', '#0878f0', '#10d878', '#f0d020', '#f03828']] }
 fire-opal: { form: conchoidal, color: '#f86c10', clarity: 0.72, layers: [[clouds, 1.5, 0.4, '#f8a020'], [ripples, 26, 0.2]] }
 boulder-opal: { form: freeform, color: '#1860c8', layers: [[opalescence, 7, 0.9, '#5030d8', '#1080f0', '#18d8c8', '#48e858'], [clasts, 1.5, 0.8, '#5c3820', '#74482a']] }
-hyalite: { form: globules, color: '#f0f4f0', clarity: 0.8, matrix: rhyolite }
+hyalite: { form: globules, color: '#f0f4f0', clarity: 0.9, matrix: basalt }
 pink-opal: { form: tumbled, color: '#f0b4b0', luster: resinous, layers: [[clouds, 2.2, 0.6, '#e4949c', '#f8dcd0'], [veins, 1.2, 0.08, '#a88070']] }

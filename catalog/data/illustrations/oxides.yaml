@@ -9,7 +9,7 @@ rutile: { form: group, crystal: tetragonal, length: 2, color: '#681c10', luster:
 anatase: { form: group, crystal: octahedron, length: 2.3, color: '#1c2c54', luster: adamantine, clarity: 0.35, matrix: quartz, layers: [[steps, 6, 0.7]] }
 cassiterite: { form: intergrown, crystal: tetragonal, length: 0.3, color: '#301c12', luster: adamantine, clarity: 0.3, matrix: quartz }
 chromite: { form: rough, color: '#38383a', luster: submetallic, layers: [[grains, 16, 1, '#2c2c2e', '#48484a'], [web, 6, 0.2, '#98a078']] }
-spinel: { form: embedded, crystal: octahedron, color: '#d42448', clarity: 0.78, matrix: marble }
+spinel: { form: embedded, crystal: octahedron, color: '#d42448', clarity: 0.78, matrix: marble, variant: 1 }
 pyrolusite: { form: chunk, color: '#585c64', luster: metallic, layers: [[rosettes, 1.6, 1, '#3c3e44', '#848a94', '#50545c']] }
 psilomelane: { form: botryoidal, color: '#34363c', luster: waxy }
 manganite: { form: cluster, crystal: oblique, length: 1.4, color: '#4a4a50', luster: metallic, matrix: ore, layers: [[striations, 7, 1]] }

@@ -15,7 +15,7 @@ fossiliferous-limestone: { form: rough, color: '#b0a48c', luster: dull, layers: 
 oolite: { form: rough, color: '#c4b490', luster: dull, layers: [[pebbles, 21, 1, '#f0e4c8', '#e4d4b0', '#f4ecd8']] }
 micrite: { form: rough, color: '#bcb6a8', luster: dull, layers: [[veins, 1, 0.07, '#e8e4dc']] }
 chalk: { form: lump, color: '#f4f2ea', luster: dull, layers: [[clouds, 3, 0.3, '#e4e0d0']] }
-coquina: { form: lump, color: '#b89868', luster: dull, layers: [[vesicles, 12, 0.6, '#6c5434'], [shells, 8, 1, '#ecd8b4', '#d8b484'], [shells, 4.4, 0.9, '#f4e8d0', '#e0bc8c', '#d4a47c']] }
+coquina: { form: lump, color: '#a08458', luster: dull, layers: [[clasts, 11, 0.85, '#e4d0ac', '#d0b080', '#f0e4cc'], [shells, 5, 1, '#f4e4c8', '#e8c89c'], [shells, 2.8, 1, '#fcf4e4', '#f4d8b4', '#e8b898']] }
 travertine: { form: bedded, color: '#dcc8a4', luster: waxy, layers: [[beds, 14, 1, '#e8d8b8', '#c8a878', '#f0e8d4', '#d8c098'], [foliation, 13, 0.14, '#7c6440'], [vesicles, 14, 0.2, '#8c7450']] }
 tufa: { form: nodule, color: '#d0c4a8', luster: dull, layers: [[vesicles, 17, 0.7, '#847458'], [vesicles, 6, 0.55, '#5c503c']] }
 caliche: { form: lump, color: '#e0d4bc', luster: dull, layers: [[clouds, 3, 0.5, '#c8ac88', '#f0e8d8'], [pebbles, 7, 0.2, '#94806c', '#b09070']] }

@@ -17,5 +17,5 @@ atlantisite: { form: tumbled, color: '#98b040', layers: [[clouds, 5, 0.5, '#6884
 garnierite: { form: rough, color: '#68c08c', luster: waxy, layers: [[clouds, 3, 0.6, '#38a070', '#a8dcb4'], [web, 2.2, 0.2, '#8c6838']] }
 apophyllite: { form: cluster, crystal: tetragonal, length: 0.6, color: '#c8ecd8', clarity: 0.88, matrix: basalt }
 cavansite: { form: tufts, crystal: blade, length: 2.4, color: '#1088d4', clarity: 0.3, matrix: dolomite }
-okenite: { form: tufts, crystal: needle, length: 2, color: '#faf8f4', luster: dull, clarity: 0.3, matrix: basalt }
+okenite: { form: tufts, crystal: needle, length: 2, color: '#faf8f4', luster: pearly, clarity: 0.3, matrix: basalt }
 kammererite: { form: druse, crystal: spindle, length: 0.5, color: '#981c74', clarity: 0.55, matrix: ore }

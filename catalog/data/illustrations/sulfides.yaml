@@ -1,4 +1,4 @@
-pyrite: { form: intergrown, crystal: cube, color: '#e0cc88', luster: metallic, matrix: limestone, variant: 2, layers: [[steps, 12, 0.35]] }
+pyrite: { form: intergrown, crystal: cube, color: '#dcbe70', luster: metallic, matrix: marble, variant: 5, layers: [[steps, 12, 0.25]] }
 marcasite: { form: druse, crystal: spear, length: 0.3, color: '#c4bc8c', luster: metallic, matrix: limestone, layers: [[steps, 8, 0.5]] }
 galena: { form: intergrown, crystal: cube, color: '#949aa4', luster: metallic, matrix: dolomite, layers: [[steps, 3, 0.2]] }
 sphalerite: { form: intergrown, crystal: tetrahedron, color: '#48220e', luster: adamantine, clarity: 0.6, matrix: dolomite, layers: [[clouds, 2, 0.2, '#985014'], [steps, 5, 0.3]] }
