@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { mapTraits, TRAITS } from '../scan/observedTraits.ts';
-import type { StoneMatches } from './matchStones.ts';
+import { getTraitReason, type StoneMatches, traitReasonSchema } from './matchStones.ts';
 import type { Answer } from './questions.ts';
 import {
   CLOSE_MARGIN_POINTS,
@@ -11,9 +11,6 @@ import {
 
 export const CANDIDATE_COUNT = 5;
 
-const traitReasonSchema = z.enum(['match', 'partial', 'mismatch', 'unknown']);
-export type TraitReason = z.infer<typeof traitReasonSchema>;
-
 export const candidateSchema = z.object({
   stoneId: z.string(),
   /** `scorePoints` over the most points attainable with the answers given. */
@@ -22,12 +19,6 @@ export const candidateSchema = z.object({
   reasons: z.record(z.enum(TRAITS), traitReasonSchema),
 });
 export type Candidate = z.infer<typeof candidateSchema>;
-
-function getReason(resemblance: number | null): TraitReason {
-  if (resemblance === null) return 'unknown';
-  if (resemblance >= 0.65) return 'match';
-  return resemblance >= 0.4 ? 'partial' : 'mismatch';
-}
 
 /** Ranks the whole catalog after `answers`, and returns the first `limit` stones. */
 export function rankCandidates(
@@ -44,7 +35,7 @@ export function rankCandidates(
       stoneId: matches.index.stones[stoneIndex].id,
       score: Math.max(0, scorePoints[stoneIndex] / attainablePoints),
       scorePoints: scorePoints[stoneIndex],
-      reasons: mapTraits((trait) => getReason(matches.resemblances[trait][stoneIndex])),
+      reasons: mapTraits((trait) => getTraitReason(matches, stoneIndex, trait)),
     }));
 }
 

@@ -81,3 +81,7 @@ test('stops after four questions', () => {
 test('stops once an answer has separated the candidates', () => {
   expect(selectQuestion([quartz, oppositeStone], [{ questionId: 'heavy', value: 'no' }])).toBeNull();
 });
+
+test('does not ask for a streak that only tells white from gray', () => {
+  expect(selectQuestion([quartz, buildStone({ id: 'hornblende', streakColors: ['gray'] })])).toBeNull();
+});

@@ -1,4 +1,5 @@
 import type { CatalogStone } from '../catalog/catalogStone.ts';
+import type { StreakColor } from '../catalog/vocabulary.ts';
 import type { StoneMatches } from './matchStones.ts';
 import {
   type Answer,
@@ -27,6 +28,15 @@ function getCloseCandidates(matches: StoneMatches, answers: readonly Answer[]): 
   }));
 }
 
+function isPaleStreak(streakColor: StreakColor | undefined): boolean {
+  return streakColor === 'white' || streakColor === 'gray';
+}
+
+/** A user cannot tell a white streak from a gray one, so that difference is no reason to ask. */
+function isPaleStreakPair(stone: CatalogStone, question: Question): boolean {
+  return isPaleStreak(question.streakColor) && stone.streakColors.some(isPaleStreak);
+}
+
 /** Returns the total likelihood of the pairs of `candidates` that `question` tells apart. */
 function measureSplit(question: Question, candidates: readonly CloseCandidate[]): number {
   let yesLikelihood = 0;
@@ -34,7 +44,7 @@ function measureSplit(question: Question, candidates: readonly CloseCandidate[])
   for (const { stone, likelihood } of candidates) {
     const expectedAnswer = getExpectedAnswer(stone, question);
     if (expectedAnswer === true) yesLikelihood += likelihood;
-    if (expectedAnswer === false) noLikelihood += likelihood;
+    if (expectedAnswer === false && !isPaleStreakPair(stone, question)) noLikelihood += likelihood;
   }
   return yesLikelihood * noLikelihood;
 }
