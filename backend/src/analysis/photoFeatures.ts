@@ -17,6 +17,9 @@ export const SCENE_VIEW = { size: 160, baseWeight: 0.01 };
 const OUTLINE_VIEW = { size: 224, baseWeight: 0.02, deviationCount: 3.8 };
 const SURFACE_VIEW = { size: 160, baseWeight: 0.5, deviationCount: 2.4 };
 
+/** The share of each of `viewFeatures` in a photo's features. */
+export const VIEW_WEIGHTS = [0.2, 0.5, 0.3];
+
 export interface FeatureExtractor {
   backbone: Backbone;
   locator: LinearUnit;

@@ -5,12 +5,14 @@ const SAMPLE_SIZE = 320;
 const HIGHLIGHT_QUANTILE = 0.99;
 const FINE_LAG_PIXELS = 1;
 const COARSE_LAG_PIXELS = 6;
+/** The detail that rounding and JPEG compression leave in a featureless image. */
+const NOISE_DETAIL = 3;
 
 /** For each measure, the value at which a photo is unreadable and the one at which it is fully readable. */
 const QUALITY_RANGES = {
   highlightLevel: [35, 80],
   contrast: [6, 24],
-  sharpness: [0.05, 0.11],
+  sharpness: [0.02, 0.11],
 } as const;
 
 export type QualityMeasures = Record<keyof typeof QUALITY_RANGES, number>;
@@ -28,7 +30,7 @@ function measureDetail(levels: Uint8Array, width: number, lag: number): number {
       sum += squaredLaplacian * squaredLaplacian;
     }
   }
-  return sum ** (1 / 4);
+  return (sum / levels.length) ** (1 / 4);
 }
 
 export async function measureQuality(image: RgbImage, stoneRegion: Region): Promise<QualityMeasures> {
@@ -40,11 +42,12 @@ export async function measureQuality(image: RgbImage, stoneRegion: Region): Prom
     .toBuffer({ resolveWithObject: true });
   const sortedLevels = levels.toSorted();
   const highlightIndex = Math.floor(HIGHLIGHT_QUANTILE * (levels.length - 1));
+  const fineDetail = measureDetail(levels, info.width, FINE_LAG_PIXELS);
   const coarseDetail = measureDetail(levels, info.width, COARSE_LAG_PIXELS);
   return {
     highlightLevel: sortedLevels[highlightIndex],
     contrast: sortedLevels[highlightIndex] - sortedLevels[levels.length - 1 - highlightIndex],
-    sharpness: coarseDetail > 0 ? measureDetail(levels, info.width, FINE_LAG_PIXELS) / coarseDetail : 0,
+    sharpness: (fineDetail - NOISE_DETAIL) / (coarseDetail + NOISE_DETAIL),
   };
 }
 
