@@ -5,6 +5,7 @@ import {
   launchApp,
   launchWithCatalog,
   submitScan,
+  pressShutter,
 } from '../support/appActions.ts';
 import { purchasePremium } from '../support/billingActions.ts';
 import { expect, test } from '../support/fixtures.ts';
@@ -18,7 +19,7 @@ test('check 5: the shutter opens the Paywall when the free scans are used', asyn
   }
   await getButton(page, 'Scan').click();
 
-  await getButton(page, 'Take photo').click();
+  await pressShutter(page);
 
   await expect(page.getByText("You've used your 3 free scans this month.")).toBeVisible();
   await expect(getButton(page, 'Subscribe')).toBeVisible();
@@ -28,7 +29,7 @@ test('check 6: another angle opens the Paywall, and premium captures three angle
   page,
 }) => {
   await launchApp(page, '/camera');
-  await getButton(page, 'Take photo').click();
+  await pressShutter(page);
   await expect(getButton(page, 'Remove photo 1')).toBeVisible();
 
   await getButton(page, 'Add angle 2, with Premium').click();
@@ -36,9 +37,9 @@ test('check 6: another angle opens the Paywall, and premium captures three angle
   await expect(page.getByText('A free scan takes one photo.')).toBeVisible();
 
   await purchasePremium(page);
-  await getButton(page, 'Take photo').click();
+  await pressShutter(page);
   await expect(getButton(page, 'Remove photo 2')).toBeVisible();
-  await getButton(page, 'Take photo').click();
+  await pressShutter(page);
 
   await expect(getButton(page, 'Continue')).toBeEnabled();
   await expect(getButton(page, /^Remove photo/)).toHaveCount(3);

@@ -8,6 +8,7 @@ import {
   pickLibraryPhoto,
   selectTab,
   submitScan,
+  pressShutter,
 } from '../support/appActions.ts';
 import { expect, test } from '../support/fixtures.ts';
 
@@ -39,7 +40,7 @@ test('check 4: a photographed stone gets observed traits and matches, and uses o
   await launchWithCatalog(page);
   await getButton(page, 'Scan a stone').click();
 
-  await getButton(page, 'Take photo').click();
+  await pressShutter(page);
   await getButton(page, 'Continue').click();
 
   await expect(getButton(page, /^(Color|Luster|Habit|Texture): .*confidence \d+%/)).toHaveCount(4);

@@ -7,6 +7,7 @@ import {
   pickLibraryPhoto,
   selectTab,
   submitScan,
+  pressShutter,
 } from '../support/appActions.ts';
 import { captureScreenshot, scrollScreen } from '../support/captureScreenshot.ts';
 import { expect, test } from '../support/fixtures.ts';
@@ -30,8 +31,11 @@ test('scan and questions', async ({ page, backend }) => {
   await expect(getButton(page, 'Take photo')).toBeEnabled();
   await captureScreenshot(page, 'camera');
   await page.getByRole('switch', { name: 'Macro' }).click();
-  await getButton(page, 'Take photo').click();
+  await pressShutter(page);
   await captureScreenshot(page, 'camera-captured');
+  await getButton(page, 'Close camera').click();
+  await captureScreenshot(page, 'camera-discard');
+  await getButton(page, 'Keep going').click();
   backend.setSwitches({ slow: true });
   await getButton(page, 'Continue').click();
   await captureScreenshot(page, 'scan-analyzing');
@@ -64,7 +68,6 @@ test('identification without a photo', async ({ page }) => {
   for (const questionNumber of [1, 2, 3, 4]) {
     await captureScreenshot(page, `questions-${questionNumber}`);
     await getButton(page, "I don't know").click();
-    await scrollScreen(page, -5000);
   }
   await captureScreenshot(page, 'questions-summary');
 });
@@ -100,4 +103,46 @@ test('unreadable photo', async ({ page, context }) => {
   await getButton(page, 'Continue').click();
   await expect(getVisibleText(page, 'Observed')).toBeVisible();
   await captureScreenshot(page, 'scan-low-confidence');
+});
+
+test('Home with recent scans', async ({ page }) => {
+  await launchWithCatalog(page);
+  for (const imageKey of ['agate', 'granite', 'amethyst']) {
+    await submitScan(page, imageKey);
+    await expect(getVisibleText(page, 'Observed')).toBeVisible();
+    await captureScreenshot(page, `scan-result-${imageKey}`);
+    await getButton(page, 'Back').click();
+  }
+  await captureScreenshot(page, 'home');
+});
+
+test('a refused scan that is described as a hazardous stone', async ({ page, backend }) => {
+  await launchWithCatalog(page);
+  backend.setSwitches({ refusing: true, refusalCode: 'quota_exceeded' });
+  await submitScan(page, 'galena');
+  await getButton(page, 'Close').click();
+  await captureScreenshot(page, 'scan-refused');
+  await getButton(page, 'Identify without a photo').click();
+  await page.getByRole('checkbox', { name: 'Gray' }).click();
+  for (const option of [/^Metallic/, /^Cubes/, /^Crystalline/]) {
+    await getButton(page, 'Next').click();
+    await page.getByRole('radio', { name: option }).click();
+  }
+  await getButton(page, 'Show matches').click();
+  await captureScreenshot(page, 'scan-result-hazard');
+  await getButton(page, 'Start the questions').click();
+  await captureScreenshot(page, 'questions-hazard');
+});
+
+test('a missing scan', async ({ page }) => {
+  await launchApp(page, '/scan/missing');
+  await expect(page.getByText('Scan not found')).toBeVisible();
+  await captureScreenshot(page, 'scan-not-found');
+});
+
+test('a failed launch', async ({ page }) => {
+  await page.addInitScript("localStorage.setItem('session', 'corrupt')");
+  await launchApp(page);
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreenshot(page, 'launch-failed');
 });

@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { createStonePhoto } from './samplePhotos.ts';
 
 export const CATALOG_DOWNLOAD_TIMEOUT_MS = 90_000;
+const VIDEO_HAS_ENOUGH_DATA = 4;
 
 /** Launches the app at the route `url`. Its storage persists between launches on one page. */
 export async function launchApp(page: Page, url = '/'): Promise<void> {
@@ -40,4 +41,10 @@ export async function submitScan(page: Page, imageKey: string): Promise<void> {
   await getButton(page, 'Scan').click();
   await pickLibraryPhoto(getButton(page, 'Library'), await createStonePhoto(imageKey));
   await getButton(page, 'Continue').click();
+}
+
+export async function pressShutter(page: Page): Promise<void> {
+  // In a browser, expo-camera reports that it is ready before its video has a frame.
+  await expect(page.locator('video')).toHaveJSProperty('readyState', VIDEO_HAS_ENOUGH_DATA);
+  await getButton(page, 'Take photo').click();
 }

@@ -37,7 +37,7 @@ export function useCameraControls(cameraRef: RefObject<CameraView | null>): Came
   );
 
   async function handleCameraReady(): Promise<void> {
-    setStatus('ready');
+    setStatus((currentStatus) => (currentStatus === 'unavailable' ? currentStatus : 'ready'));
     if (Platform.OS !== 'ios') return;
     setUltraWideLens(findUltraWideLens((await cameraRef.current?.getAvailableLensesAsync()) ?? []));
   }
