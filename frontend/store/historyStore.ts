@@ -11,7 +11,9 @@ interface HistoryState {
   addScan: (scan: Scan) => Promise<void>;
   /** Applies `changes` at once and then stores them. Does nothing when the scan has been deleted. */
   updateScan: (scanId: string, changes: Partial<Scan>) => Promise<void>;
+  /** A scan whose row cannot be deleted returns to `scans`, so that a retry finds it. */
   deleteScan: (scanId: string) => Promise<void>;
+  /** A scan that cannot be stored stays the guest's, so that a retry finds it. */
   assignGuestScans: (userId: string) => Promise<void>;
   deleteUserScans: (userId: string) => Promise<void>;
 }
@@ -21,6 +23,16 @@ export function selectScan({ scans }: HistoryState, scanId: string): Scan | unde
   return scans.find(({ id }) => id === scanId);
 }
 
+/** Excludes another account's scan. A guest's scan stays open to a user who signs in from it. */
+export function selectAccessibleScan(
+  state: HistoryState,
+  scanId: string,
+  userId: string | null,
+): Scan | undefined {
+  const scan = selectScan(state, scanId);
+  return scan?.userId === null || scan?.userId === userId ? scan : undefined;
+}
+
 export function selectUserScans({ scans }: Pick<HistoryState, 'scans'>, userId: string | null): Scan[] {
   return scans.filter((scan) => scan.userId === userId);
 }
@@ -28,6 +40,10 @@ export function selectUserScans({ scans }: Pick<HistoryState, 'scans'>, userId: 
 /** A stored scan is `analyzing` only when the app was terminated during its request. */
 function requeueInterruptedScan(scan: Scan): Scan {
   return scan.status === 'analyzing' ? { ...scan, status: 'pending' } : scan;
+}
+
+function sortNewestFirst(scans: Scan[]): Scan[] {
+  return scans.sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
 }
 
 export function createHistoryStore({ services, database }: StoreContext): HistoryStore {
@@ -54,14 +70,28 @@ export function createHistoryStore({ services, database }: StoreContext): Histor
     },
 
     async deleteScan(scanId) {
+      const deletedScan = selectScan(get(), scanId);
+      if (!deletedScan) return;
       // The scan leaves the state first, so that a response in flight cannot write it back.
       set({ scans: get().scans.filter(({ id }) => id !== scanId) });
-      await deleteScanRow(database, scanId);
+      try {
+        await deleteScanRow(database, scanId);
+      } catch (error) {
+        set({ scans: sortNewestFirst([...get().scans, deletedScan]) });
+        throw error;
+      }
       await services.files.deleteDirectory(getScanDirectory(scanId));
     },
 
     async assignGuestScans(userId) {
-      for (const scan of selectUserScans(get(), null)) await get().updateScan(scan.id, { userId });
+      for (const { id } of selectUserScans(get(), null)) {
+        try {
+          await get().updateScan(id, { userId });
+        } catch (error) {
+          set({ scans: get().scans.map((scan) => (scan.id === id ? { ...scan, userId: null } : scan)) });
+          throw error;
+        }
+      }
     },
 
     async deleteUserScans(userId) {

@@ -1,10 +1,16 @@
 import { createPendingScan } from '@/services/scan/createPendingScan';
 import { rankScan } from '@/services/scan/rankScan';
-import { requiresPremium, type Scan, type ScanStatus } from '@/services/scan/scan';
+import {
+  getScanDirectory,
+  requiresPremium,
+  type Scan,
+  type ScanFailure,
+  type ScanStatus,
+} from '@/services/scan/scan';
 import { getScanFailure, postScan } from '@/services/scan/scanApi';
 import type { Catalog } from '@/services/catalog/catalog';
 import type { Unsubscribe } from '@/services/services';
-import { selectUserScans } from './historyStore';
+import { selectScan, selectUserScans } from './historyStore';
 import { selectUserId } from './sessionStore';
 import type { StoreContext } from './storeContext';
 import type { Stores } from './stores';
@@ -27,12 +33,24 @@ export function createScanQueue({ services, api }: StoreContext, stores: Stores)
   const { addScan, updateScan } = stores.history.getState();
   const { showError } = stores.toast.getState();
 
+  function getUserId(): string | null {
+    return selectUserId(stores.session.getState());
+  }
+
   function getUserScans(): Scan[] {
-    return selectUserScans(stores.history.getState(), selectUserId(stores.session.getState()));
+    return selectUserScans(stores.history.getState(), getUserId());
   }
 
   function getScansWithStatus(status: ScanStatus): Scan[] {
     return getUserScans().filter((scan) => scan.status === status);
+  }
+
+  /** Does nothing when the user has completed the scan with a description during its request. */
+  async function recordFailure(scanId: string, failure: ScanFailure | null): Promise<void> {
+    const scan = selectScan(stores.history.getState(), scanId);
+    const isDescribed = scan?.status === 'done' && scan.analyzed === null;
+    if (isDescribed) return;
+    await updateScan(scanId, { status: failure ? 'failed' : 'pending', failure }).catch(showError);
   }
 
   async function analyzeScan(scan: Scan, catalog: Catalog): Promise<void> {
@@ -42,11 +60,12 @@ export function createScanQueue({ services, api }: StoreContext, stores: Stores)
       const { observed, quotaUsage } = await postScan(api, services.files, scan);
       await Promise.all([
         updateScan(scan.id, { ...rankScan(catalog, observed, scan.answers), analyzed: observed }),
-        stores.entitlement.getState().recordQuotaUsage(quotaUsage),
+        // The user can change during the request, and the usage is the sender's.
+        scan.userId === getUserId() && stores.entitlement.getState().recordQuotaUsage(quotaUsage),
       ]);
     } catch (error) {
       const failure = getScanFailure(error);
-      await updateScan(scan.id, { status: failure ? 'failed' : 'pending', failure }).catch(showError);
+      await recordFailure(scan.id, failure);
       // An unreachable backend pauses the queue. A scan that an expired token failed runs again without it.
       if (!failure && token === stores.session.getState().token) return;
     }
@@ -73,8 +92,13 @@ export function createScanQueue({ services, api }: StoreContext, stores: Stores)
     retryScan,
 
     async enqueueScan(photoUris) {
-      const scan = await createPendingScan(services, selectUserId(stores.session.getState()), photoUris);
-      await addScan(scan);
+      const scan = await createPendingScan(services, getUserId(), photoUris);
+      try {
+        await addScan(scan);
+      } catch (error) {
+        await services.files.deleteDirectory(getScanDirectory(scan.id));
+        throw error;
+      }
       void processPendingScans();
       return scan.id;
     },

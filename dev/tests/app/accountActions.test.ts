@@ -1,5 +1,7 @@
+import axios from 'axios';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { fetchIdentityProviders } from '@/services/account/accountApi';
+import { queueTokenRevocation, revokeQueuedToken } from '@/services/account/tokenRevocation';
 import {
   deleteAccount,
   deleteLocalAccount,
@@ -12,7 +14,6 @@ import {
 } from '@/store/accountActions';
 import { selectUnsyncedCount } from '@/store/collectionStore';
 import { synchronizeWithBackend } from '@/store/lifecycle';
-import { startFakeServer } from '../../server/startFakeServer';
 import {
   addSampleItem,
   addSampleScan,
@@ -22,23 +23,20 @@ import {
   signInToTestAccount,
 } from '../../testing/accountFixtures';
 import { launchApplication, launchWithCatalog } from '../../testing/launchApplication';
-import { createSamplePhotoUri, createSimulatedDevice } from '../../testing/simulatedDevice';
-
-const POLL_OPTIONS = { timeout: 15_000 };
+import { createSamplePhotoUri } from '../../testing/simulatedDevice';
+import { createTestDevice } from './support/createTestDevice';
+import { delayNextResponse } from './support/delayNextResponse';
+import { POLL_OPTIONS } from './support/pollOptions';
 
 let server;
 let device;
 let application;
 
 beforeEach(async () => {
-  server = await startFakeServer();
-  device = createSimulatedDevice(server.url);
+  ({ server, device } = await createTestDevice());
   application = await launchWithCatalog(device);
 });
-afterEach(async () => {
-  application.terminate();
-  await server.close();
-});
+afterEach(() => application.terminate());
 
 function getSession() {
   return application.stores.session.getState();
@@ -174,6 +172,19 @@ describe('merging guest scans', () => {
     expect(getScans()).toMatchObject([{ userId: getSession().user.id }]);
   });
 
+  test('stores them on a retry after a full disk', async () => {
+    await addSampleScan(application);
+    await createTestAccount(application);
+    device.conditions.isStorageFull = true;
+    await expect(mergeGuestScans(application)).rejects.toThrow('ENOSPC');
+    device.conditions.isStorageFull = false;
+
+    await mergeGuestScans(application);
+    await restartApplication();
+
+    expect(getScans()).toMatchObject([{ userId: getSession().user.id }]);
+  });
+
   test('analyzes one that is still pending', async () => {
     device.setOnline(false);
     await application.scanQueue.enqueueScan([createSamplePhotoUri('white')]);
@@ -215,6 +226,23 @@ describe('signing out', () => {
     setOnline(true);
 
     await expect.poll(() => fetchTokenStatus(token), POLL_OPTIONS).toBe(401);
+  });
+
+  test('revokes a token that was queued during the revocation of another', async () => {
+    const { secureStore } = device.services;
+    const { token: firstToken } = (await axios.post(`${server.url}/auth/login`, CREDENTIALS)).data;
+    const secondToken = getSession().token;
+    await queueTokenRevocation(secureStore, firstToken);
+    const responsePromise = delayNextResponse(application.api);
+    const firstRevocation = revokeQueuedToken(secureStore, application.api);
+    const { deliverResponse } = await responsePromise;
+    await queueTokenRevocation(secureStore, secondToken);
+    deliverResponse();
+    await firstRevocation;
+
+    await revokeQueuedToken(secureStore, application.api);
+
+    expect(await fetchTokenStatus(secondToken)).toBe(401);
   });
 
   test('does not end the next session when the queued token is already invalid', async () => {
@@ -292,6 +320,16 @@ describe('deleting the account', () => {
     await expect(deleteAccount(application)).rejects.toMatchObject({ status: 503 });
 
     expect(await serializeLocalData()).toBe(expectedData);
+  });
+
+  test('deletes a scan whose earlier deletion failed', async () => {
+    device.conditions.isStorageFull = true;
+    await expect(application.stores.history.getState().deleteUserScans(userId)).rejects.toThrow('ENOSPC');
+    device.conditions.isStorageFull = false;
+
+    await deleteAccount(application);
+
+    expect(await serializeLocalData()).not.toContain(userId);
   });
 
   test('keeps the synced items when only the local data is deleted', async () => {

@@ -4,27 +4,25 @@ import { selectHasUnverifiedPurchase } from '@/store/entitlementStore';
 import { selectScan } from '@/store/historyStore';
 import { VERIFICATION_RETRY_DELAY_MS } from '@/store/scheduleEntitlementRefresh';
 import { TEST_LOGINS } from '../../server/shared/testLogins';
-import { startFakeServer } from '../../server/startFakeServer';
 import { launchApplication } from '../../testing/launchApplication';
 import { purchasePlan } from '../../testing/purchasePlan';
 import { createSamplePhotoUri, createSimulatedDevice } from '../../testing/simulatedDevice';
-
-const POLL_OPTIONS = { timeout: 15_000 };
+import { createTestDevice } from './support/createTestDevice';
+import { delayNextResponse } from './support/delayNextResponse';
+import { POLL_OPTIONS } from './support/pollOptions';
 
 let server;
 let device;
 let application;
 
 beforeEach(async () => {
-  server = await startFakeServer();
-  device = createSimulatedDevice(server.url);
+  ({ server, device } = await createTestDevice());
   application = await launchApplication(device);
 });
 
 afterEach(async () => {
   application.terminate();
   vi.useRealTimers();
-  await server.close();
 });
 
 const getEntitlementState = () => application.stores.entitlement.getState();
@@ -32,23 +30,18 @@ const getBillingState = () => application.stores.billing.getState();
 const getTier = () => getEntitlementState().tier;
 const getExpiryTime = () => Date.parse(getEntitlementState().entitlement.expiresAt);
 
-async function relaunchApplication(targetDevice = device) {
+async function restartApplication(targetDevice = device) {
   application.terminate();
   application = await launchApplication(targetDevice);
 }
 
 /** Starts a refresh, and withholds its response until the returned function is called. */
 async function startDelayedRefresh() {
-  let releaseResponse;
-  const { interceptors } = application.api;
-  const interceptorId = interceptors.response.use((response) => {
-    interceptors.response.eject(interceptorId);
-    return new Promise((resolve) => (releaseResponse = () => resolve(response)));
-  });
+  const responsePromise = delayNextResponse(application.api);
   const refreshPromise = getEntitlementState().refreshEntitlement();
-  await vi.waitUntil(() => releaseResponse, POLL_OPTIONS);
+  const { deliverResponse } = await responsePromise;
   return () => {
-    releaseResponse();
+    deliverResponse();
     return refreshPromise;
   };
 }
@@ -135,7 +128,7 @@ describe.each(['offline', 'refusing'])('a purchase while the backend is %s', (sw
     await purchaseDuringOutage();
     server.setSwitches({ [switchName]: true });
 
-    await relaunchApplication();
+    await restartApplication();
 
     expect(selectHasUnverifiedPurchase(getEntitlementState())).toBe(true);
   });
@@ -143,7 +136,7 @@ describe.each(['offline', 'refusing'])('a purchase while the backend is %s', (sw
   test('is verified at the next launch', async () => {
     await purchaseDuringOutage();
 
-    await relaunchApplication();
+    await restartApplication();
 
     expect(getTier()).toBe('premium');
   });
@@ -175,7 +168,7 @@ describe('an active subscription', () => {
     const previousExpiryTime = getExpiryTime();
     await device.billing.account.renewSubscription();
 
-    await relaunchApplication();
+    await restartApplication();
 
     expect(getExpiryTime()).toBeGreaterThan(previousExpiryTime);
   });
@@ -193,7 +186,7 @@ describe('an active subscription', () => {
     const scanId = await application.scanQueue.enqueueScan([createSamplePhotoUri('white')]);
     await device.billing.account.expireSubscription();
 
-    await relaunchApplication();
+    await restartApplication();
 
     expect(getTier()).toBe('free');
     expect(selectScan(application.stores.history.getState(), scanId)).toMatchObject({ id: scanId });
@@ -202,7 +195,7 @@ describe('an active subscription', () => {
   test('is kept at an offline launch', async () => {
     server.setSwitches({ offline: true });
 
-    await relaunchApplication();
+    await restartApplication();
 
     expect(getTier()).toBe('premium');
   });
@@ -211,7 +204,7 @@ describe('an active subscription', () => {
     server.setSwitches({ offline: true });
     device.conditions.clockOffsetMs = getExpiryTime() - Date.now();
 
-    await relaunchApplication();
+    await restartApplication();
 
     expect(getTier()).toBe('free');
   });
@@ -243,7 +236,7 @@ describe('a stale entitlement response', () => {
   test('does not reach the next user', async () => {
     await signUp(application, TEST_LOGINS.premium);
     await purchasePlan(application);
-    await relaunchApplication(createSimulatedDevice(server.url));
+    await restartApplication(createSimulatedDevice(server.url));
     await signIn(application, TEST_LOGINS.premium);
     await vi.waitUntil(() => getTier() === 'premium', POLL_OPTIONS);
     const finishRefresh = await startDelayedRefresh();
@@ -259,11 +252,11 @@ describe("a guest's purchase, after sign-up", () => {
   beforeEach(async () => {
     await purchasePlan(application);
     await signUp(application, TEST_LOGINS.premium);
-    await relaunchApplication();
+    await restartApplication();
   });
 
   test('follows the account to another device', async () => {
-    await relaunchApplication(createSimulatedDevice(server.url));
+    await restartApplication(createSimulatedDevice(server.url));
 
     await signIn(application, TEST_LOGINS.premium);
 
@@ -281,9 +274,9 @@ describe("a guest's purchase, after sign-up", () => {
 
   test('is kept on another device while its session is expired', async () => {
     const otherDevice = createSimulatedDevice(server.url);
-    await relaunchApplication(otherDevice);
+    await restartApplication(otherDevice);
     await signIn(application, TEST_LOGINS.premium);
-    await relaunchApplication(otherDevice);
+    await restartApplication(otherDevice);
 
     await application.stores.session.getState().expireSession();
     await getEntitlementState().refreshEntitlement();

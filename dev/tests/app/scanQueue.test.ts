@@ -1,16 +1,19 @@
+import { setImmediate } from 'node:timers/promises';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { signIn } from '@/store/accountActions';
+import { signIn, signOut } from '@/store/accountActions';
 import { describeStone } from '@/store/describeStone';
 import { selectScan } from '@/store/historyStore';
+import { synchronizeWithBackend } from '@/store/lifecycle';
 import { seedTestLogins } from '../../server/seedTestLogins';
 import { TEST_LOGINS } from '../../server/shared/testLogins';
 import { createStandInAnalyzer, STAND_IN_TRAITS } from '../../server/standInAnalyzer';
-import { startFakeServer } from '../../server/startFakeServer';
-import { revokeSessions } from '../../testing/accountFixtures';
+import { createTestAccount, revokeSessions, signInToTestAccount } from '../../testing/accountFixtures';
 import { launchApplication, launchWithCatalog } from '../../testing/launchApplication';
 import { createSamplePhotoUri, createSimulatedDevice } from '../../testing/simulatedDevice';
+import { createTestDevice } from './support/createTestDevice';
+import { delayNextResponse } from './support/delayNextResponse';
+import { POLL_OPTIONS } from './support/pollOptions';
 
-const WAIT_TIMEOUT_MS = 15_000;
 const PHOTO_URIS = [createSamplePhotoUri('white')];
 
 let analyzePhotos;
@@ -21,11 +24,10 @@ let application;
 beforeEach(async () => {
   const analyzer = createStandInAnalyzer();
   analyzePhotos = vi.spyOn(analyzer, 'analyzePhotos');
-  server = await startFakeServer({ analyzer });
-  device = createSimulatedDevice(server.url);
+  ({ server, device } = await createTestDevice({ analyzer }));
   application = await launchWithCatalog(device);
 });
-afterEach(() => server.close());
+afterEach(() => application.terminate());
 
 function enqueueScan() {
   return application.scanQueue.enqueueScan(PHOTO_URIS);
@@ -36,7 +38,7 @@ function getScan(scanId) {
 }
 
 async function waitForStatus(scanId, status) {
-  await vi.waitUntil(() => getScan(scanId).status === status, WAIT_TIMEOUT_MS);
+  await vi.waitUntil(() => getScan(scanId).status === status, POLL_OPTIONS);
   return getScan(scanId);
 }
 
@@ -51,14 +53,9 @@ async function fetchUsedScanCount() {
 
 /** Enqueues a scan that the server answers, and withholds the response until `deliverResponse` is called. */
 async function enqueueScanWithDelayedResponse() {
-  let deliverResponse;
-  const interceptorId = application.api.interceptors.response.use(
-    (response) => new Promise((resolve) => (deliverResponse = () => resolve(response))),
-  );
+  const responsePromise = delayNextResponse(application.api);
   const scanId = await enqueueScan();
-  await vi.waitUntil(() => deliverResponse, WAIT_TIMEOUT_MS);
-  application.api.interceptors.response.eject(interceptorId);
-  return { scanId, deliverResponse };
+  return { scanId, ...(await responsePromise) };
 }
 
 test('ranks the catalog from the observed traits', async () => {
@@ -200,6 +197,34 @@ test('does not restore a scan that was deleted during its request', async () => 
   expect(getScan(scanId)).toBeUndefined();
 });
 
+test('keeps a description that was made during a request that fails', async () => {
+  const { scanId, failRequest } = await enqueueScanWithDelayedResponse();
+  const { catalog } = application.stores.catalog.getState();
+  await describeStone(application, catalog, { color: ['red'] }, scanId);
+
+  failRequest(new Error('The response is malformed.'));
+  await setImmediate();
+
+  expect(getScan(scanId)).toMatchObject({ status: 'done', observed: { color: ['red'] } });
+});
+
+test("does not record an account's quota usage for the guest after a sign-out", async () => {
+  await createTestAccount(application);
+  await waitForStatus(await enqueueScan(), 'done');
+  application.terminate();
+  application = await launchWithCatalog(createSimulatedDevice(server.url));
+  await signInToTestAccount(application);
+  const { scanId, deliverResponse } = await enqueueScanWithDelayedResponse();
+  await signOut(application);
+  await synchronizeWithBackend(application);
+  const expectedCount = await fetchUsedScanCount();
+
+  deliverResponse();
+  await waitForStatus(scanId, 'done');
+
+  expect(application.stores.entitlement.getState().entitlement.scansUsedThisMonth).toBe(expectedCount);
+});
+
 test('deletes the photos of a deleted scan', async () => {
   const scan = await waitForStatus(await enqueueScan(), 'done');
 
@@ -263,4 +288,26 @@ test('keeps the history when a full disk rejects a new scan', async () => {
 
   await restartApplication();
   expect(application.stores.history.getState().scans).toEqual([savedScan]);
+});
+
+describe('a scan that cannot be saved', () => {
+  function listScanFiles() {
+    return [...device.fileContents.keys()].filter((path) => path.startsWith('scans/'));
+  }
+
+  test('leaves no photo when its row cannot be written', async () => {
+    vi.spyOn(application.database, 'runAsync').mockRejectedValueOnce(new Error('disk is full'));
+
+    await expect(enqueueScan()).rejects.toThrow('disk is full');
+
+    expect(listScanFiles()).toEqual([]);
+  });
+
+  test('leaves no photo when its second photo cannot be copied', async () => {
+    const photoUris = [...PHOTO_URIS, device.services.files.getUri('missing.jpg')];
+
+    await expect(application.scanQueue.enqueueScan(photoUris)).rejects.toThrow('does not exist');
+
+    expect(listScanFiles()).toEqual([]);
+  });
 });

@@ -20,5 +20,6 @@ export async function revokeQueuedToken(secureStore: SecureStore, api: ApiClient
     const isAlreadyRevoked = error instanceof ApiError && error.details?.code === 'invalid_session';
     if (!isAlreadyRevoked) throw error;
   }
-  await secureStore.deleteItem(QUEUED_TOKEN_KEY);
+  // Another sign-out can replace the token during the request.
+  if ((await secureStore.getItem(QUEUED_TOKEN_KEY)) === token) await secureStore.deleteItem(QUEUED_TOKEN_KEY);
 }

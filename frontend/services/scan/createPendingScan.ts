@@ -1,5 +1,17 @@
-import type { Services } from '../services';
+import type { FileStore, Services } from '../services';
 import { getScanDirectory, type Scan } from './scan';
+
+/** Resolves to the paths of the copies. A failure deletes `directory`. */
+async function importPhotos(files: FileStore, directory: string, uris: readonly string[]): Promise<string[]> {
+  const paths = uris.map((_uri, index) => `${directory}/${index}.jpg`);
+  try {
+    for (const [index, uri] of uris.entries()) await files.importFile(uri, paths[index]);
+  } catch (error) {
+    await files.deleteDirectory(directory);
+    throw error;
+  }
+  return paths;
+}
 
 /** Copies the temporary photos at `photoUris` into the scan's own directory, and returns the unsaved scan. */
 export async function createPendingScan(
@@ -8,13 +20,7 @@ export async function createPendingScan(
   photoUris: readonly string[],
 ): Promise<Scan> {
   const id = services.createUuid();
-  const photoPaths = await Promise.all(
-    photoUris.map(async (uri, index) => {
-      const path = `${getScanDirectory(id)}/${index}.jpg`;
-      await services.files.importFile(uri, path);
-      return path;
-    }),
-  );
+  const photoPaths = await importPhotos(services.files, getScanDirectory(id), photoUris);
   return {
     id,
     userId,

@@ -1,0 +1,11 @@
+import { onTestFinished } from 'vitest';
+import { startFakeServer } from '../../../server/startFakeServer';
+import type { ServerOptions } from '../../../server/startServer';
+import { createSimulatedDevice } from '../../../testing/simulatedDevice';
+
+/** Creates a device with a fresh install, on a fake server that closes after the test. */
+export async function createTestDevice(options?: ServerOptions) {
+  const server = await startFakeServer(options);
+  onTestFinished(() => server.close());
+  return { server, device: createSimulatedDevice(server.url) };
+}

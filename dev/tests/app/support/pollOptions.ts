@@ -1,0 +1,1 @@
+export const POLL_OPTIONS = { timeout: 15_000 };
