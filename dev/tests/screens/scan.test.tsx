@@ -1,8 +1,10 @@
 import { buildStone } from '@lapidex/domain/testing';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { signOut } from '@/store/accountActions';
 import { describeStone } from '@/store/describeStone';
 import { SAMPLE_STONES } from '../../server/samples';
 import { createStandInAnalyzer } from '../../server/standInAnalyzer';
+import { addSampleScan, createTestAccount } from '../../testing/accountFixtures';
 import { pressButton } from '../../testing/pressButton';
 import { createTestEnvironment, prepareDevice, renderApp } from '../../testing/renderApp';
 
@@ -133,6 +135,20 @@ describe('Scan result', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText('Observed')).toBeOnTheScreen();
+  });
+
+  test("hides an account's scan from a guest", async () => {
+    const { device } = await createTestEnvironment();
+    const scanId = await prepareDevice(device, async (application) => {
+      await createTestAccount(application);
+      const accountScanId = await addSampleScan(application);
+      await signOut(application);
+      return accountScanId;
+    });
+
+    await renderApp(device, `/scan/${scanId}`);
+
+    expect(await screen.findByText('Scan not found')).toBeOnTheScreen();
   });
 
   test('opens the Paywall on a 402', async () => {

@@ -4,7 +4,8 @@ import { createEmptyDraft, type ItemDraft, type LocalItem } from '@/services/col
 import { getScanStoneId } from '@/services/scan/scan';
 import type { Application } from '@/store/application';
 import { selectLiveItems, selectScanItem } from '@/store/collectionStore';
-import { selectScan } from '@/store/historyStore';
+import { selectAccessibleScan } from '@/store/historyStore';
+import { selectUserId } from '@/store/sessionStore';
 
 export type ItemRouteParams = { itemId: string; scanId?: string; stoneId?: string };
 
@@ -24,7 +25,8 @@ export function createInitialDraft(
 
   const currency = findLastUsedCurrency(items) ?? services.getLocalCurrency() ?? DEFAULT_CURRENCY;
   const emptyDraft = createEmptyDraft(services.createUuid(), currency);
-  const scan = scanId === undefined ? undefined : selectScan(stores.history.getState(), scanId);
+  const userId = selectUserId(stores.session.getState());
+  const scan = scanId && selectAccessibleScan(stores.history.getState(), scanId, userId);
   if (!scan) return { ...emptyDraft, stoneId: stoneIdSchema.safeParse(stoneId).data ?? null };
 
   const existingItem = selectScanItem(stores.collection.getState(), scan.id);
