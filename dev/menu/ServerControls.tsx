@@ -1,7 +1,7 @@
+import { capitalizeText } from '@lapidex/domain';
 import axios from 'axios';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { Chip } from '@/components/ui/Chip';
-import { capitalizeText } from '@/utils/format';
 import { type ServerSwitches, serverSwitchesSchema, SWITCHES_PATH } from '../server/shared/serverSwitches';
 import { MenuSection } from './MenuSection';
 

@@ -7,3 +7,4 @@ export * from './entitlement/index.ts';
 export * from './ranking/index.ts';
 export * from './search/index.ts';
 export * from './comparison/index.ts';
+export * from './capitalizeText.ts';

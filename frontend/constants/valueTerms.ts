@@ -1,5 +1,4 @@
-import { COLORS, type VocabularyField } from '@lapidex/domain';
-import { capitalizeText } from '@/utils/format';
+import { capitalizeText, COLORS, type VocabularyField } from '@lapidex/domain';
 import type { COLOR_SWATCHES } from './colorSwatches';
 import {
   CLEAVAGE_TERMS,

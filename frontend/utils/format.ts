@@ -1,11 +1,6 @@
-import type { CatalogStone } from '@lapidex/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 /** Returns "1 stone" or "2,500 stones". `noun` must form its plural with "s". */
 export function formatCount(count: number, noun: string): string {
@@ -18,11 +13,6 @@ export function formatPercentage(fraction: number): string {
 
 export function formatMegabytes(bytes: number): string {
   return `${Math.max(0.1, bytes / 1_000_000).toFixed(1)} MB`;
-}
-
-/** Returns "7" or "6.5–7". */
-export function formatHardness({ mohsMin, mohsMax }: Pick<CatalogStone, 'mohsMin' | 'mohsMax'>): string {
-  return mohsMin === mohsMax ? `${mohsMin}` : `${mohsMin}–${mohsMax}`;
 }
 
 /** Returns "Today", "Yesterday", "Jan 2" or, in another year than `now`, "Jan 2, 2026". */

@@ -1,13 +1,6 @@
-import type { Habit, HomeTest, StreakColor } from '@lapidex/domain';
+import { formatHardness, type Habit, type HomeTest, type StreakColor } from '@lapidex/domain';
 import { compact, intersection, lowerFirst } from 'es-toolkit';
-import {
-  formatDensity,
-  formatHardness,
-  getVisibleCleavage,
-  HABIT_NOUNS,
-  isSafeToTest,
-  type StoneFacts,
-} from './wording.ts';
+import { formatDensity, getVisibleCleavage, HABIT_NOUNS, isSafeToTest, type StoneFacts } from './wording.ts';
 
 /** Returns a sentence on how `lookalike` differs from `stone`, or undefined when the test does not separate them. */
 type Comparison = (stone: StoneFacts, lookalike: StoneFacts) => string | undefined;

@@ -1,8 +1,7 @@
-import { type Cleavage, REFERENCE_HARDNESS, type Transparency } from '@lapidex/domain';
+import { type Cleavage, formatHardness, REFERENCE_HARDNESS, type Transparency } from '@lapidex/domain';
 import { compact, lowerFirst, round, without } from 'es-toolkit';
 import {
   COLOR_ADJECTIVES,
-  formatHardness,
   getVisibleCleavage,
   HABIT_NOUNS,
   isSafeToTest,

@@ -59,10 +59,6 @@ export function joinWithOr(items: string[]): string {
   return DISJUNCTION_FORMAT.format(items);
 }
 
-export function formatHardness({ mohsMin, mohsMax }: StoneFacts): string {
-  return mohsMin === mohsMax ? `${mohsMin}` : `${mohsMin}–${mohsMax}`;
-}
-
 export function formatDensity({ densityGcc }: StoneFacts): string {
   return DENSITY_FORMAT.format(densityGcc);
 }

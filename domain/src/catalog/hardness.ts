@@ -11,3 +11,8 @@ export const REFERENCE_HARDNESS = { fingernail: 2.5, coin: 3.5, glass: 5.5, quar
 export function hasHardnessOverlap(firstRange: HardnessRange, secondRange: HardnessRange): boolean {
   return firstRange.mohsMin <= secondRange.mohsMax && secondRange.mohsMin <= firstRange.mohsMax;
 }
+
+/** Returns "7" or "6.5–7". */
+export function formatHardness({ mohsMin, mohsMax }: HardnessRange): string {
+  return mohsMin === mohsMax ? `${mohsMin}` : `${mohsMin}–${mohsMax}`;
+}

@@ -1,3 +1,4 @@
+import { capitalizeText } from '../capitalizeText.ts';
 import type { CatalogStone } from '../catalog/catalogStone.ts';
 import { foldText } from '../catalog/slug.ts';
 import type { CollectionItemFields } from './collectionItem.ts';
@@ -18,7 +19,7 @@ const NUMBER_KEY_WIDTH = 10;
 /** Derives the name from `stoneId` when `stone` is undefined, as on a new phone without the catalog. */
 export function getStoneName(stoneId: string | null, stone: CatalogStone | undefined): string | null {
   if (stoneId === null) return null;
-  return stone?.name ?? stoneId.charAt(0).toUpperCase() + stoneId.slice(1).replaceAll('-', ' ');
+  return stone?.name ?? capitalizeText(stoneId.replaceAll('-', ' '));
 }
 
 export function createItemListing(

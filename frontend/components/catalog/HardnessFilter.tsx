@@ -1,11 +1,16 @@
-import { FULL_HARDNESS_RANGE, type HardnessRange, MOHS_MAXIMUM, MOHS_MINIMUM } from '@lapidex/domain';
+import {
+  formatHardness,
+  FULL_HARDNESS_RANGE,
+  type HardnessRange,
+  MOHS_MAXIMUM,
+  MOHS_MINIMUM,
+} from '@lapidex/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HardnessMarks } from '@/components/stone/HardnessMarks';
 import { AppText } from '@/components/ui/AppText';
 import { Slider } from '@/components/ui/Slider';
 import { spacing } from '@/constants/theme';
-import { formatHardness } from '@/utils/format';
 
 const MOHS_SCALE = { minimum: MOHS_MINIMUM, maximum: MOHS_MAXIMUM, step: 0.5 };
 

@@ -1,10 +1,9 @@
-import type { CatalogStone, SearchResult } from '@lapidex/domain';
+import { type CatalogStone, formatHardness, type SearchResult } from '@lapidex/domain';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { StoneSummary } from '@/components/stone/StoneSummary';
 import { AppText } from '@/components/ui/AppText';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
-import { formatHardness } from '@/utils/format';
 
 interface StoneRowProps extends SearchResult {
   onSelect: (stone: CatalogStone) => void;

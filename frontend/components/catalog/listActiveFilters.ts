@@ -1,6 +1,7 @@
 import {
   FILTER_FIELDS,
   type FilterField,
+  formatHardness,
   getSelectedValues,
   HOME_TESTS,
   type HomeTest,
@@ -9,7 +10,6 @@ import {
 } from '@lapidex/domain';
 import { PROPERTY_TERMS } from '@/constants/propertyTerms';
 import { VALUE_TERMS, type ValueTerm } from '@/constants/valueTerms';
-import { formatHardness } from '@/utils/format';
 import type { FilterSection } from './filterSections';
 
 const NEGATIVE_RESULT_LABELS: Record<HomeTest, string> = {

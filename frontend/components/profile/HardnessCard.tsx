@@ -1,11 +1,10 @@
-import type { HardnessRange } from '@lapidex/domain';
+import { formatHardness, type HardnessRange } from '@lapidex/domain';
 import { type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { getScalePercentage, HardnessMarks } from '@/components/stone/HardnessMarks';
 import { AppText } from '@/components/ui/AppText';
 import { colors } from '@/constants/theme';
-import { formatHardness } from '@/utils/format';
 import { describeHardness } from './describeHardness';
 import { ExplainButton } from './ExplanationProvider';
 import { PropertyLabel } from './PropertyLabel';

@@ -1,6 +1,11 @@
-import { type CatalogStone, getFieldValues, getHomeTestResult, type StoneProperty } from '@lapidex/domain';
+import {
+  type CatalogStone,
+  formatHardness,
+  getFieldValues,
+  getHomeTestResult,
+  type StoneProperty,
+} from '@lapidex/domain';
 import { VALUE_TERMS, type ValueTerm } from '@/constants/valueTerms';
-import { formatHardness } from '@/utils/format';
 
 /** Returns the values of `property` for `stone`, most typical first. The list is empty when none is recorded. */
 export function describeProperty(stone: CatalogStone, property: StoneProperty): ValueTerm[] {

@@ -1,3 +1,4 @@
+import { formatHardness } from '@lapidex/domain';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -11,7 +12,7 @@ import { Chip } from '@/components/ui/Chip';
 import { TextButton } from '@/components/ui/TextButton';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { formatHardness, formatPercentage } from '@/utils/format';
+import { formatPercentage } from '@/utils/format';
 import { TraitReasons } from './TraitReasons';
 import type { Match } from './useScanResult';
 

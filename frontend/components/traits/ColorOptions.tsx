@@ -1,10 +1,9 @@
-import { type Color, COLORS } from '@lapidex/domain';
+import { capitalizeText, type Color, COLORS } from '@lapidex/domain';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { ColorSwatch } from '@/components/stone/ColorSwatch';
 import { AppText } from '@/components/ui/AppText';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/theme';
-import { capitalizeText } from '@/utils/format';
 
 const MAX_COLOR_COUNT = 2;
 

@@ -1,8 +1,7 @@
-import type { Trait, TraitSelection } from '@lapidex/domain';
+import { capitalizeText, type Trait, type TraitSelection } from '@lapidex/domain';
 import { HABIT_TERMS, LUSTER_TERMS, type PicturedTerm, TEXTURE_TERMS } from '@/constants/traitTerms';
-import { capitalizeText } from '@/utils/format';
 
-export type PicturedTrait = Exclude<Trait, 'color'>;
+type PicturedTrait = Exclude<Trait, 'color'>;
 
 export const PICTURED_TERMS: Record<PicturedTrait, Record<string, PicturedTerm>> = {
   luster: LUSTER_TERMS,

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import {
   CustomBlending,
   GLSL3,
@@ -56,7 +57,7 @@ function createPaintProgram(pattern: PaintPattern, isOpaque: boolean): RawShader
     phenomena,
     paintMain,
   );
-  program.defines.PAINT_PATTERN = `paint${pattern[0].toUpperCase()}${pattern.slice(1)}`;
+  program.defines.PAINT_PATTERN = `paint${upperFirst(pattern)}`;
   program.setValues({
     blending: CustomBlending,
     blendSrc: OneFactor,
