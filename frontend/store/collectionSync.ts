@@ -7,10 +7,9 @@ import { downloadMissingPhotos } from '@/services/collection/transferPhotos';
 import { getErrorMessage } from '@/services/errorMessages';
 import type { Unsubscribe } from '@/services/services';
 import type { CollectionState, CollectionStore } from './collectionStore';
+import { RETRY_INTERVAL_MS } from './retryInterval';
 import type { StoreContext } from './storeContext';
 import type { Stores } from './stores';
-
-export const SYNC_RETRY_INTERVAL_MS = 15_000;
 
 const SYNC_FAILURE_MESSAGE = "The sync didn't finish. Your stones are safe on this phone.";
 const DOWNLOAD_FAILURE_MESSAGE = "Some photos haven't reached this phone yet.";
@@ -83,7 +82,7 @@ export function scheduleCollectionSync(
   });
   const intervalId = setInterval(() => {
     if (selectNeedsRetry(store.getState())) void synchronizeItems();
-  }, SYNC_RETRY_INTERVAL_MS);
+  }, RETRY_INTERVAL_MS);
 
   return () => {
     unsubscribe();

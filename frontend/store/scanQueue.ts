@@ -11,13 +11,13 @@ import { getScanFailure, postScan } from '@/services/scan/scanApi';
 import type { Catalog } from '@/services/catalog/catalog';
 import type { Unsubscribe } from '@/services/services';
 import { selectScan, selectUserScans } from './historyStore';
+import { RETRY_INTERVAL_MS } from './retryInterval';
 import { selectUserId } from './sessionStore';
 import type { StoreContext } from './storeContext';
 import type { Stores } from './stores';
 
 /** A longer backlog would fill the backend's queue, and time out on a weak signal. */
 const MAX_CONCURRENT_SCANS = 2;
-const RETRY_INTERVAL_MS = 15_000;
 
 export interface ScanQueue {
   /** Saves a pending scan, starts its analysis and resolves to its id without waiting for the result. */

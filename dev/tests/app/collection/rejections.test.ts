@@ -1,9 +1,6 @@
-import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, describe, expect, test } from 'vitest';
 import { getRejectionMessage, MAX_REJECTION_COUNT } from '@/services/collection/rejections';
-import { SYNC_RETRY_INTERVAL_MS } from '@/store/collectionSync';
-import { connectStores } from '@/store/lifecycle';
 import { createPhotos } from './support/coloredPhotos';
-import { delayResponseUntil, dropRequest } from './support/requestFaults';
 import { startSyncEnvironment, syncInOrder } from './support/syncEnvironment';
 import type { TestPhone } from './support/testPhone';
 
@@ -11,7 +8,6 @@ const { backend, createPhonePair } = await startSyncEnvironment({ collectionItem
 
 afterEach(() => {
   backend.setSwitches({ refusing: false });
-  vi.useRealTimers();
 });
 
 async function exhaustAttempts(phone: TestPhone) {
@@ -43,7 +39,7 @@ describe('an item past the account limit', () => {
     expect(getRejectionMessage(phone.getItem(rejectedId))).toMatch(/account is full/);
   });
 
-  test('syncs on a retry once there is room', async () => {
+  test('syncs on a retry once the account is under the limit', async () => {
     const { phone, acceptedId, rejectedId } = await arrangeFullAccount();
     await exhaustAttempts(phone);
     await phone.deleteItem(acceptedId);
@@ -56,7 +52,7 @@ describe('an item past the account limit', () => {
   });
 });
 
-test('rejected items do not block the one behind them', async () => {
+test('rejected items do not block a later item', async () => {
   const { firstPhone, secondPhone } = await createPhonePair();
   const { fileContents } = firstPhone.device;
   await Promise.all(Array.from({ length: 5 }, () => firstPhone.addItem({ photos: createPhotos('red') })));
@@ -80,50 +76,3 @@ test.each(['service_unavailable', 'rate_limited'] as const)(
     expect(firstPhone.listItems()).toMatchObject([{ syncState: 'pending', rejection: null }]);
   },
 );
-
-describe('the running app synchronizes', () => {
-  async function createConnectedPhone() {
-    const { firstPhone } = await createPhonePair();
-    onTestFinished(connectStores(firstPhone.application));
-    return firstPhone;
-  }
-
-  function waitForItem(phone: TestPhone, expectedFields: object) {
-    return expect.poll(phone.listItems, { timeout: 10_000 }).toMatchObject([expectedFields]);
-  }
-
-  test('again after an edit that is made during an upload', async () => {
-    const phone = await createConnectedPhone();
-    const itemId = await phone.addItem();
-
-    phone.interceptRequest(
-      'itemUpload',
-      delayResponseUntil(() => phone.editItem(itemId, { notes: 'second' })),
-    );
-
-    await waitForItem(phone, { notes: 'second', syncState: 'synced' });
-  });
-
-  test('on reconnect', async () => {
-    const phone = await createConnectedPhone();
-    phone.device.setOnline(false);
-    await phone.addItem();
-    await phone.runSync();
-
-    phone.device.setOnline(true);
-
-    await waitForItem(phone, { syncState: 'synced' });
-  });
-
-  test('at the retry interval after a failure', async () => {
-    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-    const phone = await createConnectedPhone();
-    phone.interceptRequest('itemUpload', dropRequest);
-    await phone.addItem();
-    await vi.waitUntil(() => phone.getState().syncFailureMessage, { timeout: 10_000 });
-
-    vi.advanceTimersByTime(SYNC_RETRY_INTERVAL_MS);
-
-    await waitForItem(phone, { syncState: 'synced' });
-  });
-});

@@ -1,10 +1,12 @@
 import { onTestFinished } from 'vitest';
 import { startFakeServer } from '../../../server/startFakeServer';
-import type { ServerOptions } from '../../../server/startServer';
-import { createSimulatedDevice } from '../../../testing/simulatedDevice';
+import type { RunningServer, ServerOptions } from '../../../server/startServer';
+import { createSimulatedDevice, type SimulatedDevice } from '../../../testing/simulatedDevice';
 
 /** Creates a device with a fresh install, on a fake server that closes after the test. */
-export async function createTestDevice(options?: ServerOptions) {
+export async function createTestDevice(
+  options?: ServerOptions,
+): Promise<{ server: RunningServer; device: SimulatedDevice }> {
   const server = await startFakeServer(options);
   onTestFinished(() => server.close());
   return { server, device: createSimulatedDevice(server.url) };
