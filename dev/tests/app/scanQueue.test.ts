@@ -218,6 +218,7 @@ test("does not record an account's quota usage for the guest after a sign-out", 
   await signOut(application);
   await synchronizeWithBackend(application);
   const expectedCount = await fetchUsedScanCount();
+  server.setSwitches({ offline: true });
 
   deliverResponse();
   await waitForStatus(scanId, 'done');
