@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { LegalLinks } from '@/components/legal/LegalLinks';
 import { AppText } from '@/components/ui/AppText';
-import { TextButton } from '@/components/ui/TextButton';
 
 export function LegalNotice(): ReactElement {
   return (
@@ -11,8 +10,7 @@ export function LegalNotice(): ReactElement {
         By continuing, you accept the Terms.
       </AppText>
       <View className="flex-row flex-wrap justify-center gap-x-5">
-        <TextButton label="Terms" size="small" onPress={() => router.navigate('/terms')} />
-        <TextButton label="Privacy" size="small" onPress={() => router.navigate('/privacy')} />
+        <LegalLinks />
       </View>
     </View>
   );

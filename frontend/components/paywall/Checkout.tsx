@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { LegalLinks } from '@/components/legal/LegalLinks';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAppStore } from '@/hooks/useApplication';
 import { selectHasUnverifiedPurchase } from '@/store/entitlementStore';
@@ -38,8 +38,7 @@ export function Checkout({ onRetry }: { onRetry: () => Promise<void> }): ReactEl
           onPress={restorePurchases}
           className="min-w-[120px]"
         />
-        <TextButton label="Terms" size="small" onPress={() => router.navigate('/terms')} />
-        <TextButton label="Privacy" size="small" onPress={() => router.navigate('/privacy')} />
+        <LegalLinks />
       </View>
     </>
   );

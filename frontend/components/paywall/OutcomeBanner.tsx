@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useApplication';
 import { OUTCOME_NOTICES } from './paywallNotices';
 
@@ -17,9 +17,7 @@ export function OutcomeBanner(): ReactElement | null {
 
   useEffect(() => () => clearOutcome(), [clearOutcome]);
 
-  useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.message);
-  }, [notice]);
+  useAnnouncement(notice?.message);
 
   return notice && <Banner {...notice} />;
 }

@@ -1,11 +1,11 @@
 import type { CatalogStone } from '@lapidex/domain';
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { openNewItem } from '@/components/collection/itemRoutes';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -49,7 +49,7 @@ export function ProfileTopBar({ stone, scrollOffset }: ProfileTopBarProps): Reac
           icon={Plus}
           variant="overlay"
           accessibilityLabel="Add to collection"
-          onPress={() => router.navigate({ pathname: '/item/new', params: { stoneId: stone.id } })}
+          onPress={() => openNewItem({ stoneId: stone.id })}
         />
       </View>
     </View>

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { openItem, openNewItem } from '@/components/collection/itemRoutes';
 import { Button } from '@/components/ui/Button';
 import { useAppStore } from '@/hooks/useApplication';
 import { selectScanItem } from '@/store/collectionStore';
@@ -10,18 +10,7 @@ export function AddToCollectionButton({ scanId }: { scanId: string }): ReactElem
   const itemId = useAppStore('collection', (state) => selectScanItem(state, scanId)?.id);
   if (itemId)
     return (
-      <Button
-        label="View in collection"
-        icon={Check}
-        variant="outline"
-        onPress={() => router.navigate(`/item/${itemId}`)}
-      />
+      <Button label="View in collection" icon={Check} variant="outline" onPress={() => openItem(itemId)} />
     );
-  return (
-    <Button
-      label="Add to collection"
-      icon={Plus}
-      onPress={() => router.navigate({ pathname: '/item/new', params: { scanId } })}
-    />
-  );
+  return <Button label="Add to collection" icon={Plus} onPress={() => openNewItem({ scanId })} />;
 }

@@ -63,7 +63,7 @@ export function SliderThumb({
 
   function adjustValue(event: AccessibilityActionEvent): void {
     const change = event.nativeEvent.actionName === 'increment' ? accessibilityStep : -accessibilityStep;
-    onChange(Math.min(upperBound, Math.max(lowerBound, value + change)));
+    onChange(clamp(value + change, lowerBound, upperBound));
   }
 
   // When both thumbs are at one end of the track, the one that can still move is on top.
