@@ -7,7 +7,7 @@ import { createFakeBilling, type FakeBilling } from './billing/fakeBilling';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { createStandInIdentityService } from './standInIdentityService';
 
-export interface DevServices extends Services {
+interface DevServices extends Services {
   billing: FakeBilling;
 }
 

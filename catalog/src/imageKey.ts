@@ -1,7 +1,6 @@
 import type { CatalogStone, Color, Habit, Luster } from '@lapidex/domain';
 
-export const FINISHES = ['metallic', 'glassy', 'dull'] as const;
-export type Finish = (typeof FINISHES)[number];
+export type Finish = 'metallic' | 'glassy' | 'dull';
 
 const FINISH_BY_LUSTER: Record<Luster, Finish> = {
   metallic: 'metallic',

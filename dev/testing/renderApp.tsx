@@ -18,7 +18,7 @@ routeContext.keys().forEach((routePath) => routeContext(routePath));
 const runningServers: RunningServer[] = [];
 afterEach(() => Promise.all(runningServers.splice(0).map((server) => server.close())));
 
-export interface TestEnvironment {
+interface TestEnvironment {
   server: RunningServer;
   device: SimulatedDevice;
 }

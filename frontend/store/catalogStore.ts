@@ -7,7 +7,7 @@ import type { StoreContext } from './storeContext';
 
 export type CatalogFailure = 'download' | 'storageFull' | 'corrupt';
 
-export interface CatalogState {
+interface CatalogState {
   /** `loading` lasts until the installed copy is read at launch. */
   status: 'loading' | 'absent' | 'downloading' | 'ready' | 'failed';
   /** The active copy. It stays set while a newer one downloads, and after that download fails. */

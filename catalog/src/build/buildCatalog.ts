@@ -9,14 +9,14 @@ import { createSpecies } from '../species/species.ts';
 import { linkStones, listSlugs } from './linkStones.ts';
 import type { CatalogInputs } from './loadCatalogInputs.ts';
 
-export const STONE_COUNT = 2500;
+const STONE_COUNT = 2500;
 /** The curated ids whose spelling differs from that of the sources. */
 const SOURCE_ID_BY_CURATED_ID = new Map([
   ['barite', 'baryte'],
   ['sulfur', 'sulphur'],
 ]);
 
-export interface BuildResult {
+interface BuildResult {
   /** Sorted by id. There are fewer than `STONE_COUNT` only when the facts describe too few species. */
   stones: CatalogStone[];
   curatedDisagreements: string[];

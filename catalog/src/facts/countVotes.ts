@@ -8,7 +8,7 @@ export interface Vote<Value> {
   isCalculated?: true;
 }
 
-export interface VoteResult<Value> {
+interface VoteResult<Value> {
   votes: Vote<Value>[];
   winner: Vote<Value>;
   isUnanimous: boolean;

@@ -4,7 +4,7 @@ import { parseEntry, type SourceEntry } from '../sources/parseEntry.ts';
 import { mergeStatements, type Disagreement } from './mergeStatements.ts';
 import type { MineralFacts } from './mineralFacts.ts';
 
-export interface ImportResult {
+interface ImportResult {
   facts: MineralFacts[];
   disagreements: Disagreement[];
 }

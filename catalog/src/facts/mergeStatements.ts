@@ -21,7 +21,7 @@ export interface Disagreement {
   votes: Vote<unknown>[];
 }
 
-export interface MergeResult {
+interface MergeResult {
   facts: MineralFacts;
   disagreements: Disagreement[];
 }

@@ -10,7 +10,7 @@ const SOFTWARE_RENDERING_FLAGS = [
   '--disable-gpu-watchdog',
 ];
 
-export interface BrowserRenderer {
+interface BrowserRenderer {
   /** Returns the RGBA pixels of the job's large image. */
   renderPixels: (job: RenderJob) => Promise<Buffer>;
   closeBrowser: () => Promise<void>;

@@ -1,7 +1,7 @@
 import { collectionItemFieldsSchema } from './collectionItem.ts';
 
 /** `errorMessage` is written for users. `cost` is null for an empty input. */
-export type CostResult = { cost: number | null } | { errorMessage: string };
+type CostResult = { cost: number | null } | { errorMessage: string };
 
 const MAX_DECIMAL_PLACES = 4;
 const MALFORMED_MESSAGE = 'Enter an amount such as 12.50.';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-export const TIERS = ['free', 'premium'] as const;
+const TIERS = ['free', 'premium'] as const;
 export type Tier = (typeof TIERS)[number];
 
-export const STORES = ['apple', 'google'] as const;
+const STORES = ['apple', 'google'] as const;
 export type Store = (typeof STORES)[number];
 
 /** The subscription products, which have the same ids in both stores. */

@@ -24,7 +24,7 @@ export function getQuotaResetTime(now: Date): Date {
 }
 
 /** Returns the free scans used in the month of `now`, which is 0 when `usage` is from an earlier month. */
-export function getUsedScanCount(usage: QuotaUsage, now: Date): number {
+function getUsedScanCount(usage: QuotaUsage, now: Date): number {
   return usage.monthStart < getMonthStart(now) ? 0 : usage.scansUsedThisMonth;
 }
 

@@ -2,7 +2,7 @@ import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 import { useApplication } from '@/hooks/useApplication';
 
-export type CameraPermission = 'undetermined' | 'granted' | 'denied';
+type CameraPermission = 'undetermined' | 'granted' | 'denied';
 
 /** Requests the permission on mount, and reads it again when the user returns from the system's settings. */
 export function useCameraPermission(): CameraPermission {

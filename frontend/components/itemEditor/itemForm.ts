@@ -32,7 +32,7 @@ export const itemFormSchema = collectionItemFieldsSchema
       cost: costResult.cost,
     };
   });
-export type ItemFormValues = z.input<typeof itemFormSchema>;
+type ItemFormValues = z.input<typeof itemFormSchema>;
 
 export interface ItemFieldProps {
   control: Control<ItemFormValues, unknown, ItemDraft>;

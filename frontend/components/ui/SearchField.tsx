@@ -7,7 +7,7 @@ import { IconButton } from './IconButton';
 
 const MAX_QUERY_LENGTH = 80;
 
-interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus'> {
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;

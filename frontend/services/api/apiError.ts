@@ -2,7 +2,7 @@ import { type ErrorResponse, errorResponseSchema } from '@lapidex/domain';
 import { AxiosError } from 'axios';
 
 /** `unreachable` and `timeout` mean that no response arrived. `rejected` is a 4xx and `serverError` a 5xx. */
-export type ApiErrorKind = 'unreachable' | 'timeout' | 'rejected' | 'serverError';
+type ApiErrorKind = 'unreachable' | 'timeout' | 'rejected' | 'serverError';
 
 function getErrorKind({ response, code }: AxiosError): ApiErrorKind {
   if (code === AxiosError.ETIMEDOUT) return 'timeout';

@@ -22,11 +22,10 @@ export interface StoreSubscription extends VerifyReceiptRequest {
 }
 
 /** `pendingApproval` means that a parent or a bank has to approve the payment first. */
-export type PurchaseResult =
+type PurchaseResult =
   { status: 'purchased'; subscription: StoreSubscription } | { status: 'cancelled' | 'pendingApproval' };
 
-export type RestoreResult =
-  { status: 'restored'; subscription: StoreSubscription | null } | { status: 'cancelled' };
+type RestoreResult = { status: 'restored'; subscription: StoreSubscription | null } | { status: 'cancelled' };
 
 /** The app store's billing. Every method rejects when the store reports an error. */
 export interface Billing {

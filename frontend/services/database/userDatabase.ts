@@ -2,7 +2,7 @@ import type { Services } from '../services';
 import { migrateDatabase } from './migrateDatabase';
 import type { SqlDatabase } from './sqlDatabase';
 
-export const USER_DATABASE_NAME = 'lapidex.db';
+const USER_DATABASE_NAME = 'lapidex.db';
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS = [

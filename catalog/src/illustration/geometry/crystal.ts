@@ -11,7 +11,7 @@ export interface Crystal {
   boundingRadius: number;
 }
 
-export interface Growth {
+interface Growth {
   anchor: Vector3;
   direction: Vector3;
   /** The bounding radius of the placed crystal. */

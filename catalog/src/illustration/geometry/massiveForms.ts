@@ -72,7 +72,7 @@ export function buildConchoidal(): Part[] {
   return createBody('smooth', { faces, getSurfacePoint });
 }
 
-export interface Lobes {
+interface Lobes {
   count: number;
   radius: number;
   /** The height of a lobe as a fraction of its radius. A negative height gives dimples. */

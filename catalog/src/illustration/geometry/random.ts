@@ -4,7 +4,7 @@ import { ImprovedNoise } from 'three/addons/math/ImprovedNoise.js';
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const perlinNoise = new ImprovedNoise();
 
-export type NoiseField = (point: Vector3, frequency: number) => number;
+type NoiseField = (point: Vector3, frequency: number) => number;
 
 /** Restarts the sequence from which every function of this module draws. */
 export function seedRandom(seed: number): void {

@@ -7,7 +7,7 @@ import { startTestBackend, type TestBackend } from '../../../../server/startTest
 import { createSimulatedDevice } from '../../../../testing/simulatedDevice';
 import { launchTestPhone, type TestPhone } from './testPhone';
 
-export interface SyncEnvironment {
+interface SyncEnvironment {
   backend: TestBackend;
   /** Moves the clocks of the backend and of every phone. */
   advanceTime: (durationMs: number) => void;
