@@ -11,7 +11,7 @@ import { serializeRecords } from './serializeRecords.ts';
 
 // loadCatalogStones throws on a value outside the closed vocabularies or the Mohs scale.
 const stones = loadCatalogStones();
-const stoneById = new Map(stones.map((stone) => [stone.id, stone]));
+const stonesById = new Map(stones.map((stone) => [stone.id, stone]));
 const [curatedStones, furtherSpecies] = partition(stones, ({ sources }) => sources.includes('curated'));
 
 function findStoneIds(predicate, candidates = stones) {
@@ -39,7 +39,7 @@ describe('the build', () => {
 
 describe('the records', () => {
   test('are 2,500 distinct stones', () => {
-    expect([stones.length, stoneById.size]).toEqual([2500, 2500]);
+    expect([stones.length, stonesById.size]).toEqual([2500, 2500]);
   });
 
   test('have the slug of their name as id', () => {
@@ -100,7 +100,7 @@ describe('the records', () => {
       ...furtherSpecies.map(({ occurrenceFrequency }) => occurrenceFrequency),
     );
 
-    expect(highestFrequency).toBeLessThan(stoneById.get('slate').occurrenceFrequency);
+    expect(highestFrequency).toBeLessThan(stonesById.get('slate').occurrenceFrequency);
   });
 });
 
@@ -130,7 +130,7 @@ describe('the text', () => {
     const tips = furtherSpecies.flatMap(({ hazards, recognitionTips, lookalikes }) => [
       ...(hazards.length > 0 ? recognitionTips : []),
       ...lookalikes
-        .filter(({ stoneId }) => hazards.length > 0 || stoneById.get(stoneId).hazards.length > 0)
+        .filter(({ stoneId }) => hazards.length > 0 || stonesById.get(stoneId).hazards.length > 0)
         .map(({ tip }) => tip),
     ]);
 

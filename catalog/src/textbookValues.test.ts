@@ -2,7 +2,7 @@ import { getHomeTestResult } from '@lapidex/domain';
 import { expect, test } from 'vitest';
 import { loadCatalogStones } from './index.ts';
 
-const stoneById = new Map(loadCatalogStones().map((stone) => [stone.id, stone]));
+const stonesById = new Map(loadCatalogStones().map((stone) => [stone.id, stone]));
 
 const TEXTBOOK_VALUES = [
   { id: 'talc', mohs: 1, density: 2.75, crystalSystem: 'triclinic' },
@@ -27,17 +27,17 @@ const TEXTBOOK_VALUES = [
 ];
 
 test.each(TEXTBOOK_VALUES)('$id has a hardness within 0.5 of $mohs', ({ id, mohs }) => {
-  const { mohsMin, mohsMax } = stoneById.get(id);
+  const { mohsMin, mohsMax } = stonesById.get(id);
 
   expect(Math.abs((mohsMin + mohsMax) / 2 - mohs)).toBeLessThanOrEqual(0.5);
 });
 
 test.each(TEXTBOOK_VALUES)('$id has a density within 5% of $density', ({ id, density }) => {
-  expect(Math.abs(stoneById.get(id).densityGcc / density - 1)).toBeLessThanOrEqual(0.05);
+  expect(Math.abs(stonesById.get(id).densityGcc / density - 1)).toBeLessThanOrEqual(0.05);
 });
 
 test.each(TEXTBOOK_VALUES)('$id is $crystalSystem', ({ id, crystalSystem }) => {
-  expect(stoneById.get(id).crystalSystem).toBe(crystalSystem);
+  expect(stonesById.get(id).crystalSystem).toBe(crystalSystem);
 });
 
 test.each([
@@ -47,7 +47,7 @@ test.each([
   ['magnetic', true, ['magnetite', 'lodestone', 'iron-meteorite', 'maghemite', 'iron']],
   ['magnetic', false, ['pyrite', 'gold', 'hausmannite', 'scorodite']],
 ])('%s is %s for %j', (homeTest, expected, ids) => {
-  expect(ids.filter((id) => getHomeTestResult(stoneById.get(id), homeTest) !== expected)).toEqual([]);
+  expect(ids.filter((id) => getHomeTestResult(stonesById.get(id), homeTest) !== expected)).toEqual([]);
 });
 
 test.each([
@@ -61,5 +61,5 @@ test.each([
   ['grunerite', 'asbestos'],
   ['epsomite', 'soluble'],
 ])('%s carries the %s hazard', (id, hazard) => {
-  expect(stoneById.get(id).hazards).toContain(hazard);
+  expect(stonesById.get(id).hazards).toContain(hazard);
 });

@@ -2,7 +2,7 @@ import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { sumBy } from 'es-toolkit';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { IMAGE_DIRECTORY, loadCatalogStones, THUMBNAIL_DIRECTORY } from '../index.ts';
 import { LARGE_IMAGE_SIZE, THUMBNAIL_SIZE } from './imageSizes.ts';
 
@@ -14,11 +14,11 @@ describe.each([
 ])('$name', ({ directory, size, maximumBytes }) => {
   const filePaths = readdirSync(directory).map((fileName) => path.join(directory, fileName));
 
-  it('exist for exactly the image keys of the catalog', () => {
+  test('exist for exactly the image keys of the catalog', () => {
     expect(new Set(readdirSync(directory))).toEqual(expectedFileNames);
   });
 
-  it(`are ${size} pixels square with an alpha channel`, async () => {
+  test(`are ${size} pixels square with an alpha channel`, async () => {
     for (const filePath of filePaths) {
       expect(await sharp(filePath).metadata(), filePath).toMatchObject({
         width: size,
@@ -28,7 +28,7 @@ describe.each([
     }
   });
 
-  it(`total at most ${maximumBytes} bytes`, () => {
+  test(`total at most ${maximumBytes} bytes`, () => {
     expect(sumBy(filePaths, (filePath) => statSync(filePath).size)).toBeLessThanOrEqual(maximumBytes);
   });
 });

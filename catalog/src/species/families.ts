@@ -30,7 +30,7 @@ const MINERAL_GROUPS: MineralGroup[] = [
   { family: 'Zeolite family', parentId: 'zeolite', strunzPattern: /^9\.G/ },
 ];
 
-/** These occur in so many minerals that any other cation says more. The most telling comes first. */
+/** These occur in so many minerals that any other cation is more specific. The most specific comes first. */
 const COMMON_CATIONS = ['Ca', 'Mg', 'Al', 'Na', 'K', 'NH₄', 'REE'];
 
 export function findMineralGroup(strunzCode: string): MineralGroup | undefined {

@@ -35,7 +35,7 @@ function truncateDownloads(urlSuffix) {
   };
 }
 
-test('knows the download size before the download', async () => {
+test('reports the download size before the download', async () => {
   const state = await getStateAfterRestart();
 
   expect(state).toMatchObject({

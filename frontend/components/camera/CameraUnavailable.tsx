@@ -7,7 +7,7 @@ import { colors } from '@/constants/theme';
 import { useApplication } from '@/hooks/useApplication';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
-/** Takes the viewfinder's place when the permission is denied or the camera fails to start. */
+/** Replaces the viewfinder when the permission is denied or the camera fails to start. */
 export function CameraUnavailable({ isDenied }: { isDenied: boolean }): ReactElement {
   const { services } = useApplication();
   return (

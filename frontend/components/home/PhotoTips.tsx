@@ -13,7 +13,7 @@ const TIPS = [
   { Icon: Focus, text: 'Fill the frame with it' },
 ];
 
-/** Takes the place of the recent scans until the first scan. */
+/** Replaces the recent scans until the first scan. */
 export function PhotoTips(): ReactElement {
   const isLargeText = useIsLargeText();
   return (

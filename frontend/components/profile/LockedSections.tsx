@@ -15,7 +15,7 @@ interface LockedSectionsProps {
   sections: readonly PremiumSection[];
 }
 
-/** Stands in for `sections`, whose content it never receives. Renders nothing when there are none. */
+/** The placeholder of `sections`, whose content it never receives. Renders nothing when there are none. */
 export function LockedSections({ title, sections }: LockedSectionsProps): ReactElement | null {
   if (sections.length === 0) return null;
   return (

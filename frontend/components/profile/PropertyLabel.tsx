@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { PROPERTY_TERMS } from '@/constants/propertyTerms';
 import { colors } from '@/constants/theme';
 
-/** The name of `property`, with the icon that invites a tap for its explanation. */
+/** The name of `property`, with an icon that indicates its explanation. */
 export function PropertyLabel({ property }: { property: StoneProperty }): ReactElement {
   return (
     <View className="shrink flex-row items-center gap-1">

@@ -13,7 +13,7 @@ interface AnswerButtonsProps {
   onAnswer: (value: AnswerValue) => void;
 }
 
-/** Mount this anew for each question. */
+/** Needs a `key` per question, because the input delay starts on mount. */
 export function AnswerButtons({ isSkipAdvised, onAnswer }: AnswerButtonsProps): ReactElement {
   const [isDisabled, setIsDisabled] = useState(true);
 

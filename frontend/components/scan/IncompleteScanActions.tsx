@@ -9,7 +9,7 @@ import { useScanQuota } from '@/hooks/useScanQuota';
 import type { Scan } from '@/services/scan/scan';
 import { getScanHref } from './scanRoutes';
 
-/** The ways forward from a scan that is pending or has failed. */
+/** The recovery actions of a scan that is pending or has failed. */
 export function IncompleteScanActions({ scan }: { scan: Scan }): ReactElement {
   const { scanQueue, services } = useApplication();
   const showError = useAppStore('toast', (state) => state.showError);

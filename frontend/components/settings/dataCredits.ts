@@ -5,7 +5,7 @@ export interface DataCredit {
   url?: string;
 }
 
-/** Keep the catalog's entries in step with the sources in docs/catalog.md. */
+/** Keep the catalog's entries consistent with the sources in docs/catalog.md. */
 export const DATA_CREDIT_SECTIONS: { title: string; credits: DataCredit[] }[] = [
   {
     title: 'Catalog facts',

@@ -10,7 +10,7 @@ interface StoneIllustrationProps {
   style: ImageStyle;
 }
 
-/** The large illustration, cached on disk once viewed. The thumbnail stands in until then, and offline. */
+/** The large illustration, cached on disk once viewed. The thumbnail is the placeholder until then, and offline. */
 export function StoneIllustration({ stone, style }: StoneIllustrationProps): ReactElement {
   const { services } = useApplication();
   return (

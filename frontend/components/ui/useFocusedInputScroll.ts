@@ -1,7 +1,7 @@
 import { type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, type ScrollView, type ScrollViewProps, TextInput, type View } from 'react-native';
 
-/** Room for a field's error or counter. */
+/** The height, in points, that is reserved for a field's error or counter. */
 const FIELD_MARGIN = 40;
 
 /**

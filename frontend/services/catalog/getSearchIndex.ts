@@ -3,7 +3,7 @@ import type { Catalog } from './catalog';
 
 const searchIndexes = new WeakMap<Catalog, SearchIndex>();
 
-/** Builds the index of `catalog` on the first call, so that a launch does not pay for it. */
+/** Builds the index of `catalog` on the first call, so that it does not delay the launch. */
 export function getSearchIndex(catalog: Catalog): SearchIndex {
   const searchIndex = searchIndexes.get(catalog) ?? createSearchIndex(catalog.stones);
   searchIndexes.set(catalog, searchIndex);

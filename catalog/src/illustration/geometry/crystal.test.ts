@@ -1,14 +1,14 @@
 import { Vector3 } from 'three';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createCrystal } from './crystal.ts';
 import { CRYSTAL_SHAPES } from './crystalShapes.ts';
 
 describe('createCrystal', () => {
-  it('puts the corners of a cube on its diagonals', () => {
+  test('puts the corners of a cube on its diagonals', () => {
     expect(createCrystal(CRYSTAL_SHAPES.cube(1)).boundingRadius).toBeCloseTo(Math.sqrt(3));
   });
 
-  it.each(Object.entries(CRYSTAL_SHAPES))(
+  test.each(Object.entries(CRYSTAL_SHAPES))(
     'keeps every vertex of the %s shape inside its faces',
     (_name, createFaces) => {
       const { geometry, faces } = createCrystal(createFaces(1));

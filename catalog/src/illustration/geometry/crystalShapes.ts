@@ -6,7 +6,7 @@ import {
   createTerminations,
   type Face,
   stretchFaces,
-  turnOnEdge,
+  rotateOntoEdge,
 } from './faces.ts';
 
 /** Each shape maps a `length` factor to its faces. The growth axis is Y and the radius is about 1. */
@@ -69,24 +69,32 @@ export const CRYSTAL_SHAPES = {
   needle: (length) => [...createPrism(4), ...createTerminations(2, 55, 18 * length)],
   tablet: (length) =>
     stretchFaces(
-      turnOnEdge([...createPinacoid(0.26), ...createTerminations(4, 58, 0, 45), ...createPrism(4, 0, 1.14)]),
+      rotateOntoEdge([
+        ...createPinacoid(0.26),
+        ...createTerminations(4, 58, 0, 45),
+        ...createPrism(4, 0, 1.14),
+      ]),
       1,
       1.25 * length,
       1,
     ),
   squarePlate: (length) =>
     stretchFaces(
-      turnOnEdge([...createPinacoid(0.14), ...createTerminations(4, 55, 0, 15), ...createPrism(4, 60, 1.3)]),
+      rotateOntoEdge([
+        ...createPinacoid(0.14),
+        ...createTerminations(4, 55, 0, 15),
+        ...createPrism(4, 60, 1.3),
+      ]),
       1,
       length,
       1,
     ),
   hexagonalPlate: (length) =>
-    stretchFaces(turnOnEdge([...createPinacoid(0.07), ...createPrism(6)]), 1, length, 1),
+    stretchFaces(rotateOntoEdge([...createPinacoid(0.07), ...createPrism(6)]), 1, length, 1),
   sheet: (length) =>
-    stretchFaces(turnOnEdge([...createPinacoid(0.012), ...createPrism(6)]), 1.1, 0.9 * length, 1),
+    stretchFaces(rotateOntoEdge([...createPinacoid(0.012), ...createPrism(6)]), 1.1, 0.9 * length, 1),
   triangle: () =>
-    turnOnEdge([
+    rotateOntoEdge([
       ...createPinacoid(0.4),
       ...createRing(3, 40, 0.08),
       ...createRing(3, 140, -0.08),
@@ -99,7 +107,7 @@ export const CRYSTAL_SHAPES = {
     ...createPrism(3, 60, 1.13),
   ],
   lens: (length) =>
-    stretchFaces(turnOnEdge([...createPinacoid(0.075), ...createTerminations(14, 9, 0)]), 1, length, 1),
+    stretchFaces(rotateOntoEdge([...createPinacoid(0.075), ...createTerminations(14, 9, 0)]), 1, length, 1),
   wedge: (length) =>
     stretchFaces([...createTerminations(4, 55, 0, 30), ...createPrism(2, 0, 0.62)], 1, 1.15 * length, 0.45),
   cube: (length) => stretchFaces(createCubicForm([1, 0, 0]), 1, length, 1),

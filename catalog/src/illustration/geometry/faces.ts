@@ -60,7 +60,7 @@ export function stretchFaces(faces: Face[], width: number, height: number, depth
 }
 
 /** Turns the Y axis onto the Z axis, so that a plate grows along one of its edges. */
-export function turnOnEdge(faces: Face[]): Face[] {
+export function rotateOntoEdge(faces: Face[]): Face[] {
   return faces.map(({ normal, distance }) => ({
     normal: new Vector3(normal.x, -normal.z, normal.y),
     distance,

@@ -92,7 +92,7 @@ export function buildRosette(crystal: Crystal): Part[] {
   const placements = drawDirections(38, 1.9, 0.12).map((outward) => {
     const direction = drawOffset(0.3).add(outward).addScaledVector(UP, 0.35);
     const spin = Math.atan2(outward.x, outward.z) + drawBetween(-0.7, 0.7);
-    const petal = placeCrystal(crystal, {
+    const plate = placeCrystal(crystal, {
       anchor: outward.multiplyScalar(0.45),
       direction,
       size: drawBetween(0.5, 0.72),
@@ -100,9 +100,9 @@ export function buildRosette(crystal: Crystal): Part[] {
       spin,
     });
     return {
-      ...petal,
-      position: petal.position.applyQuaternion(tilt),
-      rotation: petal.rotation.premultiply(tilt),
+      ...plate,
+      position: plate.position.applyQuaternion(tilt),
+      rotation: plate.rotation.premultiply(tilt),
     };
   });
   return [createCrystalPart(crystal, placements)];

@@ -13,7 +13,7 @@ const FRAME_FILL = 0.89;
 /** Shrinks specimens that are as wide as they are tall, which would otherwise look larger than the rest. */
 const SQUARE_MARGIN = 1.06;
 /** The upward shift, in clip space, that leaves room for the ground shadow. */
-const FRAME_LIFT = 0.03;
+const FRAME_OFFSET_Y = 0.03;
 const SHADOW_EXTENT = 2.4;
 
 export const VIEW_POSITION = new Vector3(0, 2.9, 7);
@@ -50,7 +50,7 @@ export function createFramedCamera(geometries: BufferGeometry[]): Camera {
   const center = bounds.getCenter(new Vector3());
   const zoom = (2 * FRAME_FILL) / Math.max(size.x, size.y, SQUARE_MARGIN * Math.sqrt(size.x * size.y));
   camera.projectionMatrix.premultiply(
-    new Matrix4().makeScale(zoom, zoom, 1).setPosition(-center.x * zoom, FRAME_LIFT - center.y * zoom, 0),
+    new Matrix4().makeScale(zoom, zoom, 1).setPosition(-center.x * zoom, FRAME_OFFSET_Y - center.y * zoom, 0),
   );
   return camera;
 }

@@ -44,10 +44,10 @@ interface Model {
 }
 
 const { constant, constantFrom, record } = fastCheck;
-const itemId = constantFrom(...ITEM_IDS);
+const itemIds = constantFrom(...ITEM_IDS);
 const editActions = record({
   type: constant('edit'),
-  itemId,
+  itemId: itemIds,
   colors: fastCheck.option(fastCheck.shuffledSubarray([...PHOTO_COLORS]), { freq: 2 }),
 });
 const syncActions = record({
@@ -57,7 +57,7 @@ const syncActions = record({
 const actions: fastCheck.Arbitrary<Action> = fastCheck.oneof(
   { weight: 4, arbitrary: editActions },
   { weight: 5, arbitrary: syncActions },
-  { weight: 2, arbitrary: record({ type: constant('delete'), itemId }) },
+  { weight: 2, arbitrary: record({ type: constant('delete'), itemId: itemIds }) },
   { weight: 1, arbitrary: record({ type: constant('restart') }) },
 );
 const stepSequences = fastCheck.array(record({ phoneIndex: constantFrom(0, 1), action: actions }), {

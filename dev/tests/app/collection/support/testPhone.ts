@@ -8,7 +8,7 @@ import { type CollectionState, selectLiveItem, selectLiveItems } from '@/store/c
 import type { SimulatedDevice } from '../../../../testing/simulatedDevice';
 import { injectRequestFaults, type RequestFaults } from './requestFaults';
 
-/** The app without its automatic triggers, so that it synchronizes only when a test says so. */
+/** The app without its automatic triggers, so that it synchronizes only when a test calls `runSync`. */
 export interface TestPhone extends RequestFaults {
   device: SimulatedDevice;
   application: Application;
