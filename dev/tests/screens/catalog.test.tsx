@@ -2,7 +2,7 @@ import { PREMIUM_SECTIONS, type Tier } from '@lapidex/domain';
 import { buildStone } from '@lapidex/domain/testing';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { TAB_ROLE } from '@/components/ui/tabRole';
-import { describeStone } from '@/store/describeStone';
+import { addSampleScan } from '../../testing/accountFixtures';
 import { pressButton } from '../../testing/pressButton';
 import { purchasePlan } from '../../testing/purchasePlan';
 import { createTestEnvironment, prepareDevice, renderApp } from '../../testing/renderApp';
@@ -210,10 +210,7 @@ describe('Compare', () => {
 
 test('the stone picker saves a choice from More matches', async () => {
   const { device } = await createTestEnvironment({ stones: STONES });
-  const scanId = await prepareDevice(device, async (application) => {
-    const { catalog } = application.stores.catalog.getState();
-    return catalog && describeStone(application, catalog, { color: ['white'] });
-  });
+  const scanId = await prepareDevice(device, addSampleScan);
   await renderApp(device, `/scan/${scanId}`);
   await pressButton('None of these');
   await pressButton('Search the catalog');

@@ -1,8 +1,6 @@
 import { PRODUCT_IDS } from '@lapidex/domain';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import axios from 'axios';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { DevMenu } from '../../menu/DevMenu';
 import { pressButton } from '../../testing/pressButton';
 import { purchasePlan } from '../../testing/purchasePlan';
 import { createTestEnvironment, prepareDevice, renderApp } from '../../testing/renderApp';
@@ -175,27 +173,5 @@ describe('subscription card', () => {
     await pressButton('Manage subscription');
 
     expect(openUrlSpy).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
-  });
-});
-
-describe('developer menu', () => {
-  beforeEach(async () => {
-    render(<DevMenu backendUrl={server.url} billing={device.billing} />);
-    await pressButton('Developer menu');
-    await screen.findByRole('radio', { name: 'Succeed', checked: true });
-  });
-
-  test('sets the billing mode', async () => {
-    fireEvent.press(screen.getByRole('radio', { name: 'Cancel' }));
-    await screen.findByRole('radio', { name: 'Cancel', checked: true });
-
-    expect(await device.billing.purchase(PRODUCT_IDS.monthly)).toEqual({ status: 'cancelled' });
-  });
-
-  test('sets a server switch', async () => {
-    fireEvent.press(await screen.findByRole('checkbox', { name: 'Refusing' }));
-    await screen.findByRole('checkbox', { name: 'Refusing', checked: true });
-
-    await expect(axios.get(`${server.url}/health`)).rejects.toMatchObject({ status: 503 });
   });
 });

@@ -52,7 +52,7 @@ describe('Home', () => {
     expect(await screen.findByText('Retry')).toBeOnTheScreen();
   });
 
-  test('compiles the theme classes to native styles', async () => {
+  test('compiles the layout classes to native styles', async () => {
     const { device } = await createTestEnvironment();
 
     await renderApp(device);
@@ -62,7 +62,14 @@ describe('Home', () => {
       minHeight: 56,
       flexDirection: 'row',
     });
-    expect(screen.getByText('Scan a stone')).toHaveStyle({
+  });
+
+  test('compiles the typography classes to native styles', async () => {
+    const { device } = await createTestEnvironment();
+
+    await renderApp(device);
+
+    expect(await screen.findByText('Scan a stone')).toHaveStyle({
       fontFamily: 'Inter_600SemiBold',
       fontSize: 16,
       lineHeight: 22,

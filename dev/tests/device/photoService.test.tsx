@@ -1,0 +1,74 @@
+import { Image } from 'expo-image';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { devicePhotoService } from '@/services/device/devicePhotoService';
+
+jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+function mockDecodedImage(width, height) {
+  const image = {
+    width,
+    height,
+    release: jest.fn(),
+    saveAsync: jest.fn(async () => ({ uri: 'file:///result.jpg' })),
+  };
+  const context = { resize: jest.fn(), release: jest.fn(), renderAsync: async () => image };
+  jest.spyOn(Image, 'loadAsync').mockResolvedValue(image);
+  ImageManipulator.manipulate.mockReturnValue(context);
+  return { image, context };
+}
+
+test.each([
+  [4032, 3024, { width: 1600 }],
+  [3024, 4032, { height: 1600 }],
+])('resizes the long edge of a %ix%i photo', async (width, height, expectedSize) => {
+  const { context } = mockDecodedImage(width, height);
+
+  await devicePhotoService.compressPhoto('file:///photo.heic');
+
+  expect(context.resize).toHaveBeenCalledWith(expectedSize);
+});
+
+test('does not enlarge a small photo', async () => {
+  const { context } = mockDecodedImage(800, 600);
+
+  await devicePhotoService.compressPhoto('file:///photo.png');
+
+  expect(context.resize).not.toHaveBeenCalled();
+});
+
+test('saves a JPEG at 80% quality', async () => {
+  const { image } = mockDecodedImage(800, 600);
+
+  await devicePhotoService.compressPhoto('file:///photo.png');
+
+  expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
+});
+
+test('returns no photos when the picker is canceled', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await devicePhotoService.pickPhotos(3)).toEqual([]);
+});
+
+test.each([
+  [{ canceled: false, assets: [{ uri: 'file:///camera.jpg' }] }, 'file:///camera.jpg'],
+  [{ canceled: true, assets: null }, null],
+])('maps the camera result %j to %j', async (result, expectedUri) => {
+  launchCameraAsync.mockResolvedValue(result);
+
+  expect(await devicePhotoService.takePhoto()).toBe(expectedUri);
+});
+
+test('enforces the limit on a picker that ignores it', async () => {
+  launchImageLibraryAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'a' }, { uri: 'b' }, { uri: 'c' }],
+  });
+
+  expect(await devicePhotoService.pickPhotos(2)).toEqual(['a', 'b']);
+});
