@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { CATALOG_DOWNLOAD_TIMEOUT_MS, getButton, launchApp } from '../support/appActions.ts';
+import { CATALOG_DOWNLOAD_TIMEOUT_MS, getButton, launchApp, selectTab } from '../support/appActions.ts';
 import { purchasePremium } from '../support/billingActions.ts';
 import { captureScreenshot, scrollScreen } from '../support/captureScreenshot.ts';
 import {
@@ -65,7 +65,7 @@ test('stone profile and comparison', async ({ page }) => {
   await openProfile(page, 'pyrite');
   await captureScreenshot(page, 'profile');
   await captureScrolled(page, 'profile-locked', 5000);
-  await page.getByRole('tab', { name: 'Traditions' }).click();
+  await selectTab(page, 'Traditions');
   await captureScrolled(page, 'profile-traditions-locked', 5000);
 
   await launchApp(page, '/compare?firstStoneId=pyrite&secondStoneId=gold');
@@ -78,7 +78,7 @@ test('stone profile and comparison', async ({ page }) => {
   await captureScrolled(page, 'compare-scrolled', 620);
 
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Catalog' }).click();
+  await selectTab(page, 'Catalog');
   await openProfile(page, 'agate');
   await captureScreenshot(page, 'profile-variety');
   await captureScrolled(page, 'profile-properties', 950);
@@ -87,7 +87,7 @@ test('stone profile and comparison', async ({ page }) => {
   await page.getByTestId('property-habit').click();
   await captureScreenshot(page, 'profile-term');
   await getButton(page, 'Close').click();
-  await page.getByRole('tab', { name: 'Traditions' }).click();
+  await selectTab(page, 'Traditions');
   await captureScrolled(page, 'profile-traditions', 5000);
 
   await getButton(page, 'Back').click();

@@ -7,6 +7,7 @@ import { buildItem } from '../../dev/tests/server/support/buildItem.ts';
 import { getField } from '../support/accountActions.ts';
 import { getButton, getVisibleText, launchWithCatalog, selectTab } from '../support/appActions.ts';
 import { captureScreenshot, scrollScreen } from '../support/captureScreenshot.ts';
+import { getStoneRow } from '../support/catalogActions.ts';
 import {
   addItemPhoto,
   getItemTile,
@@ -90,7 +91,7 @@ test('item editor', async ({ page }) => {
   await addItemPhoto(page, 'lake-superior-agate');
   await getButton(page, /^Stone:/).click();
   await page.getByRole('searchbox').fill('agate');
-  await page.getByTestId('stone-row-agate').click();
+  await getStoneRow(page, 'agate').click();
   await getField(page, 'Name').fill('Beach agate');
   await getField(page, 'Where found').fill('Whitby, North Yorkshire');
   await scrollScreen(page, -2000);
