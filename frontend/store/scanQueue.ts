@@ -1,12 +1,6 @@
 import { createPendingScan } from '@/services/scan/createPendingScan';
 import { rankScan } from '@/services/scan/rankScan';
-import {
-  getScanDirectory,
-  requiresPremium,
-  type Scan,
-  type ScanFailure,
-  type ScanStatus,
-} from '@/services/scan/scan';
+import { getScanDirectory, requiresPremium, type Scan, type ScanStatus } from '@/services/scan/scan';
 import { getScanFailure, postScan } from '@/services/scan/scanApi';
 import type { Catalog } from '@/services/catalog/catalog';
 import type { Unsubscribe } from '@/services/services';
@@ -46,11 +40,16 @@ export function createScanQueue({ services, api }: StoreContext, stores: Stores)
   }
 
   /** Does nothing when the user has completed the scan with a description during its request. */
-  async function recordFailure(scanId: string, failure: ScanFailure | null): Promise<void> {
+  async function recordFailure(scanId: string, error: unknown): Promise<void> {
     const scan = selectScan(stores.history.getState(), scanId);
-    const isDescribed = scan?.status === 'done' && scan.analyzed === null;
-    if (isDescribed) return;
-    await updateScan(scanId, { status: failure ? 'failed' : 'pending', failure }).catch(showError);
+    const isDescribed = Boolean(scan?.observed) && scan?.analyzed === null;
+    if (isDescribed) {
+      showError(error, "The photo couldn't be scanned.");
+      await updateScan(scanId, { status: 'done' }).catch(showError);
+    } else {
+      const failure = getScanFailure(error);
+      await updateScan(scanId, { status: failure ? 'failed' : 'pending', failure }).catch(showError);
+    }
   }
 
   async function analyzeScan(scan: Scan, catalog: Catalog): Promise<void> {
@@ -64,10 +63,9 @@ export function createScanQueue({ services, api }: StoreContext, stores: Stores)
         scan.userId === getUserId() && stores.entitlement.getState().recordQuotaUsage(quotaUsage),
       ]);
     } catch (error) {
-      const failure = getScanFailure(error);
-      await recordFailure(scan.id, failure);
+      await recordFailure(scan.id, error);
       // An unreachable backend pauses the queue. A scan that an expired token failed runs again without it.
-      if (!failure && token === stores.session.getState().token) return;
+      if (!getScanFailure(error) && token === stores.session.getState().token) return;
     }
     await processPendingScans();
   }

@@ -312,3 +312,13 @@ describe('a scan that cannot be saved', () => {
     expect(listScanFiles()).toEqual([]);
   });
 });
+
+test('keeps a described result when the analysis of its photo fails', async () => {
+  server.setSwitches({ refusing: true });
+  const { id } = await waitForStatus(await enqueueScan(), 'failed');
+  await describeStone(application, application.stores.catalog.getState().catalog, { color: ['red'] }, id);
+
+  await application.scanQueue.retryScan(id);
+
+  expect(getScan(id)).toMatchObject({ status: 'done', observed: { color: ['red'] } });
+});
