@@ -10,6 +10,10 @@ export type VisibleTraits = Record<Trait, string[]>;
 
 export interface TrainingPhoto extends LabelledPhoto {
   viewFeatures: Float32Array[];
+  /** The merged views. */
+  features: Float32Array;
+  /** The merged views of a simulated phone photo of the same stone. Only some photos have one. */
+  simulatedFeatures?: Float32Array;
 }
 
 function createLabelListSchema(trait: Trait): z.ZodType<string[], string> {

@@ -6,15 +6,18 @@ import { fileURLToPath } from 'node:url';
 import { deserialize, serialize } from 'node:v8';
 import { createBackbone } from '@lapidex/backend/analysis/backbone';
 import type { LinearUnit } from '@lapidex/backend/analysis/linearModel';
-import { extractFeatures } from '@lapidex/backend/analysis/photoFeatures';
+import { extractFeatures, type FeatureExtractor, mergeViews } from '@lapidex/backend/analysis/photoFeatures';
 import { decodePhoto } from '@lapidex/backend/analysis/rgbImage';
 import type { TrainingPhoto } from './dataset.ts';
 import { trainLocator } from './locator/trainLocator.ts';
 import type { LabelledPhoto } from './manifest.ts';
+import { createRandomSource } from './random.ts';
+import { simulatePhonePhoto } from './simulatePhonePhoto.ts';
 
-/** Delete this directory after a change to the locator's training or to `extractFeatures`. */
+/** Delete this directory after a change to `trainLocator`, `extractFeatures` or `simulatePhonePhoto`. */
 const CACHE_DIRECTORY = fileURLToPath(new URL('../.cache/features', import.meta.url));
 const PROGRESS_INTERVAL = 1000;
+const SIMULATION_INTERVAL = 8;
 
 function computeHash(content: string | Buffer): string {
   return createHash('sha256').update(content).digest('hex');
@@ -31,6 +34,28 @@ async function readThroughCache<Value>(
   return value;
 }
 
+async function extractPhoto(
+  extractor: FeatureExtractor,
+  directory: string,
+  photo: LabelledPhoto,
+  shouldSimulate: boolean,
+): Promise<TrainingPhoto> {
+  const bytes = await readFile(photo.absolutePath);
+  const cachePath = path.join(directory, computeHash(bytes));
+  const viewFeatures = await readThroughCache(
+    cachePath,
+    async () => (await extractFeatures(extractor, await decodePhoto(bytes))).viewFeatures,
+  );
+  const trainingPhoto = { ...photo, viewFeatures, features: mergeViews(viewFeatures) };
+  if (!shouldSimulate) return trainingPhoto;
+
+  const simulatedFeatures = await readThroughCache(`${cachePath}-simulated`, async () => {
+    const image = await simulatePhonePhoto(await decodePhoto(bytes), createRandomSource(photo.file));
+    return mergeViews((await extractFeatures(extractor, image)).viewFeatures);
+  });
+  return { ...trainingPhoto, simulatedFeatures };
+}
+
 /** Trains the locator on `photos`, then extracts their features with it. An interrupted run resumes. */
 export async function extractTrainingFeatures(
   photos: readonly LabelledPhoto[],
@@ -42,13 +67,10 @@ export async function extractTrainingFeatures(
     trainLocator(backbone, photos),
   );
   const trainingPhotos: TrainingPhoto[] = [];
-  for (const photo of photos) {
-    const bytes = await readFile(photo.absolutePath);
-    const viewFeatures = await readThroughCache(
-      path.join(directory, computeHash(bytes)),
-      async () => (await extractFeatures({ backbone, locator }, await decodePhoto(bytes))).viewFeatures,
+  for (const [photoIndex, photo] of photos.entries()) {
+    trainingPhotos.push(
+      await extractPhoto({ backbone, locator }, directory, photo, photoIndex % SIMULATION_INTERVAL === 0),
     );
-    trainingPhotos.push({ ...photo, viewFeatures });
     if (trainingPhotos.length % PROGRESS_INTERVAL === 0)
       console.info(`Features: ${trainingPhotos.length} of ${photos.length} photos`);
   }

@@ -1,7 +1,7 @@
 import type { ObservedTraits } from '@lapidex/domain';
 import type { Backbone } from './backbone.ts';
 import { predictProbability } from './linearModel.ts';
-import { extractFeatures, VIEW_WEIGHTS } from './photoFeatures.ts';
+import { extractFeatures, mergeViews } from './photoFeatures.ts';
 import type { VersionedPhotoModel } from './photoModel.ts';
 import { measureQuality, rateQuality } from './photoQuality.ts';
 import { readTraits } from './readTraits.ts';
@@ -18,7 +18,7 @@ interface Angle {
 
 async function analyzeAngle(backbone: Backbone, model: VersionedPhotoModel, image: RgbImage): Promise<Angle> {
   const { viewFeatures, stoneRegion } = await extractFeatures({ backbone, locator: model.locator }, image);
-  const features = computeMeanVector(viewFeatures, VIEW_WEIGHTS);
+  const features = mergeViews(viewFeatures);
   const quality = rateQuality(await measureQuality(image, stoneRegion));
   return { features, confidence: quality * predictProbability(model.stoneDetector, features) };
 }

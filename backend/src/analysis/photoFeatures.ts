@@ -10,7 +10,7 @@ import {
   measureStoneExtent,
   type StoneMask,
 } from './stoneMask.ts';
-import { concatenateVectors } from './vector.ts';
+import { computeMeanVector, concatenateVectors } from './vector.ts';
 
 /** `baseWeight` is the pooling weight of a cell outside the stone mask, against 1 for the mask itself. */
 export const SCENE_VIEW = { size: 160, baseWeight: 0.01 };
@@ -76,4 +76,8 @@ export async function extractFeatures(extractor: FeatureExtractor, image: RgbIma
   const outline = await analyzeView(extractor, image, stoneRegion, OUTLINE_VIEW);
   const surface = await analyzeView(extractor, image, surfaceRegion, SURFACE_VIEW);
   return { viewFeatures: [scene.features, outline.features, surface.features], stoneRegion };
+}
+
+export function mergeViews(viewFeatures: readonly Float32Array[]): Float32Array {
+  return computeMeanVector(viewFeatures, VIEW_WEIGHTS);
 }

@@ -15,7 +15,7 @@ const WEAKLY_SUPERVISED_TRAITS: readonly Trait[] = ['luster', 'texture'];
 const UNRECORDED_LABEL_PLAUSIBILITY = 0.02;
 
 export interface HeadExample {
-  viewFeatures: Float32Array[];
+  photo: TrainingPhoto;
   /** Per class: 1 when the stone counts as correct. A photo labelled quartz may show any of its varieties. */
   acceptedClasses: Uint8Array;
   classLogPriors: Float32Array;
@@ -80,11 +80,12 @@ export function createHeadDataset(
 
   const examples = groups(resolvedPhotos, ({ source }) => source).flatMap(([, sourcePhotos]) => {
     const classLogPriors = computeClassLogPriors(countPhotos(classes, sourcePhotos), overallCounts);
-    return sourcePhotos.map(({ file, stone, acceptedLabels, viewFeatures }) => {
+    return sourcePhotos.map((photo) => {
+      const { file, stone, acceptedLabels } = photo;
       const acceptedStones = acceptedLabels.map((label) => stonesByLabel.get(label));
       const visibleTraits = visibleTraitsByFile.get(file) ?? mapTraits(() => []);
       return {
-        viewFeatures,
+        photo,
         acceptedClasses: Uint8Array.from(classes, (candidate) => Number(acceptedStones.includes(candidate))),
         classLogPriors,
         labelTargets: mapTraits((trait) => encodeRankedValues(visibleTraits[trait], TRAIT_LABELS[trait])),

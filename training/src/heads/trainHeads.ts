@@ -1,6 +1,4 @@
-import { VIEW_WEIGHTS } from '@lapidex/backend/analysis/photoFeatures';
 import type { PhotoModel } from '@lapidex/backend/analysis/photoModel';
-import { computeMeanVector } from '@lapidex/backend/analysis/vector';
 import {
   encodeDescriptor,
   mapTraits,
@@ -9,41 +7,24 @@ import {
   TRAIT_WEIGHTS,
   TRAITS,
 } from '@lapidex/domain';
-import {
-  type ColumnStatistics,
-  computeColumnStatistics,
-  stackRows,
-  standardizeRow,
-} from '../numeric/matrix.ts';
+import { computeColumnStatistics, stackRows } from '../numeric/matrix.ts';
 import { multiplyMatrices } from '../numeric/matrixProduct.ts';
 import { minimizeLoss } from '../numeric/optimize.ts';
 import { tf } from '../numeric/tensorflow.ts';
-import { createRandomSource, type RandomSource } from '../random.ts';
+import { createRandomSource } from '../random.ts';
+import { createFeatureAugmenter } from './featureAugmentation.ts';
 import type { HeadDataset, HeadExample } from './headExamples.ts';
 import { encodeAttributes } from './stoneAttributes.ts';
 import { createTraitNetwork, type TraitNetwork } from './traitNetwork.ts';
 
 const SCHEDULE = { epochCount: 12, learningRate: 0.002, weightDecay: 0.3 };
-const DROPOUT_RATE = 0.7;
 const SIMILARITY_SCALE = 12;
 /** The exponent of the generalized cross-entropy, which lets a mislabelled photo count for less. */
 const ROBUSTNESS_EXPONENT = 0.15;
 const VISIBLE_LABEL_LOSS_WEIGHT = 1.5;
 const RECORDED_LABEL_LOSS_WEIGHT = 0.3;
-
-/** Mixes the views in random proportions, standardizes the result and applies dropout. */
-function augmentFeatures(
-  { viewFeatures }: HeadExample,
-  statistics: ColumnStatistics,
-  random: RandomSource,
-): Float32Array {
-  const viewWeights = VIEW_WEIGHTS.map((weight) => weight * random() ** 3);
-  const features = standardizeRow(computeMeanVector(viewFeatures, viewWeights), statistics);
-  for (let column = 0; column < features.length; column++) {
-    if (random() < DROPOUT_RATE) features[column] = 0;
-  }
-  return features;
-}
+/** These bring a label's mean confidence down to its accuracy on sources left out of training. */
+const LABEL_TEMPERATURES: Record<Trait, number> = { color: 1, luster: 1.5, habit: 1.3, texture: 1.5 };
 
 /** Returns, for each row, the sum of `values` weighted by `weightRows`. */
 function sumWeighted(values: tf.Tensor, weightRows: ArrayLike<number>[]): tf.Tensor {
@@ -97,9 +78,9 @@ export function trainHeads({
   examples,
 }: HeadDataset): Pick<PhotoModel, 'heads' | 'referenceDescriptors'> {
   const random = createRandomSource('heads');
-  const statistics = computeColumnStatistics(
-    examples.map(({ viewFeatures }) => computeMeanVector(viewFeatures, VIEW_WEIGHTS)),
-  );
+  const photos = examples.map(({ photo }) => photo);
+  const statistics = computeColumnStatistics(photos.map(({ features }) => features));
+  const augmentFeatures = createFeatureAugmenter(photos, statistics, random);
   const classAttributes = stackRows(classes.map(encodeAttributes));
   const networks = mapTraits((trait) =>
     createTraitNetwork(statistics.means.length, TRAIT_LABELS[trait].length, classAttributes, random),
@@ -108,18 +89,13 @@ export function trainHeads({
   minimizeLoss(
     examples,
     TRAITS.flatMap((trait) => networks[trait].variables),
-    (batch) =>
-      computeLoss(
-        networks,
-        stackRows(batch.map((example) => augmentFeatures(example, statistics, random))),
-        batch,
-      ),
+    (batch) => computeLoss(networks, stackRows(batch.map(({ photo }) => augmentFeatures(photo))), batch),
     SCHEDULE,
   );
 
   const references = mapTraits((trait) => networks[trait].computeReferences().arraySync() as number[][]);
   return {
-    heads: mapTraits((trait) => networks[trait].exportHead(statistics)),
+    heads: mapTraits((trait) => networks[trait].exportHead(statistics, LABEL_TEMPERATURES[trait])),
     referenceDescriptors: Object.fromEntries(
       classes.map(({ id }, classIndex) => [
         id,

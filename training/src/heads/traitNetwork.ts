@@ -22,7 +22,7 @@ export interface TraitNetwork {
   computeDescriptors(standardizedFeatures: tf.Tensor): tf.Tensor;
   computeLabelLogits(descriptors: tf.Tensor): tf.Tensor;
   computeReferences(): tf.Tensor;
-  exportHead(statistics: ColumnStatistics): TraitHead;
+  exportHead(statistics: ColumnStatistics, labelTemperature: number): TraitHead;
 }
 
 /**
@@ -51,9 +51,12 @@ export function createTraitNetwork(
       const projections = applyWeights(classAttributes, tf.mul(attributeWeights, ATTRIBUTE_SCALE));
       return normalizeRows(tf.add(projections, tf.mul(residuals, RESIDUAL_SCALE)));
     },
-    exportHead: (statistics) => ({
+    exportHead: (statistics, labelTemperature) => ({
       descriptorLayer: convertToUnits(descriptorWeights).map((unit) => foldStandardization(unit, statistics)),
-      labelLayer: convertToUnits(tf.mul(labelWeights, LABEL_SCALE), tf.mul(labelBiases, LABEL_SCALE)),
+      labelLayer: convertToUnits(
+        tf.mul(labelWeights, LABEL_SCALE / labelTemperature),
+        tf.mul(labelBiases, LABEL_SCALE / labelTemperature),
+      ),
     }),
   };
 }
