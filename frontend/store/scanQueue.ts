@@ -39,7 +39,7 @@ export function createScanQueue({ services, api }: StoreContext, stores: Stores)
     return getUserScans().filter((scan) => scan.status === status);
   }
 
-  /** Does nothing when the user has completed the scan with a description during its request. */
+  /** A scan that the user has described keeps that result. */
   async function recordFailure(scanId: string, error: unknown): Promise<void> {
     const scan = selectScan(stores.history.getState(), scanId);
     const isDescribed = Boolean(scan?.observed) && scan?.analyzed === null;
