@@ -1,5 +1,6 @@
 import { FULL_SCORE_POINTS, type StoneMatches } from './matchStones.ts';
-import { type Answer, getExpectedAnswer, getQuestion } from './questions.ts';
+import { type Answer, getQuestion } from './questions.ts';
+import { getExpectedAnswers } from './rankingIndex.ts';
 
 export const CLOSE_MARGIN_POINTS = 150;
 const AGREEING_ANSWER_POINTS = 200;
@@ -11,13 +12,12 @@ function isDecisive(answer: Answer): boolean {
 
 /** Returns every stone's points after `answers`, in the order of `matches.index.stones`. */
 export function computeScorePoints(matches: StoneMatches, answers: readonly Answer[]): Int32Array {
-  const { stones } = matches.index;
   const scorePoints = matches.traitPoints.slice();
   for (const answer of answers.filter(isDecisive)) {
-    const question = getQuestion(answer.questionId);
+    const expectedAnswers = getExpectedAnswers(matches.index, getQuestion(answer.questionId));
     const isYes = answer.value === 'yes';
-    for (let stoneIndex = 0; stoneIndex < stones.length; stoneIndex++) {
-      const expectedAnswer = getExpectedAnswer(stones[stoneIndex], question);
+    for (let stoneIndex = 0; stoneIndex < expectedAnswers.length; stoneIndex++) {
+      const expectedAnswer = expectedAnswers[stoneIndex];
       if (expectedAnswer === null) continue;
       scorePoints[stoneIndex] +=
         expectedAnswer === isYes ? AGREEING_ANSWER_POINTS : DISAGREEING_ANSWER_POINTS;

@@ -11,6 +11,7 @@ import {
 } from './questions.ts';
 import { CLOSE_MARGIN_POINTS, computeScorePoints, selectStoneIndexes } from './scorePoints.ts';
 
+/** A stone this many points below another is about e times less likely. */
 const POINTS_PER_LOG_ODDS = 70;
 
 interface CloseCandidate {
