@@ -104,7 +104,7 @@ test('a photo with an EXIF rotation becomes upright and 1,600 px long', async ({
 
 test('swiping a scan in History reveals the button that deletes it', async ({ page }) => {
   await launchWithCatalog(page);
-  await submitScan(page, 'agate');
+  await submitScan(page, 'granite');
   await getMatchedStones(page);
   await getButton(page, 'Back').click();
   await selectTab(page, 'History');

@@ -107,7 +107,7 @@ test('unreadable photo', async ({ page, context }) => {
 
 test('Home with recent scans', async ({ page }) => {
   await launchWithCatalog(page);
-  for (const imageKey of ['agate', 'granite', 'amethyst']) {
+  for (const imageKey of ['malachite', 'granite', 'amethyst']) {
     await submitScan(page, imageKey);
     await expect(getVisibleText(page, 'Observed')).toBeVisible();
     await captureScreenshot(page, `scan-result-${imageKey}`);

@@ -34,7 +34,7 @@ export function HeroCard({
       role={action && 'button'}
       accessible={action !== undefined}
       onPress={() => action?.onPress()}
-      className="overflow-hidden rounded-hero py-5 pl-5 pr-3 active:opacity-90"
+      className="overflow-hidden rounded-hero py-4 pl-5 pr-3 active:opacity-90"
     >
       <HeroBackground centerX="78%" centerY="55%" />
       <AppText variant="label" tone="inverseAccent">

@@ -15,7 +15,7 @@ const RECENT_SCAN_COUNT = 3;
 function RecentScanTile({ scan, now }: { scan: Scan; now: Date }): ReactElement {
   return (
     <Pressable role="button" onPress={() => openScan(scan.id)} className="w-1/3 px-[5px] active:opacity-70">
-      <ScanThumbnail scan={scan} className="aspect-square w-full rounded-card" />
+      <ScanThumbnail scan={scan} className="aspect-[4/3] w-full rounded-card" />
       <AppText variant="smallStrong" numberOfLines={1} className="mt-1.5">
         {useScanTitle(scan)}
       </AppText>
@@ -29,7 +29,7 @@ function RecentScanTile({ scan, now }: { scan: Scan; now: Date }): ReactElement 
 export function RecentScans({ scans }: { scans: readonly Scan[] }): ReactElement {
   const now = useCurrentTime();
   return (
-    <View>
+    <View className="-mt-2">
       <View className="flex-row items-center justify-between">
         <AppText role="heading" variant="section" className="flex-1">
           Recent scans

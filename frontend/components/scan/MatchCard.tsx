@@ -50,9 +50,12 @@ export function MatchCard({ match, isChosen, onChoose, overline, onCompare }: Ma
             </AppText>
           )}
           <AppText variant={overline ? 'section' : 'strong'}>{stone.name}</AppText>
-          <AppText variant="caption" tone="secondary">
-            {stone.family} · Hardness&nbsp;{formatHardness(stone)}
-          </AppText>
+          <View className="flex-row flex-wrap gap-x-2.5">
+            <AppText variant="caption" tone="secondary">
+              {stone.family}
+            </AppText>
+            <AppText variant="caption">Hardness {formatHardness(stone)}</AppText>
+          </View>
         </View>
         <View className={`items-end ${isLargeText ? 'absolute right-0' : ''}`}>
           <AppText

@@ -12,10 +12,10 @@ import { TraitChip } from './TraitChip';
 
 function PhotoThumbnails({ paths: [firstPath, ...otherPaths] }: { paths: readonly string[] }): ReactElement {
   return (
-    <View className="h-[88px] flex-row gap-1">
-      <ScanPhoto path={firstPath} className="w-[88px] rounded-tile" />
+    <View className="h-[76px] flex-row gap-1">
+      <ScanPhoto path={firstPath} className="w-[76px] rounded-tile" />
       {otherPaths.length > 0 && (
-        <View className="w-[42px] gap-1">
+        <View className="w-9 gap-1">
           {otherPaths.map((path) => (
             <ScanPhoto key={path} path={path} className="flex-1 rounded-lg" />
           ))}
@@ -44,9 +44,7 @@ export function ObservedPanel({ scan, onChange }: ObservedPanelProps): ReactElem
             {analyzed ? 'Observed' : 'You described'}
           </AppText>
           {analyzed && (
-            <AppText variant="strong">
-              {hasLowConfidence(scan) ? 'Hard to read' : 'What the photo shows'}
-            </AppText>
+            <AppText variant="strong">{hasLowConfidence(scan) ? 'Hard to read' : 'In your photo'}</AppText>
           )}
           <AppText variant="small" tone="secondary">
             Tap a trait to explain or change it.

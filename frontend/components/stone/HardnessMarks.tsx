@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 
 const MARKS = [
   // This label shifts left to stay clear of the next one.
-  { label: 'Fingernail', hardness: REFERENCE_HARDNESS.fingernail, labelClass: 'mr-7' },
+  { label: 'Fingernail', hardness: REFERENCE_HARDNESS.fingernail, labelClass: 'mr-9' },
   { label: 'Coin', hardness: REFERENCE_HARDNESS.coin },
   { label: 'Glass', hardness: REFERENCE_HARDNESS.glass },
   { label: 'Quartz', hardness: REFERENCE_HARDNESS.quartz },

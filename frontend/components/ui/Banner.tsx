@@ -29,7 +29,7 @@ export function Banner({
       className={`gap-3 rounded-card px-3.5 py-3 ${TINT_CLASSES[tone]}`}
     >
       <View className="flex-row flex-wrap items-center justify-end gap-3">
-        <View className="grow basis-48 flex-row items-center gap-3">
+        <View className="grow basis-44 flex-row items-center gap-3">
           <Icon size={title ? 22 : 18} color={TONE_COLORS[tone]} />
           <View className="flex-1">
             {title !== undefined && <AppText variant="strong">{title}</AppText>}

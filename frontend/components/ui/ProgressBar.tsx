@@ -25,7 +25,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      className="h-1.5 overflow-hidden rounded-full bg-black/10"
+      className="h-1.5 overflow-hidden rounded-full bg-border-strong/25"
     >
       <Animated.View
         style={[{ height: '100%', borderRadius: 3, backgroundColor: colors[tone].DEFAULT }, fillStyle]}

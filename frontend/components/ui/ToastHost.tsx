@@ -32,7 +32,7 @@ export function ToastHost(): ReactElement | null {
     >
       <StaggeredFadeIn index={0} key={toast.message}>
         <View
-          className={`rounded-card px-4 py-3.5 ${toast.tone === 'error' ? 'bg-danger' : 'bg-primary'}`}
+          className={`rounded-card border border-accent px-4 py-3.5 ${toast.tone === 'error' ? 'bg-danger' : 'bg-primary'}`}
           style={shadows.floating}
         >
           <AppText variant="smallStrong" tone="inverse" className="text-center">
