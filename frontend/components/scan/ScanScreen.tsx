@@ -31,7 +31,7 @@ function startNewScan(): void {
 function ScanResultContent({ scan, catalog }: CompletedScanProps): ReactElement {
   const result = useScanResult({ scan, catalog });
   const { isPremium, usedScanCount } = useScanQuota();
-  const certainty = getCertainty(scan.candidates, scan.observed);
+  const certainty = getCertainty(scan.candidates, scan.observed, scan.answers);
 
   return (
     <Screen>

@@ -85,7 +85,7 @@ export function identifyPhoto(
     return {
       candidateIds,
       correctRank: candidateIds.findIndex(isCorrect),
-      certainty: getCertainty(candidates, traits),
+      certainty: getCertainty(candidates, traits, answers),
     };
   }
 
