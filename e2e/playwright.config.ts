@@ -34,6 +34,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'acceptance' },
+    { name: 'rendering', testDir: 'rendering' },
     createScreenshotProject(390, 844),
     createScreenshotProject(320, 568),
   ],

@@ -1,8 +1,9 @@
 import { FREE_SCANS_PER_MONTH, getAngleLimit, getRemainingScanCount } from '@lapidex/domain';
 import { isQueuedScan } from '@/services/scan/scan';
+import { selectUserScans } from '@/store/historyStore';
+import { selectUserId } from '@/store/sessionStore';
 import { useAppStore } from './useApplication';
 import { useCurrentTime } from './useCurrentTime';
-import { useUserScans } from './useUserScans';
 
 interface ScanQuota {
   isPremium: boolean;
@@ -16,7 +17,11 @@ export function useScanQuota(): ScanQuota {
   const now = useCurrentTime();
   const entitlement = useAppStore('entitlement', (state) => state.entitlement);
   const tier = useAppStore('entitlement', (state) => state.tier);
-  const queuedScanCount = useUserScans().filter(isQueuedScan).length;
+  const userId = useAppStore('session', selectUserId);
+  const queuedScanCount = useAppStore(
+    'history',
+    (state) => selectUserScans(state, userId).filter(isQueuedScan).length,
+  );
   const remainingScanCount = getRemainingScanCount(entitlement, now, queuedScanCount);
   return {
     isPremium: tier === 'premium',

@@ -1,6 +1,6 @@
 import { type FilterField, setHardnessFilter, type StoneFilters, toggleFilterValue } from '@lapidex/domain';
 import { selectionAsync } from 'expo-haptics';
-import { type Dispatch, type ReactElement, type SetStateAction, useCallback } from 'react';
+import { type Dispatch, type ReactElement, type SetStateAction, useCallback, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -14,6 +14,9 @@ import { HardnessFilter } from './HardnessFilter';
 import { HomeTestFilters } from './HomeTestFilters';
 import { listActiveFilters } from './listActiveFilters';
 import { ValueFilter } from './ValueFilter';
+
+/** The sections that are on screen when the sheet opens. The others follow in a background render. */
+const INITIAL_SECTIONS = FILTER_SECTIONS.slice(0, 3);
 
 export type FilterSheetScope = FilterSection | 'all';
 
@@ -33,6 +36,7 @@ export function FilterSheet({
   onChange,
   onClose,
 }: FilterSheetProps): ReactElement {
+  const sections = useDeferredValue(FILTER_SECTIONS, INITIAL_SECTIONS);
   const changeFilters = useCallback(
     (change: SetStateAction<StoneFilters>) => {
       void selectionAsync();
@@ -73,7 +77,7 @@ export function FilterSheet({
   return (
     <BottomSheet title={scope === 'all' ? 'Filters' : getFilterSectionTitle(scope)} onClose={onClose}>
       <ScreenScrollView bottomPadding={20}>
-        {scope === 'all' ? FILTER_SECTIONS.map(renderTitledControl) : renderControl(scope)}
+        {scope === 'all' ? sections.map(renderTitledControl) : renderControl(scope)}
       </ScreenScrollView>
       <ScreenFooter>
         <View aria-live="polite" className="flex-row items-center gap-5">

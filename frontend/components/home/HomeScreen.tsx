@@ -10,17 +10,13 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useAppStore } from '@/hooks/useApplication';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
-import { useUserScans } from '@/hooks/useUserScans';
 import { CatalogStatusBanner } from './CatalogStatusBanner';
 import { HomeHeader } from './HomeHeader';
 import { HomeHero } from './HomeHero';
 import { HomeSearchButton } from './HomeSearchButton';
-import { PhotoTips } from './PhotoTips';
 import { RecentScans } from './RecentScans';
 
 export function HomeScreen(): ReactElement {
-  const scans = useUserScans();
-  const isHistoryLoaded = useAppStore('history', (state) => state.isLoaded);
   const isOnline = useAppStore('network', (state) => state.isOnline);
   return (
     <Screen hasMotif>
@@ -44,8 +40,7 @@ export function HomeScreen(): ReactElement {
           className="-mt-1"
           onPress={() => router.navigate('/describe')}
         />
-        {scans.length > 0 && <RecentScans scans={scans} />}
-        {isHistoryLoaded && scans.length === 0 && <PhotoTips />}
+        <RecentScans />
         <CatalogStatusBanner />
       </ScreenScrollView>
     </Screen>

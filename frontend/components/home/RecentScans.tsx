@@ -6,9 +6,12 @@ import { ScanThumbnail } from '@/components/scan/ScanThumbnail';
 import { useScanTitle } from '@/components/scan/useScanTitle';
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/TextButton';
+import { useAppStore } from '@/hooks/useApplication';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useUserScans } from '@/hooks/useUserScans';
 import type { Scan } from '@/services/scan/scan';
 import { formatRelativeDay } from '@/utils/format';
+import { PhotoTips } from './PhotoTips';
 
 const RECENT_SCAN_COUNT = 3;
 
@@ -26,8 +29,13 @@ function RecentScanTile({ scan, now }: { scan: Scan; now: Date }): ReactElement 
   );
 }
 
-export function RecentScans({ scans }: { scans: readonly Scan[] }): ReactElement {
+export function RecentScans(): ReactElement | null {
   const now = useCurrentTime();
+  const scans = useUserScans();
+  const isLoaded = useAppStore('history', (state) => state.isLoaded);
+
+  if (!isLoaded) return null;
+  if (scans.length === 0) return <PhotoTips />;
   return (
     <View className="-mt-2">
       <View className="flex-row items-center justify-between">

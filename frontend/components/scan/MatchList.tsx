@@ -1,15 +1,46 @@
 import { type Certainty, TRAITS } from '@lapidex/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { openComparison } from '@/components/stone/openComparison';
 import { StaggeredFadeIn } from '@/components/ui/StaggeredFadeIn';
 import { MatchCard } from './MatchCard';
-import type { ScanResult } from './useScanResult';
+import type { Match, ScanResult } from './useScanResult';
 
 const TOP_MATCH_OVERLINES: Record<Certainty, string> = {
   'best-lead': 'Best lead',
   several: 'Closest so far',
 };
+
+interface RankedMatchProps extends Pick<ScanResult, 'chooseStone'> {
+  match: Match;
+  index: number;
+  topStoneId: string;
+  isChosen: boolean;
+  overline?: string;
+}
+
+const RankedMatch = memo(function RankedMatch({
+  match,
+  index,
+  topStoneId,
+  isChosen,
+  overline,
+  chooseStone,
+}: RankedMatchProps): ReactElement {
+  return (
+    <Animated.View layout={LinearTransition}>
+      <StaggeredFadeIn index={TRAITS.length + index}>
+        <MatchCard
+          match={match}
+          isChosen={isChosen}
+          onChoose={() => chooseStone(isChosen ? null : match.stoneId)}
+          overline={overline}
+          onCompare={index === 0 ? undefined : () => openComparison(topStoneId, match.stoneId)}
+        />
+      </StaggeredFadeIn>
+    </Animated.View>
+  );
+});
 
 interface MatchListProps {
   result: ScanResult;
@@ -18,25 +49,18 @@ interface MatchListProps {
 }
 
 /** The ranked matches, which appear one by one after the trait chips and slide when they are re-ranked. */
-export function MatchList({
-  result: { matches, chooseStone },
-  chosenStoneId,
-  certainty,
-}: MatchListProps): ReactElement[] {
-  return matches.map((match, index) => {
-    const isChosen = match.stoneId === chosenStoneId;
-    return (
-      <Animated.View key={match.stoneId} layout={LinearTransition}>
-        <StaggeredFadeIn index={TRAITS.length + index}>
-          <MatchCard
-            match={match}
-            isChosen={isChosen}
-            onChoose={() => chooseStone(isChosen ? null : match.stoneId)}
-            overline={index === 0 ? TOP_MATCH_OVERLINES[certainty] : undefined}
-            onCompare={index === 0 ? undefined : () => openComparison(matches[0].stoneId, match.stoneId)}
-          />
-        </StaggeredFadeIn>
-      </Animated.View>
-    );
-  });
+export function MatchList({ result, chosenStoneId, certainty }: MatchListProps): ReactElement[] {
+  // This list stays mounted under the questions, where an answer must not wait for it.
+  const matches = useDeferredValue(result.matches);
+  return matches.map((match, index) => (
+    <RankedMatch
+      key={match.stoneId}
+      match={match}
+      index={index}
+      topStoneId={matches[0].stoneId}
+      isChosen={match.stoneId === chosenStoneId}
+      overline={index === 0 ? TOP_MATCH_OVERLINES[certainty] : undefined}
+      chooseStone={result.chooseStone}
+    />
+  ));
 }

@@ -7,7 +7,7 @@ import {
   selectNextQuestion,
 } from '@lapidex/domain';
 import { selectionAsync } from 'expo-haptics';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useAppStore } from '@/hooks/useApplication';
 import type { Catalog } from '@/services/catalog/catalog';
 import { getStoneMatches, rankScan } from '@/services/scan/rankScan';
@@ -49,17 +49,26 @@ export function useScanResult({ scan, catalog }: CompletedScanProps): ScanResult
     [catalog, scan.observed, scan.answers],
   );
 
-  function saveChanges(changes: Partial<Scan>): void {
-    void selectionAsync();
-    updateScan(scan.id, changes).catch(showError);
-  }
+  const matches = useMemo(() => resolveMatches(catalog, scan.candidates), [catalog, scan.candidates]);
+
+  const saveChanges = useCallback(
+    (changes: Partial<Scan>) => {
+      void selectionAsync();
+      updateScan(scan.id, changes).catch(showError);
+    },
+    [scan.id, updateScan, showError],
+  );
+  const chooseStone = useCallback(
+    (chosenStoneId: string | null) => saveChanges({ chosenStoneId, isUnidentified: false }),
+    [saveChanges],
+  );
 
   return {
-    matches: resolveMatches(catalog, scan.candidates),
+    matches,
     nextQuestion,
     setAnswers: (answers) => saveChanges(rankScan(catalog, scan.observed, answers)),
     setObserved: (observed) => saveChanges(rankScan(catalog, observed, scan.answers)),
-    chooseStone: (chosenStoneId) => saveChanges({ chosenStoneId, isUnidentified: false }),
+    chooseStone,
     markUnidentified: () => saveChanges({ chosenStoneId: null, isUnidentified: true }),
   };
 }
