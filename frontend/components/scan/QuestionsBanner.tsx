@@ -28,9 +28,7 @@ export function QuestionsBanner({ scan, result, certainty }: QuestionsBannerProp
   }
 
   if (result.nextQuestion) {
-    const message = hasAnswers
-      ? 'Another quick test can narrow it down.'
-      : 'Quick tests can tell them apart.';
+    const message = hasAnswers ? 'Another quick test can narrow it down.' : 'Quick tests can narrow it down.';
     const label = hasAnswers ? 'Resume' : 'Start';
     return (
       <Banner
