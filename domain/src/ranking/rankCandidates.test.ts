@@ -1,12 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildStone } from '../../testing/index.ts';
-import {
-  createManualTraits,
-  createRankingIndex,
-  hasCloseCandidates,
-  matchStones,
-  rankCandidates,
-} from './index.ts';
+import { createManualTraits, createRankingIndex, matchStones, rankCandidates } from './index.ts';
 
 const quartz = buildStone();
 const calcite = buildStone({ id: 'calcite', fizzesVinegar: true, occurrenceFrequency: 0.95 });
@@ -83,12 +77,4 @@ test('breaks ties by occurrenceFrequency, then by id', () => {
 
 test('returns no candidates for an empty catalog', () => {
   expect(rankStones([])).toEqual([]);
-});
-
-test.each([
-  [[1000, 850], true],
-  [[1000, 849], false],
-  [[1000], false],
-])('hasCloseCandidates for the points %j is %s', (points, isClose) => {
-  expect(hasCloseCandidates(points.map((scorePoints) => ({ scorePoints })))).toBe(isClose);
 });

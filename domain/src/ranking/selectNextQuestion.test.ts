@@ -85,3 +85,14 @@ test('stops once an answer has separated the candidates', () => {
 test('does not ask for a streak that only tells white from gray', () => {
   expect(selectQuestion([quartz, buildStone({ id: 'hornblende', streakColors: ['gray'] })])).toBeNull();
 });
+
+test.each([
+  [[1000, 850], true],
+  [[1000, 849], false],
+  [[1000], false],
+])('for the points %j, whether a question is asked is %s', (points, isAsked) => {
+  const index = createRankingIndex([quartz, oppositeStone].slice(0, points.length), null);
+  const matches = { ...matchStones(index, createManualTraits({})), traitPoints: Int32Array.from(points) };
+
+  expect(selectNextQuestion(matches, []) !== null).toBe(isAsked);
+});
