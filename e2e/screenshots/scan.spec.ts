@@ -1,4 +1,6 @@
 import { createSolidImage } from '../../dev/server/samples.ts';
+import { TEST_LOGINS } from '../../dev/server/shared/testLogins.ts';
+import { signInWithPassword } from '../support/accountActions.ts';
 import {
   getButton,
   getVisibleText,
@@ -132,6 +134,45 @@ test('a refused scan that is described as a hazardous stone', async ({ page, bac
   await captureScreenshot(page, 'scan-result-hazard');
   await getButton(page, 'Start the questions').click();
   await captureScreenshot(page, 'questions-hazard');
+});
+
+test('recovery from a refused and from a failed scan', async ({ page, backend }) => {
+  await launchWithCatalog(page);
+  backend.setSwitches({ refusing: true, refusalCode: 'angle_limit_exceeded' });
+  await submitScan(page, 'granite');
+  await getButton(page, 'Close').click();
+  await captureScreenshot(page, 'scan-angles-refused');
+  backend.setSwitches({ refusing: false });
+  await page.route('**/scan', (route) => route.abort());
+  await getButton(page, 'Use the first photo').click();
+  await getButton(page, 'Identify without a photo').click();
+  await page.getByRole('checkbox', { name: 'Pink' }).click();
+  for (const label of ['Next', 'Not sure, skip', 'Not sure, skip', 'Show matches'])
+    await getButton(page, label).click();
+  await expect(getButton(page, 'Scan it')).toBeVisible();
+  await captureScreenshot(page, 'scan-result-unanalyzed-photo');
+});
+
+test("an account's scans", async ({ page }) => {
+  await launchWithCatalog(page);
+  await launchApp(page, '/sign-in');
+  await signInWithPassword(page, TEST_LOGINS.free);
+  await submitScan(page, 'malachite');
+  await getButton(page, 'Add to collection').click();
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'View in collection')).toBeVisible();
+  await captureScreenshot(page, 'scan-result-in-collection');
+  await getButton(page, 'Back').click();
+  await page.route('**/scan', (route) => route.abort());
+  await submitScan(page, 'granite');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Sign out').click();
+  await captureScreenshot(page, 'sign-out-pending-scans');
+  await getButton(page, 'Sign out anyway').click();
+  await getButton(page, 'Back').click();
+  await selectTab(page, 'History');
+  await captureScreenshot(page, 'history-signed-out');
 });
 
 test('a missing scan', async ({ page }) => {
